@@ -1,0 +1,1 @@
+//! Scribloop's API server.
