@@ -1,0 +1,1 @@
+//! Client for the OpenAI-compatible Images protocol.

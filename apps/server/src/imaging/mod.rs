@@ -1,0 +1,1 @@
+//! Pixel work on uploads and model results.

@@ -1,0 +1,1 @@
+//! Receipt verification against the App Store and Google Play.
