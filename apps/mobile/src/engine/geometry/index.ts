@@ -1,0 +1,5 @@
+export type Point = { x: number; y: number };
+export type Size = { width: number; height: number };
+export type Rect = Point & Size;
+/** A closed outline; the last point connects to the first. */
+export type Polygon = readonly Point[];

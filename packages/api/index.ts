@@ -1,0 +1,1 @@
+export type PackId = 'credits_10' | 'credits_50' | 'credits_150';
