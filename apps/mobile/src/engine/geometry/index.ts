@@ -1,5 +1,17 @@
-export type Point = { x: number; y: number };
-export type Size = { width: number; height: number };
-export type Rect = Point & Size;
-/** A closed outline; the last point connects to the first. */
-export type Polygon = readonly Point[];
+export { getDistance, isPointInPolygon } from './point';
+export {
+  createRect,
+  fitSizeInRect,
+  getBounds,
+  getPixelBounds,
+  getRectCenter,
+  inflateRect,
+  intersectRects,
+  isPointInRect,
+  limitSize,
+  roundRectOutward,
+  scaleSize,
+  uniteRects,
+} from './rect';
+export { clampValue, interpolateValue } from './scalar';
+export type { Point, Polygon, Rect, Size } from './types';

@@ -1,0 +1,14 @@
+export { withDisposables, withDisposablesAsync, type TrackDisposable } from './disposalScope';
+export { createPaint, createPolygonPath, drawImageAt, drawImageScaled, drawPaper, PAPER_COLOR } from './draw';
+export {
+  BYTES_PER_PIXEL,
+  createAlphaImage,
+  createImageFromPixels,
+  decodeImage,
+  getImageSize,
+  openEncodedImage,
+  readPixels,
+  type ImagePatch,
+} from './image';
+export { createSurface, recordPicture, renderImage, renderImageAsync, type DrawCallback } from './render';
+export { compileShader } from './shader';
