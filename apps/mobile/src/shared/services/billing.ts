@@ -7,8 +7,7 @@ export type StorePack = { id: PackId; price: number; currency: string; displayPr
 export type StorePurchase = { packId: PackId; orderId: string; receipt: string };
 
 export type PurchaseOutcome =
-  | { status: 'paid'; purchase: StorePurchase }
-  | { status: 'pending' | 'cancelled' | 'failed' | 'storeUnreachable' };
+  { status: 'paid'; purchase: StorePurchase } | { status: 'pending' | 'cancelled' | 'failed' | 'storeUnreachable' };
 
 export type Billing = {
   /** Rejects when the store is unreachable. */

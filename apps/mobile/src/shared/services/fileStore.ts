@@ -15,6 +15,8 @@ export type FileStore = {
   readText(path: string): string;
   /** Creates or overwrites the file and creates missing directories. Not atomic: a failure can leave a prefix. */
   writeFile(path: string, content: string | Uint8Array): void;
+  /** Like `writeFile`, for bytes that arrive as base64 text. */
+  writeBase64(path: string, base64: string): void;
   /** Appends to the file, creating it when missing. Not atomic: a failure can leave a prefix of `text`. */
   appendText(path: string, text: string): void;
   /** `destinationPath` must not exist. Missing directories are created. */
