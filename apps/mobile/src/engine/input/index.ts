@@ -1,0 +1,2 @@
+export { TouchArbiter } from './TouchArbiter';
+export type { Drag, GestureTarget, Pinch, PointerInput } from './types';

@@ -1,0 +1,30 @@
+import type { Point } from '@/engine/geometry';
+import type { PointPair } from '@/engine/viewport';
+
+/** One sample of one pointer. */
+export type PointerInput = Point & {
+  id: number;
+  kind: 'finger' | 'stylus' | 'mouse';
+  /** 0..1, or null when the pointer reports none. */
+  pressure: number | null;
+  timeMs: number;
+};
+
+/** A one-pointer gesture in progress. Exactly one of `end` and `cancel` is called. */
+export type Drag = {
+  move(input: PointerInput): void;
+  /** `isTap` is true when the pointer stayed within the tap slop. */
+  end(result: { isTap: boolean }): void;
+  cancel(): void;
+};
+
+/** A two-finger gesture in progress. */
+export type Pinch = { update(pair: PointPair): void; end(): void };
+
+/** Receives the gestures that a `TouchArbiter` recognizes. */
+export type GestureTarget = {
+  /** Returns null to ignore the pointer; it can still become part of a pinch or a multi-finger tap. */
+  beginDrag(input: PointerInput): Drag | null;
+  beginPinch(pair: PointPair): Pinch;
+  handleMultiFingerTap(fingerCount: number): void;
+};

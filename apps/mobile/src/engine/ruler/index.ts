@@ -1,0 +1,9 @@
+export {
+  createEdgeProjection,
+  getRulerDegrees,
+  hitTestRuler,
+  ROTATION_HANDLE_OFFSET,
+  RULER_THICKNESS,
+  type Ruler,
+} from './ruler';
+export { RulerController } from './RulerController';
