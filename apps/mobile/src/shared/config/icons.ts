@@ -1,0 +1,14 @@
+import iconCodePoints from './iconCodePoints.json';
+
+/** Code points of the pixelarticons font by icon name. The package lists them only in its stylesheet. */
+export const ICON_CODE_POINTS = iconCodePoints;
+
+/** Icons that the font lacks, as SVG paths on a 12 x 12 grid. */
+export const CUSTOM_ICON_PATHS = {
+  bucket:
+    'M3 1h1v1h-1zM4 2h2v1h-2zM4 3h1v1h-1zM6 3h1v1h-1zM3 4h1v1h-1zM7 4h1v1h-1zM2 5h1v1h-1zM8 5h1v1h-1zM1 6h9v1h-9zM2 7h7v1h-7zM3 8h5v1h-5zM10 8h1v1h-1zM4 9h3v1h-3zM9 9h3v1h-3zM5 10h1v1h-1zM9 10h3v1h-3z',
+  ruler:
+    'M0 3h12v1h-12zM0 4h1v1h-1zM2 4h1v1h-1zM4 4h1v1h-1zM7 4h1v1h-1zM9 4h1v1h-1zM11 4h1v1h-1zM0 5h1v1h-1zM4 5h1v1h-1zM7 5h1v1h-1zM11 5h1v1h-1zM0 6h1v1h-1zM11 6h1v1h-1zM0 7h1v1h-1zM11 7h1v1h-1zM0 8h12v1h-12z',
+};
+
+export type IconName = keyof typeof ICON_CODE_POINTS | keyof typeof CUSTOM_ICON_PATHS;

@@ -1,0 +1,14 @@
+import { useWindowDimensions } from 'react-native';
+
+const TABLET_MIN_SHORT_SIDE = 600;
+
+export type LayoutClass = 'phone' | 'landscape' | 'tablet';
+
+/** Classifies the window, not the device, so a tablet in a narrow split view is a `phone`. */
+export function useLayoutClass(): LayoutClass {
+  const { width, height } = useWindowDimensions();
+  if (Math.min(width, height) >= TABLET_MIN_SHORT_SIDE) {
+    return 'tablet';
+  }
+  return width > height ? 'landscape' : 'phone';
+}

@@ -1,0 +1,30 @@
+import { View } from 'dripsy';
+import type { ReactElement } from 'react';
+
+import { useHardwareBack } from '@/shared/lib';
+
+import { FadeIn } from '../FadeIn';
+import { Frame } from '../Frame';
+import { LoadingState } from '../LoadingState';
+
+/** Work that ends sooner shows nothing, so that it does not flash. */
+const APPEAR_DELAY_MS = 100;
+
+type Props = { label: string };
+
+/** Covers its parent and blocks touches and Android's back button. */
+export function BusyOverlay({ label }: Props): ReactElement {
+  useHardwareBack(() => undefined);
+
+  return (
+    <View collapsable={false} sx={{ position: 'absolute', inset: 0 }}>
+      <FadeIn delayMs={APPEAR_DELAY_MS} sx={{ flex: 1 }}>
+        <View sx={{ flex: 1, alignItems: 'center', justifyContent: 'center', p: 'xl', bg: 'scrim' }}>
+          <Frame fill="surface" border="border" notch="card" sx={{ minWidth: 180 }}>
+            <LoadingState label={label} />
+          </Frame>
+        </View>
+      </FadeIn>
+    </View>
+  );
+}

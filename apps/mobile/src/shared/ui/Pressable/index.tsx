@@ -1,0 +1,36 @@
+import { useSx, type Sx } from 'dripsy';
+import type { ReactElement } from 'react';
+import { Pressable as NativePressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+
+import { sizes } from '@/shared/config';
+import { triggerHaptic, type HapticEvent } from '@/shared/lib';
+
+export type Props = Omit<PressableProps, 'style'> & {
+  /** Null when the action triggers its own haptic. */
+  haptic?: HapticEvent | null;
+  /** 1 for a control that draws its own pressed state. */
+  pressedOpacity?: number;
+  sx?: Sx;
+};
+
+/** The base of every control: a button role, a full-size touch target, a pressed state and a haptic. */
+export function Pressable({ haptic = 'tap', pressedOpacity = 0.6, sx, onPress, ...props }: Props): ReactElement {
+  const resolveSx = useSx();
+  const style = resolveSx({ minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, ...sx });
+
+  function handlePress(event: GestureResponderEvent): void {
+    if (haptic !== null) {
+      triggerHaptic(haptic);
+    }
+    onPress?.(event);
+  }
+
+  return (
+    <NativePressable
+      role="button"
+      {...props}
+      onPress={handlePress}
+      style={({ pressed }) => [style, pressed && { opacity: pressedOpacity }]}
+    />
+  );
+}
