@@ -1,9 +1,10 @@
 export { createId } from './createId';
 export { formatRelativeDay, formatRelativeTime } from './dates';
 export { triggerHaptic, type HapticEvent } from './haptics';
+export { createNotchedPath } from './notchedPath';
+export { getPageSize, type PageShape } from './pageSize';
+export { traceSprite, type SpriteName } from './sprites';
 export { useAppRouter } from './useAppRouter';
 export { useHardwareBack } from './useHardwareBack';
 export { useLayoutClass, type LayoutClass } from './useLayoutClass';
 export { useLayoutSize } from './useLayoutSize';
-export { createNotchedPath } from './notchedPath';
-export { traceSprite, type SpriteName } from './sprites';

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const TABLET_MIN_SHORT_SIDE = 600;
+export const TABLET_MIN_SHORT_SIDE = 600;
 
 export type LayoutClass = 'phone' | 'landscape' | 'tablet';
 
