@@ -1,0 +1,19 @@
+import { BlendMode } from '@shopify/react-native-skia';
+
+import { drawRoundLine } from '../marks/roundLine';
+import type { Brush } from '../types';
+
+/** Clears the layer. Its width ignores pressure and speed, so that what it removes is predictable. */
+export const eraser: Brush = {
+  label: 'Eraser',
+  defaultSize: 48,
+  minSize: 4,
+  maxSize: 300,
+  defaultOpacity: 1,
+  blendMode: BlendMode.DstOut,
+  spacingRatio: 0.05,
+  maxRadiusRatio: 0.5,
+  drawMarks(canvas, segment, { size, paint }) {
+    drawRoundLine(canvas, segment, paint, size);
+  },
+};

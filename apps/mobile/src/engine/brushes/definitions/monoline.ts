@@ -1,0 +1,19 @@
+import { BlendMode } from '@shopify/react-native-skia';
+
+import { drawRoundLine } from '../marks/roundLine';
+import type { Brush } from '../types';
+
+/** A solid round line of constant width. */
+export const monoline: Brush = {
+  label: 'Monoline',
+  defaultSize: 8,
+  minSize: 1,
+  maxSize: 120,
+  defaultOpacity: 1,
+  blendMode: BlendMode.SrcOver,
+  spacingRatio: 0.1,
+  maxRadiusRatio: 0.5,
+  drawMarks(canvas, segment, { size, paint }) {
+    drawRoundLine(canvas, segment, paint, size);
+  },
+};

@@ -1,0 +1,45 @@
+import { BlendMode } from '@shopify/react-native-skia';
+import { getStrokeOutlinePoints, type StrokePoint as OutlineInputPoint } from 'perfect-freehand';
+
+import type { Polygon } from '@/engine/geometry';
+import { createPolygonPath, withDisposables } from '@/engine/raster';
+
+import type { Brush, CenterlinePoint } from '../types';
+
+/** perfect-freehand's effect of pressure: the width ranges from `1 - THINNING` to `1 + THINNING` times the size. */
+const THINNING = 0.75;
+
+/** Replaces the library's `getStrokePoints`, which would smooth the centerline again and drop its first points. */
+function createOutlineInput(points: readonly CenterlinePoint[]): OutlineInputPoint[] {
+  return points.map((point, index) => {
+    const [start = point, end = point] = points.slice(Math.max(0, index - 1), Math.max(2, index + 1));
+    const backwardAngle = Math.atan2(start.y - end.y, start.x - end.x);
+    return {
+      point: [point.x, point.y],
+      pressure: point.pressure,
+      vector: [Math.cos(backwardAngle), Math.sin(backwardAngle)],
+      distance: point.distance - start.distance,
+      runningLength: point.distance,
+    };
+  });
+}
+
+function getOutline(points: readonly CenterlinePoint[], size: number): Polygon {
+  const options = { size, thinning: THINNING, smoothing: 0, simulatePressure: false };
+  return getStrokeOutlinePoints(createOutlineInput(points), options).map(([x, y]) => ({ x, y }));
+}
+
+/** A solid round line whose width follows the pressure. */
+export const pen: Brush = {
+  label: 'Pen',
+  defaultSize: 10,
+  minSize: 2,
+  maxSize: 80,
+  defaultOpacity: 1,
+  blendMode: BlendMode.SrcOver,
+  spacingRatio: 0.15,
+  maxRadiusRatio: (1 + THINNING) / 2,
+  drawMarks(canvas, { points }, { size, paint }) {
+    withDisposables(track => canvas.drawPath(track(createPolygonPath(getOutline(points, size))), paint));
+  },
+};

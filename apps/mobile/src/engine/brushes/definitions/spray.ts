@@ -1,0 +1,63 @@
+import { BlendMode, PointMode, StrokeCap } from '@shopify/react-native-skia';
+
+import { interpolateValue, type Point } from '@/engine/geometry';
+
+import { drawDabs, listDabPoints } from '../marks/dabs';
+import { createRandomGenerator } from '../random';
+import type { Brush, CenterlinePoint } from '../types';
+
+const DEFAULT_SIZE = 70;
+
+/** `diameter` and `count` (per dab, at full pressure) apply at the default size. */
+const DROPLET_CLASSES = [
+  { diameter: 1.4, count: 80, opacity: 0.75 },
+  { diameter: 2.6, count: 14, opacity: 0.95 },
+];
+
+function getConeRadius(size: number, pressure: number): number {
+  return size * interpolateValue(0.5, 0.9, pressure);
+}
+
+/** Returns up to `maxCount` random positions around `center`, densest in the middle. */
+function scatterDroplets(center: CenterlinePoint, size: number, maxCount: number, seed: number): Point[] {
+  const getRandom = createRandomGenerator(seed, Math.round(center.distance));
+  const coneRadius = getConeRadius(size, center.pressure);
+  const count = Math.ceil(maxCount * interpolateValue(0.3, 1, center.pressure));
+  return Array.from({ length: count }, () => {
+    const angle = 2 * Math.PI * getRandom();
+    // Inverts the distribution whose density is (1 - r^2)^3: bell-shaped, and zero at the edge of the cone.
+    const radius = coneRadius * Math.sqrt(1 - getRandom() ** 0.25);
+    return { x: center.x + radius * Math.cos(angle), y: center.y + radius * Math.sin(angle) };
+  });
+}
+
+/** Separate droplets over a faint mist. */
+export const spray: Brush = {
+  label: 'Spray',
+  defaultSize: DEFAULT_SIZE,
+  minSize: 16,
+  maxSize: 240,
+  defaultOpacity: 1,
+  blendMode: BlendMode.SrcOver,
+  spacingRatio: 0.12,
+  maxRadiusRatio: 0.92,
+  drawMarks(canvas, segment, { size, seed, paint }) {
+    drawDabs(canvas, segment, paint, ({ pressure }) => ({
+      radius: 0.7 * getConeRadius(size, pressure),
+      flow: interpolateValue(0.01, 0.06, pressure),
+    }));
+
+    const scale = size / DEFAULT_SIZE;
+    const centers = listDabPoints(segment);
+    paint.setAntiAlias(true);
+    paint.setStrokeCap(StrokeCap.Round);
+    DROPLET_CLASSES.forEach(({ diameter, count, opacity }, classIndex) => {
+      const droplets = centers.flatMap((center, dabIndex) =>
+        scatterDroplets(center, size, count * scale, seed + dabIndex * DROPLET_CLASSES.length + classIndex),
+      );
+      paint.setAlphaf(opacity);
+      paint.setStrokeWidth(diameter * Math.sqrt(scale));
+      canvas.drawPoints(PointMode.Points, droplets, paint);
+    });
+  },
+};

@@ -1,0 +1,108 @@
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+
+import type { Rect, Size } from '@/engine/geometry';
+import { withDisposables, type ImagePatch } from '@/engine/raster';
+
+import type { Centerline } from './centerline';
+import { LayerPreview } from './layerPreview';
+import { drawPigment } from './pigment';
+import { createSeed } from './random';
+import { renderMarks } from './renderMarks';
+import { SampleFilter, type StrokeSample } from './sampleFilter';
+import type { Stroke, StrokeStyle } from './stroke';
+import { createCenterline, getMarkBounds, getStrokeBounds } from './strokeGeometry';
+import { listTiles, TileImages, type Tile } from './tiles';
+import type { Segment, StrokePoint } from './types';
+
+type LiveStrokeOptions = {
+  style: StrokeStyle;
+  pageSize: Size;
+  /** 0..1 */
+  smoothing: number;
+  /** Screen points per page pixel. */
+  viewScale: number;
+  /** As for `drawStroke`. The caller disposes it. */
+  mask?: ImagePatch;
+};
+
+export type LiveStroke = {
+  addSample(sample: StrokeSample): void;
+  /**
+   * Draws `layerImage` (null for an empty layer) with the stroke applied: the pixels that `drawStroke` would leave
+   * if the stroke ended now. Results are cached by the identity of `layerImage`.
+   */
+  drawLayer(canvas: SkCanvas, layerImage: SkImage | null): void;
+  /** Returns the stroke to commit. Requires at least one sample. */
+  finish(): Stroke;
+  dispose(): void;
+};
+
+/**
+ * Renders a stroke while it is drawn. Completed segments are rasterized once; a frame redraws only the tail between
+ * them and the pointer, so its cost does not depend on the stroke's length.
+ */
+export function createLiveStroke({ style, pageSize, smoothing, viewScale, mask }: LiveStrokeOptions): LiveStroke {
+  const seededStyle = { ...style, seed: createSeed() };
+  const sampleFilter = new SampleFilter(smoothing, viewScale);
+  const completedMarks = new TileImages();
+  const previewsByLayerImage = new Map<SkImage | null, LayerPreview>();
+  const smoothedPoints: StrokePoint[] = [];
+  let finalPoints: StrokePoint[] = [];
+  let centerline: Centerline | null = null;
+  let tailSegments: Segment[] = [];
+
+  function invalidateSegment(segment: Segment): void {
+    const bounds = getMarkBounds(segment.points, style);
+    previewsByLayerImage.forEach(preview => preview.invalidateRect(bounds));
+  }
+
+  function completeSegment(segment: Segment): void {
+    for (const tile of listTiles(getMarkBounds(segment.points, style))) {
+      completedMarks.set(tile, renderMarks(tile, [segment], seededStyle, completedMarks.get(tile)));
+    }
+    invalidateSegment(segment);
+  }
+
+  function addSample(sample: StrokeSample): void {
+    const { smoothedPoint, pointerPoint } = sampleFilter.filterSample(sample);
+    smoothedPoints.push(smoothedPoint);
+    if (centerline === null) {
+      centerline = createCenterline(smoothedPoint, style);
+    } else {
+      centerline.addPoint(smoothedPoint).forEach(completeSegment);
+      finalPoints = [pointerPoint];
+    }
+    tailSegments.forEach(invalidateSegment);
+    tailSegments = centerline.getRemainingSegments(finalPoints);
+    tailSegments.forEach(invalidateSegment);
+  }
+
+  function finish(): Stroke {
+    return { ...seededStyle, points: [...smoothedPoints, ...finalPoints] };
+  }
+
+  function drawStrokeArea(canvas: SkCanvas, tile: Tile, area: Rect): void {
+    withDisposables(track => {
+      const image = track(renderMarks(tile, tailSegments, seededStyle, completedMarks.get(tile)));
+      drawPigment(canvas, { image, bounds: tile }, [area], seededStyle, mask);
+    });
+  }
+
+  function createPreview(layerImage: SkImage | null): LayerPreview {
+    const preview = new LayerPreview(layerImage, pageSize, drawStrokeArea);
+    preview.invalidateRect(getStrokeBounds(finish()));
+    previewsByLayerImage.set(layerImage, preview);
+    return preview;
+  }
+
+  function drawLayer(canvas: SkCanvas, layerImage: SkImage | null): void {
+    (previewsByLayerImage.get(layerImage) ?? createPreview(layerImage)).draw(canvas);
+  }
+
+  function dispose(): void {
+    completedMarks.dispose();
+    previewsByLayerImage.forEach(preview => preview.dispose());
+  }
+
+  return { addSample, drawLayer, finish, dispose };
+}

@@ -1,0 +1,83 @@
+import {
+  BlendMode,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+  type SkCanvas,
+  type SkShader,
+} from '@shopify/react-native-skia';
+
+import type { Rect } from '@/engine/geometry';
+import { compileShader, createPaint, withDisposables, type ImagePatch } from '@/engine/raster';
+
+import { BRUSHES } from './brushTable';
+import { createPaperShader, getNoiseOffset } from './paperTexture';
+import type { SeededStrokeStyle } from './stroke';
+
+const SHADER_UNIFORMS = `
+  uniform shader marks;
+  // The paper texture. Sample "paper" at the pixel's position, and "noise", which interpolates, at any other scale.
+  uniform shader paper;
+  uniform shader noise;
+  uniform float3 color;
+  uniform float size;
+  uniform float2 noiseOffset;
+`;
+
+const SHADER_MAIN = `
+  half4 main(float2 position) {
+    float4 mark = marks.eval(position);
+    half4 pixel = half4(0);
+    if (mark.a > 0) {
+      pixel = shadePixel(mark, position);
+    }
+    return pixel;
+  }
+`;
+
+function createPatchShader({ image, bounds }: ImagePatch): SkShader {
+  return withDisposables(track => {
+    const matrix = track(Skia.Matrix());
+    matrix.translate(bounds.x, bounds.y);
+    return image.makeShaderOptions(TileMode.Decal, TileMode.Decal, FilterMode.Nearest, MipmapMode.None, matrix);
+  });
+}
+
+function createPigmentShader(marks: ImagePatch, { brush, color, size, seed }: SeededStrokeStyle): SkShader {
+  const { pigmentShader } = BRUSHES[brush];
+  if (pigmentShader === undefined) {
+    return createPatchShader(marks);
+  }
+  const effect = compileShader(SHADER_UNIFORMS + pigmentShader + SHADER_MAIN);
+  const uniforms = [...Skia.Color(color).slice(0, 3), size, ...getNoiseOffset(seed)];
+  return withDisposables(track =>
+    effect.makeShaderWithChildren(uniforms, [
+      track(createPatchShader(marks)),
+      track(createPaperShader(FilterMode.Nearest)),
+      track(createPaperShader(FilterMode.Linear)),
+    ]),
+  );
+}
+
+/** Colors `marks` and blends them into `canvas`, once for each pixel in the union of the integer rects `areas`. */
+export function drawPigment(
+  canvas: SkCanvas,
+  marks: ImagePatch,
+  areas: readonly Rect[],
+  style: SeededStrokeStyle,
+  mask?: ImagePatch,
+): void {
+  withDisposables(track => {
+    const pigment = track(createPigmentShader(marks, style));
+    const shader = mask
+      ? track(Skia.Shader.MakeBlend(BlendMode.DstIn, pigment, track(createPatchShader(mask))))
+      : pigment;
+    const paint = track(createPaint({ shader, opacity: style.opacity, blendMode: BRUSHES[style.brush].blendMode }));
+    paint.setAntiAlias(false);
+
+    const pathBuilder = track(Skia.PathBuilder.Make());
+    areas.forEach(area => pathBuilder.addRect(area));
+    canvas.drawPath(track(pathBuilder.build()), paint);
+  });
+}
