@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { inflateRect, isPointInRect, type Point, type Rect } from '@/engine/geometry';
+
+export const MAX_TEXT_LENGTH = 200;
+
+export const textItemSchema = z.object({
+  id: z.string().min(1),
+  text: z.string().min(1).max(MAX_TEXT_LENGTH),
+  bubble: z.boolean(),
+  x: z.number(),
+  y: z.number(),
+  w: z.number().positive(),
+  h: z.number().positive(),
+  color: z.string().regex(/^#[0-9a-f]{6}$/i),
+  size: z.number().positive(),
+  tail: z.object({ x: z.number(), y: z.number() }),
+});
+
+/**
+ * Text on the page, in page pixels. `x`, `y`, `w` and `h` are its box, padding included, and `size` is the font size.
+ * `tail` is the tip of the speech bubble's tail; it is kept while `bubble` is false.
+ */
+export type TextItem = z.infer<typeof textItemSchema>;
+
+export function getTextBox({ x, y, w, h }: TextItem): Rect {
+  return { x, y, width: w, height: h };
+}
+
+/** Returns the topmost item whose box is within `tolerance` of `point`. `items` are ordered bottom to top. */
+export function findTextItemAt(items: readonly TextItem[], point: Point, tolerance = 0): TextItem | undefined {
+  return items.findLast(item => isPointInRect(point, inflateRect(getTextBox(item), tolerance)));
+}

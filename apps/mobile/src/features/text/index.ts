@@ -1,0 +1,1 @@
+export { usePageFont } from './model/usePageFont';
