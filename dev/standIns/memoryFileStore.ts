@@ -32,8 +32,7 @@ export function createMemoryFileStore(
       const relativePaths = listDescendantPaths(directoryPath).map(path => path.slice(directoryPath.length + 1));
       return [...new Set(relativePaths.map(path => path.replace(/\/.*/, '')))];
     },
-    getByteLength: path => getContent(path).byteLength,
-    readBytes: (path, byteOffset = 0) => getContent(path).slice(byteOffset),
+    readBytes: path => getContent(path).slice(),
     readText: path => new TextDecoder().decode(getContent(path)),
     writeFile: (path, content) => setContent(path, encodeContent(content)),
     writeBase64: (path, base64) =>

@@ -9,15 +9,13 @@ export type FileStore = {
   exists(path: string): boolean;
   /** Returns the names of the files and directories in `path`, or an empty array when it does not exist. */
   listDirectory(path: string): string[];
-  getByteLength(path: string): number;
-  /** Returns the file's content from `byteOffset` (default 0) to its end. */
-  readBytes(path: string, byteOffset?: number): Uint8Array;
+  readBytes(path: string): Uint8Array;
   readText(path: string): string;
   /** Creates or overwrites the file and creates missing directories. Not atomic: a failure can leave a prefix. */
   writeFile(path: string, content: string | Uint8Array): void;
   /** Like `writeFile`, for bytes that arrive as base64 text. */
   writeBase64(path: string, base64: string): void;
-  /** Appends to the file, creating it when missing. Not atomic: a failure can leave a prefix of `text`. */
+  /** Appends to the file, creating it and its directories when missing. Not atomic: a failure can leave a prefix of `text`. */
   appendText(path: string, text: string): void;
   /** `destinationPath` must not exist. Missing directories are created. */
   copyFile(sourcePath: string, destinationPath: string): void;

@@ -1,0 +1,1 @@
+export { RecoveryCodeSection } from './ui/RecoveryCodeSection';

@@ -1,0 +1,1 @@
+export { CreditsScreen } from './ui/CreditsScreen';

@@ -1,0 +1,36 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { limitSize } from '@/engine/geometry';
+import type { PhotoLibrary, PhotoPicker, Sharing } from '@/shared/services';
+
+function downloadFile(uri: string): void {
+  Object.assign(document.createElement('a'), { href: uri, download: 'drawing.png' }).click();
+}
+
+export const browserPhotoPicker: PhotoPicker = {
+  async pickPhoto() {
+    const result = await launchImageLibraryAsync({ mediaTypes: 'images' });
+    const asset = result.assets?.[0];
+    return asset
+      ? { status: 'picked', photo: { uri: asset.uri, fileName: asset.fileName ?? null } }
+      : { status: 'cancelled' };
+  },
+  async convertToPng(photo, maxSideLength) {
+    const response = await fetch(photo.uri);
+    const bitmap = await createImageBitmap(await response.blob());
+    const { width, height } = limitSize({ width: bitmap.width, height: bitmap.height }, maxSideLength);
+    const canvas = new OffscreenCanvas(width, height);
+    canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
+    const png = await canvas.convertToBlob({ type: 'image/png' });
+    return new Uint8Array(await png.arrayBuffer());
+  },
+};
+
+export const browserPhotoLibrary: PhotoLibrary = {
+  async savePhoto(uri) {
+    downloadFile(uri);
+    return 'saved';
+  },
+};
+
+export const browserSharing: Sharing = { sharePng: async uri => downloadFile(uri) };

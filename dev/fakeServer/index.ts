@@ -1,0 +1,2 @@
+export { createFakeConnection } from './fakeConnection';
+export { FakeServer } from './fakeServer';

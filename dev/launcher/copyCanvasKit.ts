@@ -1,0 +1,6 @@
+import { copyFileSync } from 'node:fs';
+import path from 'node:path';
+
+for (const fileName of ['canvaskit.js', 'canvaskit.wasm']) {
+  copyFileSync(require.resolve(`canvaskit-wasm/bin/full/${fileName}`), path.join(__dirname, '../public', fileName));
+}

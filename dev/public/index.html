@@ -1,0 +1,31 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Scribloop</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: clip;
+        background: #17141f;
+      }
+      #root {
+        display: flex;
+      }
+      /* A phone draws no focus ring around a text field. */
+      input,
+      textarea {
+        outline: none;
+      }
+    </style>
+    <script src="/canvaskit.js"></script>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
