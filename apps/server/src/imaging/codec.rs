@@ -1,0 +1,41 @@
+use std::io::{self, Cursor};
+
+use image::codecs::png::{CompressionType, FilterType, PngEncoder};
+use image::{
+    DynamicImage, ImageBuffer, ImageFormat, ImageReader, ImageResult, Limits, PixelWithColorType, Rgb, RgbImage,
+};
+
+pub const PAPER: Rgb<u8> = Rgb([255; 3]);
+
+/// Fails with `ImageError::Limits`, before allocating pixels, when an edge exceeds `max_edge`.
+pub fn decode_image(bytes: &[u8], format: ImageFormat, max_edge: u32) -> ImageResult<DynamicImage> {
+    let mut limits = Limits::default();
+    limits.max_image_width = Some(max_edge);
+    limits.max_image_height = Some(max_edge);
+    let mut reader = ImageReader::with_format(Cursor::new(bytes), format);
+    reader.limits(limits);
+    reader.decode()
+}
+
+pub fn encode_png<P: PixelWithColorType<Subpixel = u8>>(image: &ImageBuffer<P, Vec<u8>>) -> io::Result<Vec<u8>> {
+    let mut bytes = Vec::new();
+    let encoder = PngEncoder::new_with_quality(&mut bytes, CompressionType::Fast, FilterType::Up);
+    image.write_with_encoder(encoder).map_err(io::Error::other)?;
+    Ok(bytes)
+}
+
+/// Composites the image over white paper.
+pub fn flatten_image(image: DynamicImage) -> RgbImage {
+    if !image.has_alpha() {
+        return image.into_rgb8();
+    }
+    let mut flattened = RgbImage::new(image.width(), image.height());
+    for (target, source) in flattened.pixels_mut().zip(image.into_rgba8().pixels()) {
+        let [red, green, blue, alpha] = source.0;
+        target.0 = match alpha {
+            u8::MAX => [red, green, blue],
+            _ => [red, green, blue].map(|level| 255 - (u16::from(255 - level) * u16::from(alpha) / 255) as u8),
+        };
+    }
+    flattened
+}

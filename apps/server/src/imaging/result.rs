@@ -1,0 +1,114 @@
+use std::io;
+
+use base64::prelude::{BASE64_STANDARD, Engine};
+use bytes::Bytes;
+use futures_util::Stream;
+use image::{ImageError, ImageFormat, Pixel, Rgb, RgbImage, RgbaImage};
+
+use super::codec::{PAPER, decode_image, encode_png, flatten_image};
+use super::frame::Frame;
+use super::geometry::Size;
+use super::mask::Mask;
+use super::shift::estimate_shift;
+use super::temp_file::TempFile;
+use super::tint::TintCorrection;
+use super::upload::{EditSource, MAX_IMAGE_EDGE};
+use super::validation::{compute_color_distance, is_changed_inside_mask, is_flat};
+
+/// The largest edge of the Images protocol.
+const MAX_RESULT_EDGE: u32 = 3840;
+/// The app discards pixels outside the mask, so those beyond this margin are cleared to shrink the download.
+const MASK_MARGIN: u32 = 32;
+/// A pixel this close to the original or to paper takes that color, so that noise does not accumulate over rounds.
+const SNAP_DISTANCE: u8 = 3;
+
+#[derive(Debug, thiserror::Error)]
+pub enum ResultError {
+    #[error("the result is not a decodable image: {0}")]
+    Undecodable(#[from] ImageError),
+    #[error("the result must have the shape of {expected}, got {actual}")]
+    WrongShape { expected: Size, actual: Size },
+    #[error("the result is one flat color")]
+    Flat,
+    #[error("the result is unchanged inside the mask")]
+    Unchanged,
+    #[error("processing the result failed: {0}")]
+    Io(#[from] io::Error),
+}
+
+/// A valid result, stored as the base64 text of a PNG.
+#[derive(Debug)]
+pub struct ResultImage(TempFile);
+
+impl ResultImage {
+    fn from_png(png: &[u8]) -> io::Result<Self> {
+        TempFile::from_bytes(BASE64_STANDARD.encode(png).as_bytes()).map(Self)
+    }
+
+    pub fn base64_length(&self) -> u64 {
+        self.0.byte_count()
+    }
+
+    pub fn into_base64_stream(self) -> impl Stream<Item = io::Result<Bytes>> + Send + 'static {
+        self.0.into_stream()
+    }
+}
+
+/// Validates a generated picture and crops it to the page.
+pub fn finish_picture(encoded_result: &[u8], frame: &Frame) -> Result<ResultImage, ResultError> {
+    let picture = decode_result(encoded_result, frame)?;
+    Ok(ResultImage::from_png(&encode_png(&picture)?)?)
+}
+
+/// Validates an edited picture and makes it line up with the upload in position and color.
+pub fn finish_edit(encoded_result: &[u8], source: &EditSource) -> Result<ResultImage, ResultError> {
+    let result = decode_result(encoded_result, &source.frame)?;
+    let original = flatten_image(decode_image(
+        &source.original_png.read_all()?,
+        ImageFormat::Png,
+        MAX_IMAGE_EDGE,
+    )?);
+    let aligned = align_result(&original, &result, &source.mask.load()?)?;
+    Ok(ResultImage::from_png(&encode_png(&aligned)?)?)
+}
+
+fn decode_result(encoded_result: &[u8], frame: &Frame) -> Result<RgbImage, ResultError> {
+    let result = flatten_image(decode_image(
+        encoded_result,
+        image::guess_format(encoded_result)?,
+        MAX_RESULT_EDGE,
+    )?);
+    let actual = Size::from(result.dimensions());
+    if !frame.matches_shape(actual) {
+        return Err(ResultError::WrongShape {
+            expected: frame.model_size,
+            actual,
+        });
+    }
+    let picture = frame.crop_result(result)?;
+    if is_flat(&picture) {
+        return Err(ResultError::Flat);
+    }
+    Ok(picture)
+}
+
+pub(super) fn align_result(original: &RgbImage, result: &RgbImage, mask: &Mask) -> Result<RgbaImage, ResultError> {
+    let shift = estimate_shift(original, result, mask);
+    let tint_correction = TintCorrection::estimate(original, result, mask, shift);
+    let get_corrected_pixel = |x, y| tint_correction.correct_pixel(shift.get_aligned_pixel(result, x, y));
+    if !is_changed_inside_mask(original, get_corrected_pixel, mask) {
+        return Err(ResultError::Unchanged);
+    }
+    let mut aligned = RgbaImage::new(original.width(), original.height());
+    for (x, y) in mask.bounds.expand(MASK_MARGIN, original.dimensions().into()).points() {
+        aligned[(x, y)] = snap_pixel(get_corrected_pixel(x, y), original[(x, y)]).to_rgba();
+    }
+    Ok(aligned)
+}
+
+fn snap_pixel(pixel: Rgb<u8>, original_pixel: Rgb<u8>) -> Rgb<u8> {
+    [original_pixel, PAPER]
+        .into_iter()
+        .find(|&color| compute_color_distance(pixel, color) <= SNAP_DISTANCE)
+        .unwrap_or(pixel)
+}

@@ -1,0 +1,140 @@
+//! Estimates how far the model moved the picture, by matching edges outside the mask.
+//!
+//! An edge is the luma difference between two nearby pixels, which a tint does not change.
+
+use std::cmp::Reverse;
+
+use image::{Rgb, RgbImage};
+
+use super::mask::Mask;
+
+const MAX_SHIFT: u32 = 12;
+const SEARCH_WIDTH: usize = 2 * MAX_SHIFT as usize + 1;
+/// Distance between the two pixels of an edge.
+const EDGE_SPAN: u32 = 2;
+/// Each grid cell contributes the strongest edge of its first row and of its first column.
+const CELL_SIZE: u32 = 12;
+const MIN_CONTRAST: u32 = 4;
+/// Edges with at least this contrast are equally reliable, so the ones nearest the mask are preferred.
+const RELIABLE_CONTRAST: u32 = 48;
+const MIN_EDGE_COUNT: usize = 4;
+const MAX_EDGE_COUNT: usize = 512;
+/// Above this share of unmatched contrast, the model redrew the surroundings and no shift explains them.
+const MAX_MISMATCH: f32 = 0.75;
+/// Mismatch added per pixel of shift, so that the smallest one wins along a straight line or a repeating pattern.
+const SHIFT_PENALTY: f32 = 0.001;
+
+/// The pixel at `(x, y)` in the original is at `(x + self.x, y + self.y)` in the result.
+#[derive(Clone, Copy, Debug, Default, PartialEq, Eq)]
+pub struct Shift {
+    pub x: i32,
+    pub y: i32,
+}
+
+impl Shift {
+    /// Returns the result pixel that belongs at `(x, y)`. The border repeats where the shift leaves a gap.
+    pub fn get_aligned_pixel(self, result: &RgbImage, x: u32, y: u32) -> Rgb<u8> {
+        *result.get_pixel(
+            x.saturating_add_signed(self.x).min(result.width() - 1),
+            y.saturating_add_signed(self.y).min(result.height() - 1),
+        )
+    }
+}
+
+struct Edge {
+    start: (u32, u32),
+    end: (u32, u32),
+    luma_difference: i32,
+}
+
+impl Edge {
+    fn measure(image: &RgbImage, start: (u32, u32), end: (u32, u32)) -> Self {
+        Self {
+            start,
+            end,
+            luma_difference: compute_luma(&image[start].0) - compute_luma(&image[end].0),
+        }
+    }
+
+    fn contrast(&self) -> u32 {
+        self.luma_difference.unsigned_abs()
+    }
+}
+
+/// Returns no shift when the area outside the mask has no edges or the result does not reproduce them.
+pub fn estimate_shift(original: &RgbImage, result: &RgbImage, mask: &Mask) -> Shift {
+    let edges = select_edges(original, mask);
+    if edges.len() < MIN_EDGE_COUNT {
+        return Shift::default();
+    }
+    let total_contrast: u32 = edges.iter().map(Edge::contrast).sum();
+    let costs = compute_shift_costs(&edges, result);
+    let candidates = costs.as_flattened().iter().enumerate().map(|(index, &cost)| {
+        let x = (index % SEARCH_WIDTH) as i32 - MAX_SHIFT as i32;
+        let y = (index / SEARCH_WIDTH) as i32 - MAX_SHIFT as i32;
+        let mismatch = cost as f32 / total_contrast as f32 + SHIFT_PENALTY * (x.abs() + y.abs()) as f32;
+        (Shift { x, y }, mismatch)
+    });
+    candidates
+        .filter(|&(_, mismatch)| mismatch <= MAX_MISMATCH)
+        .min_by(|(_, first), (_, second)| first.total_cmp(second))
+        .map_or(Shift::default(), |(shift, _)| shift)
+}
+
+/// Edges keep a margin from the border, so that every candidate shift stays inside the image.
+fn select_edges(original: &RgbImage, mask: &Mask) -> Vec<Edge> {
+    let right = original.width().saturating_sub(MAX_SHIFT + EDGE_SPAN);
+    let bottom = original.height().saturating_sub(MAX_SHIFT + EDGE_SPAN);
+    let is_usable = |edge: &Edge| {
+        edge.contrast() >= MIN_CONTRAST && [edge.start, edge.end].iter().all(|&(x, y)| !mask.contains(x, y))
+    };
+    let mut edges = Vec::new();
+    for top in (MAX_SHIFT..bottom).step_by(CELL_SIZE as usize) {
+        for left in (MAX_SHIFT..right).step_by(CELL_SIZE as usize) {
+            let row =
+                (left..right.min(left + CELL_SIZE)).map(|x| Edge::measure(original, (x, top), (x + EDGE_SPAN, top)));
+            edges.extend(row.filter(is_usable).max_by_key(Edge::contrast));
+            let column =
+                (top..bottom.min(top + CELL_SIZE)).map(|y| Edge::measure(original, (left, y), (left, y + EDGE_SPAN)));
+            edges.extend(column.filter(is_usable).max_by_key(Edge::contrast));
+        }
+    }
+    if edges.len() > MAX_EDGE_COUNT {
+        edges.select_nth_unstable_by_key(MAX_EDGE_COUNT, |edge| {
+            let (x, y) = edge.start;
+            (
+                Reverse(edge.contrast().min(RELIABLE_CONTRAST)),
+                mask.bounds.distance_to(x, y),
+            )
+        });
+        edges.truncate(MAX_EDGE_COUNT);
+    }
+    edges
+}
+
+/// Sums, for each candidate shift, the contrast that the result fails to reproduce.
+fn compute_shift_costs(edges: &[Edge], result: &RgbImage) -> [[u32; SEARCH_WIDTH]; SEARCH_WIDTH] {
+    let (pixels, _) = result.as_chunks::<3>();
+    let get_search_row = |(x, y): (u32, u32), row_index: usize| {
+        let start = ((y - MAX_SHIFT) as usize + row_index) * result.width() as usize + (x - MAX_SHIFT) as usize;
+        &pixels[start..start + SEARCH_WIDTH]
+    };
+    let mut costs = [[0; SEARCH_WIDTH]; SEARCH_WIDTH];
+    for edge in edges {
+        for (row_index, row_costs) in costs.iter_mut().enumerate() {
+            let pixel_pairs = get_search_row(edge.start, row_index)
+                .iter()
+                .zip(get_search_row(edge.end, row_index));
+            for (cost, (start, end)) in row_costs.iter_mut().zip(pixel_pairs) {
+                let luma_difference = compute_luma(start) - compute_luma(end);
+                // The cap keeps edges that the model redrew from outweighing the rest.
+                *cost += luma_difference.abs_diff(edge.luma_difference).min(edge.contrast());
+            }
+        }
+    }
+    costs
+}
+
+fn compute_luma(&[red, green, blue]: &[u8; 3]) -> i32 {
+    (i32::from(red) + 2 * i32::from(green) + i32::from(blue)) / 4
+}
