@@ -8,6 +8,8 @@ export const colors = {
   border: '#4B4266',
   scrim: '#0B0910B8',
   hint: '#17141FE6',
+  /** Invisible. On Android, only a view with a background keeps a touch from the gesture handlers behind it. */
+  touchBlocker: '#00000001',
 
   text: '#F6F1FF',
   textMuted: '#B9AFD3',

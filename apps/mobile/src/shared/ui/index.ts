@@ -19,6 +19,7 @@ export { ProgressBar } from './ProgressBar';
 export { RaisedPressable } from './RaisedPressable';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
+export { ScrollColumn } from './ScrollColumn';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { Slider } from './Slider';

@@ -17,7 +17,7 @@ export function BusyOverlay({ label }: Props): ReactElement {
   useHardwareBack(() => undefined);
 
   return (
-    <View collapsable={false} sx={{ position: 'absolute', inset: 0 }}>
+    <View sx={{ position: 'absolute', inset: 0, bg: 'touchBlocker' }}>
       <FadeIn delayMs={APPEAR_DELAY_MS} sx={{ flex: 1 }}>
         <View sx={{ flex: 1, alignItems: 'center', justifyContent: 'center', p: 'xl', bg: 'scrim' }}>
           <Frame fill="surface" border="border" notch="card" sx={{ minWidth: 180 }}>

@@ -16,7 +16,7 @@ export type Props = Omit<PressableProps, 'style'> & {
 /** The base of every control: a button role, a full-size touch target, a pressed state and a haptic. */
 export function Pressable({ haptic = 'tap', pressedOpacity = 0.6, sx, onPress, ...props }: Props): ReactElement {
   const resolveSx = useSx();
-  const style = resolveSx({ minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, ...sx });
+  const style = resolveSx({ minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, bg: 'touchBlocker', ...sx });
 
   function handlePress(event: GestureResponderEvent): void {
     if (haptic !== null) {

@@ -10,7 +10,7 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, space } from '@/shared/config';
+import { colors, sizes, space } from '@/shared/config';
 import { useHardwareBack, useLayoutSize } from '@/shared/lib';
 
 import { Frame } from '../Frame';
@@ -58,8 +58,8 @@ function DimBackdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 function ClearBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  // iOS sends no touches to a view whose opacity is 0, so the color is transparent instead.
-  return <DimBackdrop {...props} style={[props.style, { backgroundColor: 'transparent' }]} />;
+  // iOS sends no touches to a view whose opacity is 0, so the color is invisible instead.
+  return <DimBackdrop {...props} style={[props.style, { backgroundColor: colors.touchBlocker }]} />;
 }
 
 const BACKDROPS = { dim: DimBackdrop, clear: ClearBackdrop, none: undefined };
@@ -122,7 +122,7 @@ function MountedSheet({
         onClose={() => isOpen && onClose()}
         style={{ marginHorizontal: Math.max(insets.left, insets.right, (window.width - sizes.column) / 2) }}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={{ backgroundColor: colors.touchBlocker }}>
           <View onLayout={handleContentLayout} sx={{ px: 'lg', pb: insets.bottom + space.lg, gap: 'md' }}>
             <View sx={{ flexDirection: 'row', alignItems: 'center', gap: 'xs' }}>
               <View sx={{ flex: 1 }}>
