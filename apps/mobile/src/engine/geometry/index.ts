@@ -1,4 +1,4 @@
-export { getDistance, isPointInPolygon } from './point';
+export { getDistance, getPolygonArea, isPointInPolygon } from './point';
 export {
   createRect,
   fitSizeInRect,

@@ -18,3 +18,12 @@ export function isPointInPolygon(point: Point, polygon: Polygon): boolean {
   });
   return windingNumber !== 0;
 }
+
+/** Returns the enclosed area by the shoelace formula. The lobes of a figure eight cancel each other. */
+export function getPolygonArea(polygon: Polygon): number {
+  const doubledArea = polygon.reduce((sum, start, index) => {
+    const end = polygon[(index + 1) % polygon.length] ?? start;
+    return sum + start.x * end.y - end.x * start.y;
+  }, 0);
+  return Math.abs(doubledArea) / 2;
+}
