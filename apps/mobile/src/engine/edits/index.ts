@@ -1,0 +1,2 @@
+export { applyEdit, type EditResult, type ImageFileReader } from './applyEdit';
+export { editSchema, type Edit } from './edit';

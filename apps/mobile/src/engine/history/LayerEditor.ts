@@ -1,0 +1,73 @@
+import { applyEdit, type Edit, type EditResult, type ImageFileReader } from '@/engine/edits';
+import { RegionFinder } from '@/engine/fill';
+import type { Point } from '@/engine/geometry';
+import { releaseLayers, retainLayers, type Layers } from '@/engine/layers';
+import type { ImagePatch } from '@/engine/raster';
+
+import { UndoCache } from './UndoCache';
+
+/** A replay yields to the event loop after running for this long, so that the interface stays responsive. */
+const REPLAY_TIME_SLICE_MS = 32;
+
+/** Applies edits to a page and reverts the latest ones. It retains its current layers until it is disposed. */
+export class LayerEditor {
+  private currentLayers: Layers;
+  private readonly regionFinder: RegionFinder;
+  private readonly undoCache: UndoCache;
+
+  constructor(
+    layers: Layers,
+    private readonly readImageFile: ImageFileReader,
+  ) {
+    this.currentLayers = retainLayers(layers);
+    this.regionFinder = new RegionFinder(layers.size);
+    this.undoCache = new UndoCache(layers.size);
+  }
+
+  get layers(): Layers {
+    return this.currentLayers;
+  }
+
+  applyEdit(edit: Edit): void {
+    const result = applyEdit(this.layers, edit, { regionFinder: this.regionFinder, readImageFile: this.readImageFile });
+    this.undoCache.recordEdit(this.layers, result);
+    this.setLayers(result);
+  }
+
+  async replayEdits(edits: readonly Edit[]): Promise<void> {
+    let sliceStartMs = Date.now();
+    for (const edit of edits) {
+      if (Date.now() - sliceStartMs > REPLAY_TIME_SLICE_MS) {
+        await new Promise(resolve => setTimeout(resolve, 0));
+        sliceStartMs = Date.now();
+      }
+      this.applyEdit(edit);
+    }
+  }
+
+  /** Reverts the last applied edit. Returns false, and changes nothing, when that edit is no longer cached. */
+  revertEdit(): boolean {
+    const result = this.undoCache.revertEdit(this.layers);
+    if (result !== null) this.setLayers(result);
+    return result !== null;
+  }
+
+  /** Returns the region that Fill would paint. The caller disposes its image. */
+  findFillRegion(point: Point, gapTolerance: number): ImagePatch | null {
+    return this.regionFinder.findRegion(this.layers.images.strokes, point, gapTolerance);
+  }
+
+  dispose(): void {
+    this.undoCache.dispose();
+    releaseLayers(this.layers);
+  }
+
+  private setLayers({ layers, changedBounds }: EditResult): void {
+    const previous = this.layers;
+    if (changedBounds !== null && layers.images.strokes !== previous.images.strokes) {
+      this.regionFinder.invalidate(changedBounds);
+    }
+    this.currentLayers = retainLayers(layers);
+    releaseLayers(previous);
+  }
+}

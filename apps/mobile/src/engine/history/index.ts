@@ -1,0 +1,2 @@
+export { EditHistory, MIN_UNDO_DEPTH } from './EditHistory';
+export { LayerEditor } from './LayerEditor';

@@ -1,0 +1,50 @@
+import { FilterMode, MipmapMode, type SkCanvas, type SkImage, type SkPicture } from '@shopify/react-native-skia';
+
+import type { Size } from '@/engine/geometry';
+import { createPaint, drawPaper, recordPicture, renderImage, withDisposables } from '@/engine/raster';
+import { drawTextItem } from '@/engine/text';
+
+import { LAYER_KINDS, type LayerKind, type Layers } from './layers';
+
+type FlattenOptions = {
+  hasPaper: boolean;
+  /** The size of the output. Defaults to the page size. */
+  size?: Size;
+};
+
+/** Draws one layer in page coordinates, unless it is hidden. */
+export function drawLayer(canvas: SkCanvas, layers: Layers, kind: LayerKind, mipmapMode = MipmapMode.None): void {
+  if (!layers.visibility[kind]) return;
+  if (kind === 'text') {
+    layers.textItems.forEach(item => drawTextItem(canvas, item));
+    return;
+  }
+  const image = layers.images[kind];
+  if (image === null) return;
+  const opacity = kind === 'background' ? layers.backgroundOpacity : 1;
+  withDisposables(track =>
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, mipmapMode, track(createPaint({ opacity }))),
+  );
+}
+
+/** Draws the visible layers in page coordinates, without paper. */
+export function drawLayers(canvas: SkCanvas, layers: Layers, mipmapMode = MipmapMode.None): void {
+  LAYER_KINDS.forEach(kind => drawLayer(canvas, layers, kind, mipmapMode));
+}
+
+function drawPage(canvas: SkCanvas, layers: Layers, { hasPaper, size = layers.size }: FlattenOptions): void {
+  if (hasPaper) drawPaper(canvas);
+  canvas.scale(size.width / layers.size.width, size.height / layers.size.height);
+  // Below half size, linear sampling alone skips pixels and breaks up thin lines.
+  drawLayers(canvas, layers, size.width < layers.size.width / 2 ? MipmapMode.Linear : MipmapMode.None);
+}
+
+/** Records the visible layers into a picture, which the caller disposes. */
+export function recordLayers(layers: Layers, options: FlattenOptions): SkPicture {
+  return recordPicture(options.size ?? layers.size, canvas => drawPage(canvas, layers, options));
+}
+
+/** Renders the visible layers into one image, which the caller disposes. */
+export function flattenLayers(layers: Layers, options: FlattenOptions): SkImage {
+  return renderImage(options.size ?? layers.size, canvas => drawPage(canvas, layers, options));
+}

@@ -1,0 +1,16 @@
+export { drawLayer, drawLayers, flattenLayers, recordLayers } from './drawLayers';
+export { applyPatch, createReversePatch, disposePatch, type LayerPatch } from './layerPatch';
+export {
+  BACKGROUND_KINDS,
+  changeLayers,
+  createEmptyLayers,
+  LAYER_KINDS,
+  RASTER_LAYER_KINDS,
+  type LayerChanges,
+  type LayerImages,
+  type LayerKind,
+  type Layers,
+  type RasterLayerKind,
+} from './layers';
+export { paintLayer } from './paintLayer';
+export { releaseLayers, retainLayers, withRetainedLayers } from './referenceCount';
