@@ -12,7 +12,7 @@ export class EditHistory {
   private undoneEntries: HistoryEntry[] = [];
 
   /** `startPosition` identifies the oldest page that undo can reach. */
-  constructor(private startPosition: number) {}
+  constructor(public startPosition: number) {}
 
   /** Identifies the current page. */
   get position(): number {

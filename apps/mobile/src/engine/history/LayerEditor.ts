@@ -24,25 +24,40 @@ export class LayerEditor {
     this.undoCache = new UndoCache(layers.size);
   }
 
+  /** Returns an editor whose page is `layers` with `edits` applied. */
+  static async replayEdits(layers: Layers, edits: Edit[], readImageFile: ImageFileReader): Promise<LayerEditor> {
+    const editor = new LayerEditor(layers, readImageFile);
+    let sliceStartMs = Date.now();
+    try {
+      for (const edit of edits) {
+        if (Date.now() - sliceStartMs > REPLAY_TIME_SLICE_MS) {
+          await new Promise(resolve => setTimeout(resolve, 0));
+          sliceStartMs = Date.now();
+        }
+        editor.replayEdit(edit);
+      }
+    } catch (error) {
+      editor.dispose();
+      throw error;
+    }
+    return editor;
+  }
+
   get layers(): Layers {
     return this.currentLayers;
   }
 
-  applyEdit(edit: Edit): void {
-    const result = applyEdit(this.layers, edit, { regionFinder: this.regionFinder, readImageFile: this.readImageFile });
-    this.undoCache.recordEdit(this.layers, result);
-    this.setLayers(result);
+  /** Applies a new edit. Returns false, and adds no undo step, when the edit has no effect. */
+  applyEdit(edit: Edit): boolean {
+    const result = this.renderEdit(edit);
+    if (result.layers === this.layers) return false;
+    this.addUndoStep(result);
+    return true;
   }
 
-  async replayEdits(edits: readonly Edit[]): Promise<void> {
-    let sliceStartMs = Date.now();
-    for (const edit of edits) {
-      if (Date.now() - sliceStartMs > REPLAY_TIME_SLICE_MS) {
-        await new Promise(resolve => setTimeout(resolve, 0));
-        sliceStartMs = Date.now();
-      }
-      this.applyEdit(edit);
-    }
+  /** Applies an edit from the history, which always counts as an undo step. */
+  replayEdit(edit: Edit): void {
+    this.addUndoStep(this.renderEdit(edit));
   }
 
   /** Reverts the last applied edit. Returns false, and changes nothing, when that edit is no longer cached. */
@@ -60,6 +75,15 @@ export class LayerEditor {
   dispose(): void {
     this.undoCache.dispose();
     releaseLayers(this.layers);
+  }
+
+  private renderEdit(edit: Edit): EditResult {
+    return applyEdit(this.layers, edit, { regionFinder: this.regionFinder, readImageFile: this.readImageFile });
+  }
+
+  private addUndoStep(result: EditResult): void {
+    this.undoCache.recordEdit(this.layers, result);
+    this.setLayers(result);
   }
 
   private setLayers({ layers, changedBounds }: EditResult): void {

@@ -1,6 +1,13 @@
 import type { EditResult } from '@/engine/edits';
 import type { Size } from '@/engine/geometry';
-import { applyPatch, changeLayers, createReversePatch, disposePatch, type LayerPatch, type Layers } from '@/engine/layers';
+import {
+  applyPatch,
+  changeLayers,
+  createReversePatch,
+  disposePatch,
+  type LayerPatch,
+  type Layers,
+} from '@/engine/layers';
 import { BYTES_PER_PIXEL } from '@/engine/raster';
 
 import { MIN_UNDO_DEPTH } from './EditHistory';

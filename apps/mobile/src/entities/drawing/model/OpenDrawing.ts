@@ -1,0 +1,145 @@
+import { changeLayers, retainLayers, withRetainedLayers, type LayerChanges, type Layers } from '@/engine/layers';
+
+import { addCheckpoint, findNearestCheckpoint } from '../lib/checkpoints';
+import { ImageFiles } from '../lib/ImageFiles';
+import { ManifestFile } from '../lib/ManifestFile';
+import type { DrawingDirectory } from '../lib/paths';
+import { getCurrentRound, getRound, moveEditsToChildRound, setCurrentRound, writeRound } from '../lib/rounds';
+import type { Manifest, Round, RoundSource } from './records';
+import { RoundEditor, type RoundFiles } from './RoundEditor';
+
+export type NewRound = { source: RoundSource; prompt?: string | null; changes: LayerChanges };
+
+/**
+ * A drawing's manifest and its open current round. Each operation writes new files and then commits the manifest, so
+ * one that fails or is interrupted changes nothing. Operations must not overlap; `DrawingSession` queues them.
+ */
+export class OpenDrawing {
+  private constructor(
+    readonly files: RoundFiles,
+    readonly manifestFile: ManifestFile,
+    private roundEditor: RoundEditor,
+  ) {}
+
+  static async open(directory: DrawingDirectory): Promise<OpenDrawing> {
+    const manifestFile = ManifestFile.read(directory);
+    const files = { directory, imageFiles: new ImageFiles(directory, manifestFile.manifest.drawing) };
+    const editor = await openAsCurrentRound(files, manifestFile, manifestFile.manifest);
+    return new OpenDrawing(files, manifestFile, editor);
+  }
+
+  get editor(): RoundEditor {
+    return this.roundEditor;
+  }
+
+  get manifest(): Manifest {
+    return this.manifestFile.manifest;
+  }
+
+  get round(): Round {
+    return getCurrentRound(this.manifest);
+  }
+
+  /** Whether the current round has changed since its latest child was made. */
+  get hasEditsAfterBranchPoint(): boolean {
+    const { branchPoint } = this.round;
+    return branchPoint !== null && branchPoint.checkpoint.position !== this.editor.history.position;
+  }
+
+  get isThumbnailCurrent(): boolean {
+    return this.round.imagePosition === this.editor.history.position;
+  }
+
+  countEditsAfterCheckpoint(): number {
+    const { history } = this.editor;
+    return history.listEditsAfter(findNearestCheckpoint(this.round, history).position).length;
+  }
+
+  /**
+   * Writes the queued journal records, a thumbnail unless it is current, and a checkpoint when at least
+   * `checkpointEditCount` edits follow the nearest one. The user can go on editing meanwhile.
+   */
+  async saveRound(checkpointEditCount = 1): Promise<void> {
+    this.editor.journal.flush();
+    if (!this.isThumbnailCurrent) await this.saveThumbnail();
+    if (this.countEditsAfterCheckpoint() >= checkpointEditCount) await this.saveCheckpoint();
+  }
+
+  async addRound({ source, prompt = null, changes }: NewRound): Promise<void> {
+    await this.saveRound();
+    const { round, manifest } = this;
+    const layers = changeLayers(this.editor.layers, changes);
+    const origin = { drawingId: round.drawingId, parentRoundId: round.id, index: manifest.rounds.length + 1 };
+    const child = await writeRound(this.files.imageFiles, layers, { ...origin, source, prompt });
+    const branchPoint = { checkpoint: findNearestCheckpoint(round, this.editor.history), imagePath: round.imagePath };
+    const branchedManifest = setCurrentRound(manifest, { ...round, branchPoint });
+    this.manifestFile.commit(setCurrentRound(branchedManifest, child, child.createdAt));
+    this.replaceEditor(RoundEditor.create(this.files, child, layers));
+  }
+
+  async selectRound(roundId: string): Promise<void> {
+    if (roundId === this.round.id) return;
+    await this.saveRound();
+    const manifest = setCurrentRound(this.manifest, getRound(this.manifest, roundId), new Date().toISOString());
+    this.replaceEditor(await openAsCurrentRound(this.files, this.manifestFile, manifest, this.editor.layers));
+  }
+
+  async moveEditsToChildRound(): Promise<void> {
+    if (!this.hasEditsAfterBranchPoint) return;
+    await this.saveRound();
+    this.manifestFile.commit(moveEditsToChildRound(this.manifest));
+  }
+
+  /** Returns the latest page of any round. The caller releases it. */
+  async loadRoundLayers(roundId: string): Promise<Layers> {
+    return withRetainedLayers(this.editor.layers, async currentLayers => {
+      const { editor } = await RoundEditor.open(this.files, getRound(this.manifest, roundId), currentLayers);
+      const layers = retainLayers(editor.layers);
+      editor.dispose();
+      return layers;
+    });
+  }
+
+  private async saveThumbnail(): Promise<void> {
+    const { history, journal, layers } = this.editor;
+    const imagePosition = history.position;
+    const imagePath = await this.files.imageFiles.writeThumbnail(layers);
+    const round = { ...this.round, imagePath, imagePosition };
+    this.manifestFile.commit(setCurrentRound(this.manifest, round, journal.lastChangedAt ?? undefined));
+  }
+
+  private async saveCheckpoint(): Promise<void> {
+    const { history, journal } = this.editor;
+    // A checkpoint must not hold an edit that the journal on disk lacks.
+    journal.flush();
+    const checkpoint = await withRetainedLayers(this.editor.layers, layers =>
+      this.files.imageFiles.writeCheckpoint(layers, this.round.id, history.position),
+    );
+    const round = addCheckpoint(this.round, checkpoint, history);
+    // Before the commit, because a write that reports a failure can still have reached the disk.
+    history.truncateBefore(round.historyStartPosition);
+    this.manifestFile.commit(setCurrentRound(this.manifest, round));
+  }
+
+  private replaceEditor(editor: RoundEditor): void {
+    this.roundEditor.dispose();
+    this.roundEditor = editor;
+  }
+}
+
+/** Opens the current round of `manifest`. Commits when `manifest` is new or the round had to be repaired. */
+async function openAsCurrentRound(
+  files: RoundFiles,
+  manifestFile: ManifestFile,
+  manifest: Manifest,
+  loadedLayers?: Layers,
+): Promise<RoundEditor> {
+  const { round, editor } = await RoundEditor.open(files, getCurrentRound(manifest), loadedLayers);
+  try {
+    if (round !== getCurrentRound(manifestFile.manifest)) manifestFile.commit(setCurrentRound(manifest, round));
+  } catch (error) {
+    editor.dispose();
+    throw error;
+  }
+  return editor;
+}
