@@ -46,7 +46,7 @@ export class Journal {
     const records: JournalRecord[] = [];
     for (const line of this.readLines(getSegmentIndex(startPosition))) {
       // A failed append leaves a torn line, or a complete one that its retry then repeats.
-      const content = line === '' ? undefined : parseJson(line);
+      const content = parseJson(line);
       if (content === undefined) continue;
       const header = headerSchema.parse(content);
       if (header.position <= this.lastPosition) continue;
@@ -105,6 +105,15 @@ export class Journal {
       .map(name => parseInt(name, 10))
       .filter(segmentIndex => segmentIndex >= firstSegmentIndex)
       .sort((first, second) => first - second)
-      .flatMap(segmentIndex => fileStore.readText(this.getSegmentPath(segmentIndex)).split('\n'));
+      .flatMap(segmentIndex => this.readSegmentLines(this.getSegmentPath(segmentIndex)));
+  }
+
+  private readSegmentLines(path: string): string[] {
+    const [prefix = '', ...lines] = this.directory.fileStore.readText(path).split('\n');
+    // Every append starts with a line break. Only the zero bytes that a power loss can leave may come before the first.
+    if (prefix.replaceAll('\0', '') !== '') {
+      throw new Error(`${path} is not a journal segment`);
+    }
+    return lines;
   }
 }

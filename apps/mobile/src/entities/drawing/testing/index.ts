@@ -1,0 +1,18 @@
+export { trackSkiaMemory } from './skiaMemory';
+export {
+  createSolidImage,
+  createStrokeEdit,
+  createTestStroke,
+  keepFilledRound,
+  pasteRectangle,
+  TEST_PAGE_SIZE,
+} from './testEdits';
+export {
+  drawWithPauses,
+  hashPage,
+  hashReopenedPage,
+  hashRounds,
+  launchLibrary,
+  openNewDrawing,
+  openSession,
+} from './testLibrary';

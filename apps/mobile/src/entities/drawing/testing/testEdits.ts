@@ -1,0 +1,42 @@
+import { Skia } from '@shopify/react-native-skia';
+
+import { renderImage } from '@/engine/raster';
+
+export const TEST_PAGE_SIZE = { width: 64, height: 48 };
+
+/** Each `index` gives a translucent stroke of another place and color, so every stroke changes the pixels. */
+export function createTestStroke(index, style = {}) {
+  const x = (index * 13) % TEST_PAGE_SIZE.width;
+  const y = (index * 29) % TEST_PAGE_SIZE.height;
+  const color = `#${((index * 0x3779b1) % 0x1000000).toString(16).padStart(6, '0')}`;
+  const points = [
+    [x, y, 0.4],
+    [32, 24, 0.8],
+    [TEST_PAGE_SIZE.width - y, x, 0.6],
+  ];
+  return { brush: 'pen', color, size: 6, opacity: 0.7, seed: index, points, ...style };
+}
+
+export function createStrokeEdit(index) {
+  return { type: 'stroke', stroke: createTestStroke(index) };
+}
+
+export function createSolidImage(color, size = TEST_PAGE_SIZE) {
+  return renderImage(size, canvas => canvas.drawColor(Skia.Color(color)));
+}
+
+export async function pasteRectangle(session, color = '#2080C0A0') {
+  const bounds = { x: 8, y: 6, width: 20, height: 12 };
+  const image = createSolidImage(color, bounds);
+  await session.commitPaste({ bounds, images: { fill: image, strokes: image } });
+  image.dispose();
+}
+
+/** Keeps a round as an AI result does, with a new `fill` layer. */
+export function keepFilledRound(session, color = '#FFD23F') {
+  return session.keepRound({
+    source: 'aiAdd',
+    prompt: 'a sun',
+    changes: { images: { fill: createSolidImage(color) } },
+  });
+}
