@@ -2,6 +2,7 @@ import type { CanvasKit } from 'canvaskit-wasm';
 import { BackHandler, TextInput } from 'react-native';
 
 import { installCanvasKit } from '../skia/installCanvasKit';
+import { disposeReplacedPictures } from './disposeReplacedPictures';
 
 /** Defined by the script tag in public/index.html. */
 declare const CanvasKitInit: () => Promise<CanvasKit>;
@@ -13,4 +14,8 @@ export async function prepareBrowser(): Promise<void> {
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
   // A browser has no hardware back button, and react-native-web logs an error for each listener.
   BackHandler.addEventListener = () => ({ remove: () => {} });
+  // Skia's web view declares its sRGB pixels as Display P3, which oversaturates them.
+  Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', { set: () => {} });
+  await import('@shopify/react-native-skia');
+  disposeReplacedPictures();
 }

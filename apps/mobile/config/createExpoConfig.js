@@ -3,6 +3,7 @@ const privacyManifests = require('./privacyManifest.json');
 
 const APPLICATION_ID = 'com.scribloop.app';
 const BACKGROUND_COLOR = '#17141F';
+const SURFACE_COLOR = '#231E30';
 const PICK_PHOTO_PURPOSE = 'Scribloop opens the photo you choose so that you can trace it or draw on it.';
 const SAVE_PHOTO_PURPOSE = 'Scribloop saves your drawing to your photo library.';
 
@@ -27,7 +28,11 @@ function createExpoConfig(appDirectory) {
     },
     android: {
       package: APPLICATION_ID,
-      adaptiveIcon: { foregroundImage: `${assetsDirectory}/adaptive-icon.png`, backgroundColor: BACKGROUND_COLOR },
+      adaptiveIcon: {
+        foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
+        monochromeImage: `${assetsDirectory}/adaptive-icon-monochrome.png`,
+        backgroundColor: SURFACE_COLOR,
+      },
       blockedPermissions: [
         'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
         'android.permission.SYSTEM_ALERT_WINDOW',
@@ -47,7 +52,7 @@ function createExpoConfig(appDirectory) {
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       [
         'expo-splash-screen',
-        { image: `${assetsDirectory}/splash.png`, imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
+        { image: `${assetsDirectory}/splash-icon.png`, imageWidth: 192, backgroundColor: BACKGROUND_COLOR },
       ],
       `${appDirectory}/config/withAndroidBackupRules`,
     ],

@@ -3,21 +3,32 @@ import path from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
+import { registerTestPageFont } from '@/engine/text/testing';
 import { ServicesContext } from '@/shared/services';
 
 import { createTestDevice } from './createTestDevice';
 import { resetStores } from './storeRegistry';
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../app');
+const PHONE_SIZE = { width: 390, height: 844 };
+
+registerTestPageFont();
 
 /** Runs the timers of the next `durationMs`, and the promises that they resolve. */
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+export function resizeWindow(size) {
+  const metrics = { ...size, scale: 2, fontScale: 1 };
+  act(() => Dimensions.set({ window: metrics, screen: metrics }));
+}
+
 /** Launches the whole app at `url`, with fake timers. Returns the device that it runs on. */
-export async function renderApp({ url = '/', device = createTestDevice() } = {}) {
+export async function renderApp({ url = '/', device = createTestDevice(), windowSize = PHONE_SIZE } = {}) {
+  resizeWindow(windowSize);
   renderRouter(ROUTES_DIRECTORY, {
     initialUrl: url,
     wrapper: ({ children }) => <ServicesContext value={device.services}>{children}</ServicesContext>,

@@ -7,6 +7,8 @@ import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { DrawingLibraryProvider } from '@/entities/drawing';
+import { usePageFont } from '@/features/text';
 import { colors, FONT_ASSETS, theme } from '@/shared/config';
 import { OverlayHost } from '@/shared/ui';
 
@@ -16,7 +18,8 @@ const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: co
 
 export function AppShell(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const isReady = areFontsLoaded || fontError !== null;
+  const isPageFontLoaded = usePageFont();
+  const isReady = (areFontsLoaded || fontError !== null) && isPageFontLoaded;
 
   useEffect(() => {
     if (isReady) {
@@ -32,10 +35,12 @@ export function AppShell(): ReactElement | null {
       <KeyboardProvider>
         <DripsyProvider theme={theme}>
           <ServerProvider>
-            <StatusBar style="light" />
-            <OverlayHost>
-              <Stack screenOptions={SCREEN_OPTIONS} />
-            </OverlayHost>
+            <DrawingLibraryProvider>
+              <StatusBar style="light" />
+              <OverlayHost>
+                <Stack screenOptions={SCREEN_OPTIONS} />
+              </OverlayHost>
+            </DrawingLibraryProvider>
           </ServerProvider>
         </DripsyProvider>
       </KeyboardProvider>
