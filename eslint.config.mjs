@@ -8,7 +8,7 @@ import typescript from 'typescript-eslint';
 const LAYERS = ['bootstrap', 'widgets', 'features', 'entities', 'engine', 'shared'];
 /** Layers whose slices do not import each other. */
 const ISOLATED_LAYERS = ['widgets', 'features'];
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'apps/mobile/test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.{test,bench}.{ts,tsx}', '**/testing/**', 'apps/mobile/test/**', 'e2e/**'];
 
 const PRODUCT_IMPORT_PATTERNS = [
   { regex: '^@/[^/]+/[^/]+/', message: 'Import another slice through its index.ts.' },
