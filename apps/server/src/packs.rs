@@ -1,5 +1,6 @@
 //! The credit packs on sale.
 
+use clap::Args;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
@@ -35,5 +36,65 @@ impl PackId {
             Self::Credits50 => 50,
             Self::Credits150 => 150,
         }
+    }
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct Pack {
+    id: PackId,
+    credits: i32,
+    /// In major units, such as 1.99.
+    price: f64,
+    /// ISO 4217 code.
+    currency: String,
+}
+
+// The app shows these prices only when the store reports none of its own.
+#[derive(Args)]
+pub struct PriceConfig {
+    /// Price of 10 credits
+    #[arg(long, env = "PACK_10_PRICE", default_value_t = 1.99, value_parser = parse_price)]
+    pack_10_price: f64,
+
+    /// Price of 50 credits
+    #[arg(long, env = "PACK_50_PRICE", default_value_t = 7.99, value_parser = parse_price)]
+    pack_50_price: f64,
+
+    /// Price of 150 credits
+    #[arg(long, env = "PACK_150_PRICE", default_value_t = 19.99, value_parser = parse_price)]
+    pack_150_price: f64,
+
+    /// ISO 4217 code of the prices
+    #[arg(long, env = "PACK_CURRENCY", default_value = "USD", value_parser = parse_currency)]
+    pack_currency: String,
+}
+
+impl PriceConfig {
+    pub(crate) fn list_packs(&self) -> [Pack; 3] {
+        PackId::ALL.map(|id| Pack {
+            id,
+            credits: id.credits(),
+            price: match id {
+                PackId::Credits10 => self.pack_10_price,
+                PackId::Credits50 => self.pack_50_price,
+                PackId::Credits150 => self.pack_150_price,
+            },
+            currency: self.pack_currency.clone(),
+        })
+    }
+}
+
+fn parse_price(text: &str) -> Result<f64, &'static str> {
+    match text.parse::<f64>() {
+        Ok(price) if price.is_finite() && price > 0.0 => Ok(price),
+        _ => Err("expected a positive number such as 1.99"),
+    }
+}
+
+fn parse_currency(text: &str) -> Result<String, &'static str> {
+    if text.len() == 3 && text.bytes().all(|byte| byte.is_ascii_uppercase()) {
+        Ok(text.to_owned())
+    } else {
+        Err("expected an ISO 4217 code such as USD")
     }
 }
