@@ -1,10 +1,31 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 
+import { limitSize } from '@/engine/geometry';
 import type { PhotoLibrary, PhotoPicker, Sharing } from '@/shared/services';
+
+async function writeUprightPng(uri: string, maxSideLength: number): Promise<File> {
+  const context = ImageManipulator.manipulate(uri);
+  let image: ImageRef | undefined;
+  try {
+    image = await context.renderAsync();
+    const { width, height } = image;
+    if (Math.max(width, height) > maxSideLength) {
+      // Both sides are given, because Android rounds a derived side down, which can make it 0.
+      const resizedImage = await context.resize(limitSize({ width, height }, maxSideLength)).renderAsync();
+      image.release();
+      image = resizedImage;
+    }
+    return new File((await image.saveAsync({ format: SaveFormat.PNG })).uri);
+  } finally {
+    // A 48 MP bitmap takes 195 MB, too much to leave until garbage collection.
+    image?.release();
+    context.release();
+  }
+}
 
 export const devicePhotoPicker: PhotoPicker = {
   async pickPhoto() {
@@ -20,16 +41,12 @@ export const devicePhotoPicker: PhotoPicker = {
     return { status: 'picked', photo: { uri: asset.uri, fileName: asset.fileName ?? null } };
   },
   async convertToPng(photo, maxSideLength) {
-    const context = ImageManipulator.manipulate(photo.uri);
-    const { width, height } = await context.renderAsync();
-    if (Math.max(width, height) > maxSideLength) {
-      context.resize(width >= height ? { width: maxSideLength } : { height: maxSideLength });
+    const file = await writeUprightPng(photo.uri, maxSideLength);
+    try {
+      return await file.bytes();
+    } finally {
+      file.delete();
     }
-    const image = await context.renderAsync();
-    const file = new File((await image.saveAsync({ format: SaveFormat.PNG })).uri);
-    const bytes = await file.bytes();
-    file.delete();
-    return bytes;
   },
 };
 
