@@ -1,0 +1,3 @@
+export { drawTransparencyGrid } from './lib/drawTransparencyGrid';
+export { useExportCleanup } from './model/useExportCleanup';
+export { ExportSheet } from './ui/ExportSheet';
