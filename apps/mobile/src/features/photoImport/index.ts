@@ -1,0 +1,2 @@
+export { usePhotoImport } from './model/usePhotoImport';
+export { usePhotoPicker } from './model/usePhotoPicker';
