@@ -1,4 +1,5 @@
 export { MAX_PAGE_SIDE, MAX_TITLE_LENGTH } from './config/limits';
+export { parseJson } from './lib/parseJson';
 export { getCurrentRound } from './lib/rounds';
 export type { DrawingSummary } from './model/DrawingCatalog';
 export { DrawingLibrary } from './model/DrawingLibrary';
