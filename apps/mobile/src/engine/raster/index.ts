@@ -10,5 +10,6 @@ export {
   readPixels,
   type ImagePatch,
 } from './image';
+export { Pipeline } from './Pipeline';
 export { createSurface, recordPicture, renderImage, renderImageAsync, type DrawCallback } from './render';
-export { compileShader } from './shader';
+export { compileShader, SKSL_PRELUDE } from './shader';

@@ -1,0 +1,2 @@
+export { findMainColors, type Rgb } from './mainColors';
+export { separateLines } from './separateLines';

@@ -1,0 +1,89 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import { scaleSize } from '@/engine/geometry';
+import { getImageSize, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
+
+import { closeImage } from './closing';
+
+/** In pixels of the half-size image. The far blur spans the thickest line. */
+const NEAR_SIGMA = 1.5;
+const FAR_SIGMA = 7;
+
+/** A line is clearly darker than its surroundings, and either thin or as dark as ink. A brown ear is neither. */
+const LINE_MASK_SKSL = `${SKSL_PRELUDE}
+  uniform shader picture, thinClosing, thickClosing;
+
+  const float MIN_THIN_CONTRAST = 0.18;
+  const float MIN_THICK_CONTRAST = 0.5;
+  const float MAX_INK_BRIGHTNESS = 0.3;
+
+  float getContrast(float3 color, float3 surroundings) {
+    return getMaxChannel((surroundings - color) / max(surroundings, 0.3));
+  }
+
+  half4 main(float2 position) {
+    float3 color = picture.eval(position).rgb;
+    if (getContrast(color, thinClosing.eval(position).rgb) > MIN_THIN_CONTRAST) return half4(1);
+    if (getMaxChannel(color) > MAX_INK_BRIGHTNESS) return half4(0);
+    return half4(step(MIN_THICK_CONTRAST, getContrast(color, thickClosing.eval(position).rgb)));
+  }
+`;
+
+/** The blurred line mask passes this density on a line and its antialiased edge, but not on a speck of grain. */
+const LINE_DENSITY_SKSL = 'const float LINE_DENSITY = 0.2;';
+
+const KNOWN_COLORS_SKSL = `${LINE_DENSITY_SKSL}
+  uniform shader picture, lineDensity;
+
+  half4 main(float2 position) {
+    return picture.eval(position) * step(lineDensity.eval(position).a, LINE_DENSITY);
+  }
+`;
+
+/** Inpaints by normalized convolution. The near blur wins, so the color of each side reaches under the line. */
+const INPAINT_SKSL = `${LINE_DENSITY_SKSL}
+  uniform shader lineDensity, nearColors, farColors;
+
+  const float FAR_WEIGHT = 0.01;
+
+  half4 main(float2 position) {
+    if (lineDensity.eval(position).a <= LINE_DENSITY) return half4(0);
+    return unpremul(nearColors.eval(position) + FAR_WEIGHT * farColors.eval(position)).rgb1;
+  }
+`;
+
+/** A difference of a few levels is the error of the inpainting, not a part of the line. */
+const LIGHTEN_SKSL = `${SKSL_PRELUDE}
+  uniform shader picture, inpainted;
+
+  half4 main(float2 position) {
+    float3 color = picture.eval(position).rgb;
+    float4 cover = inpainted.eval(position);
+    float3 gain = max(cover.rgb - cover.a * color, 0);
+    return half4(color + gain * step(8 * LEVEL, getMaxChannel(gain)), 1);
+  }
+`;
+
+async function renderLineDensity(pipeline: Pipeline, picture: SkImage): Promise<SkImage> {
+  const size = getImageSize(picture);
+  const halved = await pipeline.resizeImage(picture, scaleSize(size, 1 / 2));
+  const quartered = await pipeline.resizeImage(halved, scaleSize(size, 1 / 4));
+  const inputs = [picture, await closeImage(pipeline, halved), await closeImage(pipeline, quartered)];
+  return pipeline.blurImage(await pipeline.renderShader(size, { source: LINE_MASK_SKSL, inputs }), 1);
+}
+
+/**
+ * Returns the opaque `picture` with each line painted over in the colors beside it. No pixel gets darker.
+ * After scaling by `analysisScale`, a line is up to about 12 px wide, or 24 px if it is nearly black.
+ */
+export function removeLines(pipeline: Pipeline, picture: SkImage, analysisScale: number): Promise<SkImage> {
+  return pipeline.runStage(async stage => {
+    const size = scaleSize(getImageSize(picture), analysisScale / 2);
+    const reduced = await stage.resizeImage(picture, size);
+    const density = await renderLineDensity(stage, reduced);
+    const known = await stage.renderShader(size, { source: KNOWN_COLORS_SKSL, inputs: [reduced, density] });
+    const inputs = [density, await stage.blurImage(known, NEAR_SIGMA), await stage.blurImage(known, FAR_SIGMA)];
+    const inpainted = await stage.renderShader(size, { source: INPAINT_SKSL, inputs });
+    return stage.renderShader(getImageSize(picture), { source: LIGHTEN_SKSL, inputs: [picture, inpainted] });
+  });
+}

@@ -1,0 +1,83 @@
+import { BlendMode, Skia, TileMode, type SkImage } from '@shopify/react-native-skia';
+
+import { createRect, type Rect, type Size } from '@/engine/geometry';
+import type { BackgroundWork } from '@/shared/services';
+
+import { withDisposables } from './disposalScope';
+import { drawImageAt, drawImageScaled } from './draw';
+import { getImageSize } from './image';
+import { renderImageAsync, type DrawCallback } from './render';
+import { drawShader, type ShaderCall } from './shader';
+
+/** A sequence of image passes that run off the JavaScript thread. It owns every image that it returns. */
+export class Pipeline {
+  private readonly backgroundWork: BackgroundWork;
+  private readonly images = new Set<SkImage>();
+
+  private constructor(backgroundWork: BackgroundWork) {
+    this.backgroundWork = backgroundWork;
+  }
+
+  /** Runs `action`, then disposes the images of its pipeline that it did not detach, also when it rejects. */
+  static async run<Result>(
+    backgroundWork: BackgroundWork,
+    action: (pipeline: Pipeline) => Promise<Result>,
+  ): Promise<Result> {
+    const pipeline = new Pipeline(backgroundWork);
+    try {
+      return await action(pipeline);
+    } finally {
+      pipeline.images.forEach(image => image.dispose());
+    }
+  }
+
+  /** Runs `action` in a nested pipeline, so that its intermediate images are freed as soon as it has a result. */
+  async runStage(action: (stage: Pipeline) => Promise<SkImage>): Promise<SkImage> {
+    const result = await Pipeline.run(this.backgroundWork, async stage => stage.detachImage(await action(stage)));
+    return this.trackImage(result);
+  }
+
+  /** Takes ownership of `image`. */
+  trackImage(image: SkImage): SkImage {
+    this.images.add(image);
+    return image;
+  }
+
+  /** Passes ownership of `image` to the caller. Call it after the last step that can fail. */
+  detachImage(image: SkImage): SkImage {
+    this.images.delete(image);
+    return image;
+  }
+
+  async renderImage(size: Size, draw: DrawCallback): Promise<SkImage> {
+    return this.trackImage(await renderImageAsync(this.backgroundWork, size, draw));
+  }
+
+  /** Renders the part `bounds` of what `draw` draws. */
+  renderRect(bounds: Rect, draw: DrawCallback): Promise<SkImage> {
+    return this.renderImage(bounds, canvas => {
+      canvas.translate(-bounds.x, -bounds.y);
+      draw(canvas);
+    });
+  }
+
+  renderShader(size: Size, call: ShaderCall): Promise<SkImage> {
+    return this.renderImage(size, canvas => drawShader(canvas, size, call));
+  }
+
+  resizeImage(image: SkImage, size: Size): Promise<SkImage> {
+    return this.renderImage(size, canvas =>
+      drawImageScaled(canvas, image, createRect(size), { blendMode: BlendMode.Src }),
+    );
+  }
+
+  /** By default the result fades out toward its border, which is twice as fast as `TileMode.Clamp`. */
+  blurImage(image: SkImage, sigma: number, tileMode: TileMode = TileMode.Decal): Promise<SkImage> {
+    return this.renderImage(getImageSize(image), canvas =>
+      withDisposables(track => {
+        const imageFilter = track(Skia.ImageFilter.MakeBlur(sigma, sigma, tileMode));
+        drawImageAt(canvas, image, { x: 0, y: 0 }, { imageFilter });
+      }),
+    );
+  }
+}

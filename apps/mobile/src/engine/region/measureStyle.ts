@@ -1,0 +1,87 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import { createRect, limitSize, roundRectOutward, type Polygon, type Rect } from '@/engine/geometry';
+import type { Layers } from '@/engine/layers';
+import { findMainColors, type Rgb } from '@/engine/lines';
+import { drawImageScaled, getImageSize, readPixels, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
+
+import { getLassoBounds } from './lasso';
+import { measureLineWidth } from './lineWidth';
+import { convertRect, getUploadScale } from './uploadSpace';
+
+/** `lineWidth` is in upload pixels. `palette` holds `#RRGGBB` colors, the most used first. */
+export type StyleHints = { lineWidth: number | null; palette: string[] };
+
+/** How far around the lasso the style is measured, in upload pixels. */
+const NEIGHBORHOOD_MARGIN = 160;
+const MAX_PALETTE_SIZE = 5;
+const PALETTE_SAMPLE_SIDE = 160;
+const MIN_COLOR_SHARE = 0.01;
+const PAPER_TOLERANCE = 12;
+
+function formatHexColor(color: Rgb): string {
+  return `#${color.map(channel => channel.toString(16).padStart(2, '0')).join('')}`.toUpperCase();
+}
+
+/** Samples `area` on a grid, leaving out paper and antialiasing: a color that lies between those of its neighbors. */
+const COLOR_SAMPLES_SKSL = `${SKSL_PRELUDE}
+  uniform shader picture;
+  uniform float4 area;
+  uniform float2 sampleCounts;
+
+  half4 main(float2 samplePosition) {
+    float2 position = floor(area.xy + area.zw * samplePosition / sampleCounts) + 0.5;
+    half4 color = picture.eval(position);
+    float3 left = picture.eval(position - float2(1, 0)).rgb - color.rgb;
+    float3 right = picture.eval(position + float2(1, 0)).rgb - color.rgb;
+    float3 above = picture.eval(position - float2(0, 1)).rgb - color.rgb;
+    float3 below = picture.eval(position + float2(0, 1)).rgb - color.rgb;
+    bool isMixed = min(dot(left, right), dot(above, below)) < -0.002;
+    return isMixed || getMaxChannel(1 - color.rgb) <= ${PAPER_TOLERANCE} * LEVEL ? half4(0) : color;
+  }
+`;
+
+async function measurePalette(pipeline: Pipeline, upload: SkImage, area: Rect): Promise<string[]> {
+  const size = limitSize(area, PALETTE_SAMPLE_SIDE);
+  const samples = await pipeline.renderShader(size, {
+    source: COLOR_SAMPLES_SKSL,
+    inputs: [[upload, createRect(getImageSize(upload))]],
+    uniforms: [area.x, area.y, area.width, area.height, size.width, size.height],
+  });
+  const clusters = findMainColors(readPixels(samples));
+  const totalCount = clusters.reduce((sum, { pixelCount }) => sum + pixelCount, 0);
+  return clusters
+    .filter(({ pixelCount }) => pixelCount >= MIN_COLOR_SHARE * totalCount)
+    .slice(0, MAX_PALETTE_SIZE)
+    .map(({ color }) => formatHexColor(color));
+}
+
+async function measureArea(pipeline: Pipeline, layers: Layers, upload: SkImage, area: Rect): Promise<StyleHints> {
+  const { strokes } = layers.images;
+  const uploadRect = createRect(getImageSize(upload));
+  const lines = strokes && (await pipeline.renderRect(area, canvas => drawImageScaled(canvas, strokes, uploadRect)));
+  return { lineWidth: lines && measureLineWidth(lines), palette: await measurePalette(pipeline, upload, area) };
+}
+
+/** Measures the lines and colors in and around `lasso`, or those of the whole page where that area has none. */
+export async function measureStyle(
+  pipeline: Pipeline,
+  layers: Layers,
+  upload: SkImage,
+  lasso: Polygon,
+): Promise<StyleHints> {
+  const uploadSize = getImageSize(upload);
+  const bounds = getLassoBounds(lasso, layers.size, NEIGHBORHOOD_MARGIN / getUploadScale(layers.size));
+  const near = await measureArea(
+    pipeline,
+    layers,
+    upload,
+    roundRectOutward(convertRect(bounds, layers.size, uploadSize)),
+  );
+  if (near.lineWidth !== null && near.palette.length > 0) return near;
+  const page = await measureArea(pipeline, layers, upload, createRect(uploadSize));
+  return {
+    lineWidth: near.lineWidth ?? page.lineWidth,
+    palette: near.palette.length > 0 ? near.palette : page.palette,
+  };
+}
