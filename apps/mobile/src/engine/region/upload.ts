@@ -10,7 +10,7 @@ import { drawUpload, runLayerPipeline } from './sourceLayers';
 import { getUploadSize } from './uploadSpace';
 
 /** The PNGs have the same size. The mask is white where the model may draw and black elsewhere. */
-type Upload = StyleHints & { imagePng: Uint8Array; maskPng: Uint8Array };
+export type Upload = StyleHints & { imagePng: Uint8Array; maskPng: Uint8Array };
 
 export function prepareUpload(layers: Layers, lasso: Polygon, backgroundWork: BackgroundWork): Promise<Upload> {
   return runLayerPipeline(layers, backgroundWork, async pipeline => {
