@@ -14,7 +14,12 @@ type TrackedPointer = { start: PointerInput; latest: PointerInput; hasMoved: boo
 type State =
   | { name: 'idle' }
   | { name: 'dragging'; pointer: TrackedPointer; drag: Drag | null }
-  | { name: 'multiTouch'; fingers: readonly [TrackedPointer, TrackedPointer]; startPair: PointPair; pinch: Pinch | null };
+  | {
+      name: 'multiTouch';
+      fingers: readonly [TrackedPointer, TrackedPointer];
+      startPair: PointPair;
+      pinch: Pinch | null;
+    };
 
 /** Decides whether the pointers on the screen are a drag, a pinch, a multi-finger tap or a resting hand. */
 export class TouchArbiter {
@@ -67,7 +72,9 @@ export class TouchArbiter {
       state.drag?.end({ isTap: !pointer.hasMoved });
     } else if (state.name === 'multiTouch') {
       this.cancelGesture();
-      const isTap = pointers.every(({ start, hasMoved }) => !hasMoved && input.timeMs - start.timeMs <= MAX_TAP_DURATION_MS);
+      const isTap = pointers.every(
+        ({ start, hasMoved }) => !hasMoved && input.timeMs - start.timeMs <= MAX_TAP_DURATION_MS,
+      );
       if (isTap) this.target.handleMultiFingerTap(pointers.length);
     }
   }

@@ -1,3 +1,4 @@
+export { drawRuler } from './drawRuler';
 export {
   createEdgeProjection,
   getRulerDegrees,

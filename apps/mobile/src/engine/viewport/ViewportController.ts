@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { clampValue, createRect, getRectCenter, type Point, type Rect, type Size } from '@/engine/geometry';
 
@@ -55,7 +56,7 @@ export class ViewportController {
   }
 
   setStage(stage: Rect): void {
-    this.publishViewport(stage);
+    if (!shallow(stage, this.store.getState().stage)) this.publishViewport(stage);
   }
 
   fitPage(): void {
@@ -63,10 +64,15 @@ export class ViewportController {
     this.publishViewport();
   }
 
-  /** Keeps `target.rect` visible until the target is cleared, which restores the previous view. */
-  setRevealTarget(target: RevealTarget | null): void {
+  /** Keeps `target.rect` visible until a pinch, or until the returned function restores the previous view. */
+  keepVisible(target: RevealTarget): () => void {
     this.revealTarget = target;
     this.publishViewport();
+    return () => {
+      if (this.revealTarget !== target) return;
+      this.revealTarget = null;
+      this.publishViewport();
+    };
   }
 
   beginPinch(startPair: PointPair): { update(pair: PointPair): void; end(): void } {

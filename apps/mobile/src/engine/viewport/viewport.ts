@@ -1,11 +1,4 @@
-import {
-  clampValue,
-  fitSizeInRect,
-  getBounds,
-  getRectCenter,
-  type Point,
-  type Rect,
-} from '@/engine/geometry';
+import { clampValue, fitSizeInRect, getBounds, getRectCenter, type Point, type Rect } from '@/engine/geometry';
 
 import { rotateVector } from './vector';
 
