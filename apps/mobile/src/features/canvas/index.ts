@@ -1,0 +1,14 @@
+export { createEditor } from './model/createEditor';
+export { selectColor, selectTool, useToolStore } from './model/toolStore';
+export { useSettledViewport } from './model/useSettledViewport';
+export { BrushRack } from './ui/BrushRack';
+export { CanvasStage } from './ui/CanvasStage';
+export { ColorSheet } from './ui/ColorSheet';
+export { ColorSwatches } from './ui/ColorSwatches';
+export { DrawingCanvas } from './ui/DrawingCanvas';
+export { LayerList } from './ui/LayerList';
+export { QuickSettings } from './ui/QuickSettings';
+export { SelectionBar } from './ui/SelectionBar';
+export { ToolBar } from './ui/ToolBar';
+export { ToolHint } from './ui/ToolHint';
+export { ToolOptionsSheet } from './ui/ToolOptionsSheet';

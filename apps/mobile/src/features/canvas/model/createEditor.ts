@@ -1,0 +1,82 @@
+import { CanvasEditor, type EditorEvent, type ToolSettings } from '@/engine/tools';
+import type { DrawingSession } from '@/entities/drawing';
+import { triggerHaptic } from '@/shared/lib';
+import { markHintSeen, showToast, updatePreferences, usePreferences } from '@/shared/model';
+
+import { addRecentColor, getStrokeStyle, selectColor, useToolStore } from './toolStore';
+
+/** Until this long after a stylus touch, a finger on the page is taken to be a resting hand. */
+const STYLUS_IDLE_TIMEOUT_MS = 60_000;
+
+/** Creates an editor that changes `session` with the chosen tool, unless `isReadOnly` returns true. */
+export function createEditor(session: DrawingSession, isReadOnly: () => boolean): CanvasEditor {
+  function getSettings(): ToolSettings {
+    const toolState = useToolStore.getState();
+    return {
+      tool: toolState.activeTool,
+      style: getStrokeStyle(toolState),
+      smoothing: toolState.smoothing,
+      gapTolerance: toolState.gapTolerance,
+      isPenOnly: usePreferences.getState().isPenOnly,
+      isReadOnly: isReadOnly() || session.store.getState().isBusy,
+    };
+  }
+
+  const editor = new CanvasEditor(
+    {
+      getLayers: () => session.store.getState().layers,
+      commitEdit: edit => session.commitEdit(edit),
+      findFillRegion: (point, gapTolerance) => session.findFillRegion(point, gapTolerance),
+    },
+    getSettings,
+  );
+  editor.subscribe(event => handleToolEvent(event, session));
+  editor.subscribe(createPenOnlyListener());
+  return editor;
+}
+
+function handleToolEvent(event: EditorEvent, session: DrawingSession): void {
+  switch (event.type) {
+    case 'toolUsed':
+      markHintSeen(event.tool);
+      break;
+    case 'filled':
+      triggerHaptic('fill');
+      break;
+    case 'regionNotFound':
+      showToast('Start inside a shape, not on its line');
+      break;
+    case 'selectionTooSmall':
+      triggerHaptic('warning');
+      showToast('Circle a bigger area', { tone: 'warning' });
+      break;
+    case 'colorPicked':
+      triggerHaptic('select');
+      selectColor(event.color);
+      addRecentColor(event.color);
+      break;
+    case 'undoRequested':
+      triggerHaptic('tap');
+      void session.undo();
+      break;
+    case 'redoRequested':
+      triggerHaptic('tap');
+      void session.redo();
+      break;
+  }
+}
+
+/** Turns pen-only drawing on at the first stylus touch ever, and offers a user without the stylus to turn it off. */
+function createPenOnlyListener(): (event: EditorEvent) => void {
+  let nextOfferTimeMs = 0;
+  return ({ type }) => {
+    if (type === 'stylusDetected' && !usePreferences.getState().hasUsedStylus) {
+      updatePreferences({ hasUsedStylus: true, isPenOnly: true });
+      showToast('Pen-only drawing is on. Rest your hand anywhere.');
+    } else if (type === 'fingerIgnored' && Date.now() >= nextOfferTimeMs) {
+      const action = { label: 'Turn off', onPress: (): void => updatePreferences({ isPenOnly: false }) };
+      showToast('Pen-only drawing is on', { action });
+    }
+    if (type === 'stylusDetected') nextOfferTimeMs = Date.now() + STYLUS_IDLE_TIMEOUT_MS;
+  };
+}

@@ -1,0 +1,61 @@
+import { View } from 'dripsy';
+import type { ReactElement } from 'react';
+
+import { Frame, IconButton, Sheet, Text } from '@/shared/ui';
+
+import { toSwatch } from '../../lib/swatches';
+import { addRecentColor, selectColor, selectTool, useToolStore } from '../../model/toolStore';
+import { ColorPalette } from '../ColorPalette';
+import { SpectrumPicker } from '../SpectrumPicker';
+
+type Props = { isOpen: boolean; onClose(): void };
+
+export function ColorSheet({ isOpen, onClose }: Props): ReactElement {
+  const color = useToolStore(state => state.color);
+  const recentColors = useToolStore(state => state.recentColors);
+
+  // Only the color that the user leaves with counts as recent, not each one tried on the way.
+  function handleClose(): void {
+    addRecentColor(color);
+    onClose();
+  }
+
+  function startEyedropper(): void {
+    selectTool('eyedropper');
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={handleClose}
+      title="Colors"
+      backdrop="clear"
+      headerAccessory={
+        <>
+          <Text variant="caption">{color}</Text>
+          <Frame fill={color} border="border" sx={{ width: 44, height: 28, mx: 'xs' }} />
+          <IconButton icon="pipette" label="Eyedropper" onPress={startEyedropper} />
+        </>
+      }
+    >
+      <SpectrumPicker color={color} onChange={selectColor} />
+      <View sx={{ mx: -10 }}>
+        <ColorPalette color={color} onChange={selectColor} />
+        {recentColors.length > 0 && (
+          <>
+            <Text variant="caption" sx={{ mt: 'sm', mx: 10 }}>
+              Recent
+            </Text>
+            <ColorPalette
+              label="Recent colors"
+              swatches={recentColors.map(toSwatch)}
+              color={color}
+              onChange={selectColor}
+            />
+          </>
+        )}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,7 @@
+export { useCanvasScreen, useScreenState } from './screenContext';
+export { useAiAction } from './useAiAction';
+export { useCanvasLayout } from './useCanvasLayout';
+export { useCanvasMenus } from './useCanvasMenus';
+export { usePagePreview } from './usePagePreview';
+export { useRevealRect } from './useRevealRect';
+export { useStagePress } from './useStagePress';

@@ -1,0 +1,85 @@
+import { View } from 'dripsy';
+import { useRef, type ReactElement } from 'react';
+import { View as NativeView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CanvasStage } from '@/features/canvas';
+import { colors } from '@/shared/config';
+import { usePreferences } from '@/shared/model';
+import { DottedBackdrop } from '@/shared/ui';
+
+import { useCanvasLayout, useCanvasScreen, useScreenState } from '../../model';
+import { AiButton } from '../AiButton';
+import { BottomPanel } from '../BottomPanel';
+import { CanvasHeader } from '../CanvasHeader';
+import { FlowTray } from '../FlowTray';
+import { LandscapeTray } from '../LandscapeTray';
+import { PageView } from '../PageView';
+import { RoundsBar } from '../RoundsBar';
+import { SidePanel } from '../SidePanel';
+import { useIsSlotFilled } from '../Slot';
+import { StageOverlay } from '../StageOverlay';
+import { TabletSidebar } from '../TabletSidebar';
+import { ToolRail } from '../ToolRail';
+import { TrayToggle } from '../TrayToggle';
+
+const FLOW_PANEL_WIDTH = 340;
+
+/** Arranges the controls around one stage that stays mounted through rotation, split view and every flow. */
+export function CanvasLayout(): ReactElement {
+  const { session, editor } = useCanvasScreen();
+  const containerRef = useRef<NativeView>(null);
+  const insets = useSafeAreaInsets();
+  const layout = useCanvasLayout();
+  const isLeftHanded = usePreferences(state => state.handedness === 'left');
+  const isCollapsed = useScreenState(state => state.isTrayCollapsed && state.mode === 'draw');
+  // These flows open a sheet and the keyboard, which leave little room for the page.
+  const needsRoom = useScreenState(state => state.mode === 'ai' || state.mode === 'text');
+  const hasFlowTray = useIsSlotFilled('tray');
+
+  const isTablet = layout === 'tablet' || layout === 'wideTablet';
+  const isWide = layout === 'landscape' || layout === 'wideTablet';
+  const hasTools = !isCollapsed && !hasFlowTray;
+  const hasBottomPanel = hasFlowTray ? !isWide : hasTools && layout !== 'landscape';
+  const sideInsets = { pl: insets.left, pr: insets.right };
+
+  return (
+    <NativeView ref={containerRef} style={styles.container}>
+      <DottedBackdrop />
+      <PageView />
+      <View sx={{ bg: 'background', pt: insets.top, ...sideInsets }}>
+        {!isCollapsed && (
+          <CanvasHeader>
+            {layout === 'wideTablet' && hasTools && (
+              <View sx={{ flexDirection: 'row', gap: 'sm', py: 6 }}>
+                <AiButton />
+                <TrayToggle />
+              </View>
+            )}
+          </CanvasHeader>
+        )}
+        {hasTools && !isWide && !needsRoom && <RoundsBar sx={{ pl: 'sm', pr: 'lg', pb: 'xs' }} />}
+      </View>
+      <View sx={{ flex: 1, flexDirection: isLeftHanded ? 'row-reverse' : 'row', ...sideInsets }}>
+        {hasTools && isTablet && <ToolRail />}
+        {hasTools && layout === 'landscape' && <LandscapeTray />}
+        <View sx={{ flex: 1, pb: hasBottomPanel ? 0 : insets.bottom }}>
+          <CanvasStage editor={editor} pageSize={session.store.getState().layers.size} containerRef={containerRef}>
+            <StageOverlay hasCompactControls={isCollapsed} />
+          </CanvasStage>
+          {hasBottomPanel && <BottomPanel content={hasFlowTray ? 'flow' : 'tools'} isTablet={isTablet} />}
+        </View>
+        {hasTools && layout === 'wideTablet' && <TabletSidebar />}
+        {hasFlowTray && isWide && (
+          <SidePanel width={FLOW_PANEL_WIDTH}>
+            <FlowTray />
+          </SidePanel>
+        )}
+      </View>
+    </NativeView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, backgroundColor: colors.background },
+});

@@ -1,0 +1,42 @@
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import type { DrawingSession } from '@/entities/drawing';
+import { selectTool, useToolStore } from '@/features/canvas';
+import { useHardwareBack } from '@/shared/lib';
+import { BusyOverlay } from '@/shared/ui';
+
+import { ScreenContext } from '../../model/screenContext';
+import { createScreenModel } from '../../model/screenModel';
+import { CanvasLayout } from '../CanvasLayout';
+import { CanvasSheets } from '../CanvasSheets';
+import { ExportFlow } from '../ExportFlow';
+
+type Props = { session: DrawingSession };
+
+/** An open drawing: the page with its controls, and the flows that take it over for one job each. */
+export function CanvasWorkspace({ session }: Props): ReactElement {
+  const model = useMemo(() => createScreenModel(session), [session]);
+  const isBusy = useStore(session.store, state => state.isBusy);
+  const canClearSelection = useStore(model.store, state => state.mode === 'draw' && state.selection !== null);
+
+  useHardwareBack(() => model.setSelection(null), canClearSelection);
+
+  useEffect(() => {
+    const unsubscribe = useToolStore.subscribe(({ activeTool }) => activeTool !== 'lasso' && model.setSelection(null));
+    return () => {
+      unsubscribe();
+      // The next drawing opens ready to draw.
+      selectTool('draw');
+    };
+  }, [model]);
+
+  return (
+    <ScreenContext value={model}>
+      <CanvasLayout />
+      <CanvasSheets />
+      <ExportFlow />
+      {isBusy && <BusyOverlay label="One moment" />}
+    </ScreenContext>
+  );
+}

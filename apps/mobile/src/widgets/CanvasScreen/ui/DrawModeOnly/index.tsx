@@ -1,0 +1,16 @@
+import { View, type Sx } from 'dripsy';
+import type { ReactElement, ReactNode } from 'react';
+
+import { useScreenState } from '../../model';
+
+type Props = { sx?: Sx; children: ReactNode };
+
+/** Dims its children and puts them out of reach while the drawing is read-only. */
+export function DrawModeOnly({ sx, children }: Props): ReactElement {
+  const isReadOnly = useScreenState(state => state.mode !== 'draw');
+  return (
+    <View aria-hidden={isReadOnly} sx={isReadOnly ? { ...sx, opacity: 0.4, pointerEvents: 'none' } : sx}>
+      {children}
+    </View>
+  );
+}

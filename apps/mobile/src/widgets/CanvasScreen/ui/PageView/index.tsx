@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { DrawingCanvas } from '@/features/canvas';
+
+import { useCanvasScreen, useScreenState } from '../../model';
+import { useSlotNodes } from '../Slot';
+
+export function PageView(): ReactElement {
+  const { session, editor } = useCanvasScreen();
+  const selection = useScreenState(state => (state.previewCount === 0 ? state.selection : null));
+  const isAiMode = useScreenState(state => state.mode === 'ai');
+  const pageNodes = useSlotNodes('page');
+  return (
+    <DrawingCanvas editor={editor} session={session} selection={selection} dimsOutsideSelection={isAiMode}>
+      {pageNodes}
+    </DrawingCanvas>
+  );
+}

@@ -1,0 +1,17 @@
+import { View, type Sx } from 'dripsy';
+import type { ReactElement } from 'react';
+
+import { AiButton } from '../AiButton';
+import { TrayToggle } from '../TrayToggle';
+
+type Props = { sx?: Sx };
+
+export function RoundsBar({ sx }: Props): ReactElement {
+  return (
+    <View sx={{ flexDirection: 'row', alignItems: 'center', gap: 'xs', ...sx }}>
+      <View sx={{ flex: 1 }} />
+      <TrayToggle />
+      <AiButton />
+    </View>
+  );
+}

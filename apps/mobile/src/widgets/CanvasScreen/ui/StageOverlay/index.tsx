@@ -1,0 +1,71 @@
+import { View } from 'dripsy';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { SelectionBar, ToolHint, useToolStore } from '@/features/canvas';
+import { Button, FadeIn, Frame, Notice } from '@/shared/ui';
+
+import { useAiAction, useCanvasScreen, useScreenState } from '../../model';
+import { HistoryButtons } from '../HistoryButtons';
+import { NewPictureLinks } from '../NewPictureLinks';
+import { useSlotNodes } from '../Slot';
+import { TrayToggle } from '../TrayToggle';
+
+const SAVE_ERROR_MESSAGE = "Couldn't save. Your work is still here and we keep trying. Free up some storage space.";
+
+type Props = {
+  /** Shows Undo, Redo and the way back to the tools while they are hidden. */
+  hasCompactControls: boolean;
+};
+
+/** Everything that floats over the page. */
+export function StageOverlay({ hasCompactControls }: Props): ReactElement {
+  const { session, viewport } = useCanvasScreen();
+  const isDrawMode = useScreenState(state => state.mode === 'draw');
+  const selection = useScreenState(state => state.selection);
+  const isLassoHintForced = useScreenState(state => state.isLassoHintForced);
+  const isFitted = useStore(viewport.store, state => state.isFitted);
+  const hasSaveError = useStore(session.store, state => state.saveError !== null);
+  const isBlank = useStore(
+    session.store,
+    ({ layers, rounds, canUndo, canRedo }) =>
+      !canUndo && !canRedo && rounds.length === 1 && Object.values(layers.images).every(image => image === null),
+  );
+  const isDrawTool = useToolStore(state => state.activeTool === 'draw');
+  const stageNodes = useSlotNodes('stage');
+  const startAi = useAiAction();
+
+  return (
+    <>
+      {stageNodes}
+      {isDrawMode && isDrawTool && isBlank && isFitted && <NewPictureLinks />}
+      <View
+        sx={{ position: 'absolute', inset: 0, alignItems: 'center', gap: 'sm', p: 'sm', pointerEvents: 'box-none' }}
+      >
+        {hasCompactControls && (
+          <Frame fill="hint" sx={{ alignSelf: 'flex-end', flexDirection: 'row' }}>
+            <HistoryButtons />
+            <TrayToggle />
+          </Frame>
+        )}
+        {hasSaveError && <Notice message={SAVE_ERROR_MESSAGE} tone="error" sx={{ maxWidth: '100%' }} />}
+        {isDrawMode && selection === null && <ToolHint isForced={isLassoHintForced} />}
+      </View>
+      {!isFitted && (
+        <FadeIn sx={{ position: 'absolute', left: 'sm', bottom: 'sm' }}>
+          <Button
+            label="Fit"
+            aria-label="Fit to screen"
+            icon="frame"
+            variant="secondary"
+            size="small"
+            onPress={() => viewport.fitPage()}
+          />
+        </FadeIn>
+      )}
+      {isDrawMode && selection !== null && (
+        <SelectionBar selection={selection} viewportController={viewport} onCopyPress={() => {}} onAiPress={startAi} />
+      )}
+    </>
+  );
+}
