@@ -112,6 +112,7 @@ export class CanvasEditor {
     if (gesture === null) return null;
 
     this.setGesture(gesture);
+    this.emitEvent({ type: 'toolStarted' });
     return {
       move: input => {
         gesture.move?.(toSample(input));

@@ -31,6 +31,7 @@ export type EditorDocument = {
 /** Points are in page pixels. */
 export type EditorEvent =
   | { type: 'frameChanged' }
+  | { type: 'toolStarted' }
   | { type: 'toolUsed'; tool: ToolId }
   | { type: 'filled' }
   | { type: 'regionNotFound' }

@@ -1,12 +1,19 @@
 import { View } from 'dripsy';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { useAppRouter } from '@/shared/lib';
 import { Button, FadeIn, Hint } from '@/shared/ui';
 
-/** Offers a blank page's user a generated picture to start from. */
-export function NewPictureLinks(): ReactElement {
+import { useCanvasScreen } from '../../model';
+
+/** Offers a blank page's user a generated picture to start from, until the first touch. */
+export function NewPictureLinks(): ReactElement | null {
   const router = useAppRouter();
+  const { editor } = useCanvasScreen();
+  const [isDismissed, setIsDismissed] = useState(false);
+  useEffect(() => editor.subscribe(({ type }) => type === 'toolStarted' && setIsDismissed(true)), [editor]);
+
+  if (isDismissed) return null;
   return (
     <FadeIn offsetY={6} sx={{ position: 'absolute', left: 0, right: 0, bottom: 'xl', alignItems: 'center', gap: 'sm' }}>
       <Hint message="Start drawing, or let AI begin" />
