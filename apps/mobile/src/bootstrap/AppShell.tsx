@@ -11,6 +11,7 @@ import { DrawingLibraryProvider } from '@/entities/drawing';
 import { usePageFont } from '@/features/text';
 import { colors, FONT_ASSETS, theme } from '@/shared/config';
 import { OverlayHost } from '@/shared/ui';
+import { ErrorScreen } from '@/widgets/ErrorScreen';
 
 import { ServerProvider } from './ServerProvider';
 
@@ -38,7 +39,7 @@ export function AppShell(): ReactElement | null {
             <DrawingLibraryProvider>
               <StatusBar style="light" />
               <OverlayHost>
-                <Stack screenOptions={SCREEN_OPTIONS} />
+                <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={ErrorScreen} />
               </OverlayHost>
             </DrawingLibraryProvider>
           </ServerProvider>
