@@ -1,6 +1,6 @@
 import { getDistance, interpolateValue, type Point } from '@/engine/geometry';
 
-import type { CenterlinePoint, Segment, StrokePoint } from './types';
+import type { CenterlinePoint, CurvePoint, Segment, StrokePoint } from './types';
 
 /** A live stroke redraws its open segment on each frame, so this length bounds the cost of a frame. */
 const SEGMENT_LENGTH = 48;
@@ -10,8 +10,6 @@ const MAX_CORNER_DISTANCE = 48;
 const CHORD_LENGTH = 3;
 /** Fraction of a change of direction that `angle` follows at each point. It hides the jitter of a slow pointer. */
 const ANGLE_RESPONSE = 0.4;
-
-type CurvePoint = Point & { pressure: number };
 
 function interpolatePoint(start: CurvePoint, end: CurvePoint, fraction: number): CurvePoint {
   return {
@@ -44,6 +42,8 @@ export class Centerline {
   constructor(
     [x, y, pressure]: StrokePoint,
     private readonly spacing: number,
+    /** The largest decrease of pressure from one centerline point to the next. */
+    private readonly maxPressureDrop: number,
   ) {
     this.corner = { x, y, pressure };
     this.cursor = this.corner;
@@ -77,7 +77,7 @@ export class Centerline {
   }
 
   private clone(): Centerline {
-    const copy: Centerline = Object.assign(new Centerline([0, 0, 0], this.spacing), this);
+    const copy: Centerline = Object.assign(new Centerline([0, 0, 0], this.spacing, this.maxPressureDrop), this);
     copy.openPoints = [...this.openPoints];
     copy.completedSegments = [];
     return copy;
@@ -112,7 +112,13 @@ export class Centerline {
   private appendPoint({ x, y, pressure }: CurvePoint, distance: number, angle: number): void {
     const previous = this.lastPoint.distance === 0 ? { ...this.lastPoint, angle } : this.lastPoint;
     this.openPoints.push(previous);
-    this.lastPoint = { x, y, pressure, distance, angle: interpolateAngle(previous.angle, angle, ANGLE_RESPONSE) };
+    this.lastPoint = {
+      x,
+      y,
+      pressure: Math.max(pressure, previous.pressure - this.maxPressureDrop),
+      distance,
+      angle: interpolateAngle(previous.angle, angle, ANGLE_RESPONSE),
+    };
     if (this.openPoints.length * this.spacing >= SEGMENT_LENGTH) {
       this.completedSegments.push({ points: [...this.openPoints, this.lastPoint], isLast: false });
       this.openPoints = [];

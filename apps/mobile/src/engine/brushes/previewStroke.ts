@@ -1,7 +1,7 @@
 import { interpolateValue, type Size } from '@/engine/geometry';
 
-import { BRUSHES } from './brushTable';
 import type { Stroke, StrokeStyle } from './stroke';
+import { getMarkRadius } from './strokeGeometry';
 import type { StrokePoint } from './types';
 
 const POINT_COUNT = 49;
@@ -11,7 +11,7 @@ const MAX_PRESSURE = 0.85;
 
 /** Creates an S-curve that fills `area` and is pressed hardest in the middle, as a sample of `style`. */
 export function createPreviewStroke(style: StrokeStyle, area: Size): Stroke {
-  const margin = Math.min(area.height / 2, style.size * BRUSHES[style.brush].maxRadiusRatio + area.height / 8);
+  const margin = Math.min(area.height / 2, getMarkRadius(style, 0.5) + area.height / 10);
   const amplitude = area.height / 2 - margin;
   const points = Array.from({ length: POINT_COUNT }, (_, index): StrokePoint => {
     const fraction = index / (POINT_COUNT - 1);

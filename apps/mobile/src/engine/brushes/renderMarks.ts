@@ -4,6 +4,7 @@ import { createPaint, drawImageAt, withDisposables } from '@/engine/raster';
 
 import { BRUSHES } from './brushTable';
 import type { SeededStrokeStyle } from './stroke';
+import { getMarkRadius } from './strokeGeometry';
 import { renderTile, type Tile } from './tiles';
 import type { Segment } from './types';
 
@@ -11,16 +12,18 @@ import type { Segment } from './types';
 export function renderMarks(
   tile: Tile,
   segments: readonly Segment[],
-  { brush, color, size, seed }: SeededStrokeStyle,
+  style: SeededStrokeStyle,
   earlierMarks?: SkImage,
 ): SkImage {
+  const { brush, color, size, seed } = style;
+  const getRadius = (pressure: number): number => getMarkRadius(style, pressure);
   return renderTile(tile, canvas => {
     if (earlierMarks !== undefined) {
       drawImageAt(canvas, earlierMarks, tile, { blendMode: BlendMode.Src });
     }
     for (const segment of segments) {
       withDisposables(track =>
-        BRUSHES[brush].drawMarks(canvas, segment, { size, seed, paint: track(createPaint({ color })) }),
+        BRUSHES[brush].drawMarks(canvas, segment, { size, seed, getRadius, paint: track(createPaint({ color })) }),
       );
     }
   });

@@ -24,10 +24,11 @@ const MIN_SAMPLE_INTERVAL_MS = 4;
 const STYLUS_PRESSURE_EXPONENT = 0.7;
 const STYLUS_PRESSURE_LAG_MS = 12;
 
-const FINGER_PRESSURE = { initial: 0.5, atRest: 0.72, atHighSpeed: 0.1 };
+const FINGER_PRESSURE = { initial: 0.5, atRest: 0.8, atHighSpeed: 0.08 };
 /** The speed, in screen points per millisecond, at which a finger's pressure is halfway between its limits. */
-const FINGER_MEDIAN_SPEED = 0.7;
-const FINGER_PRESSURE_LAG_MS = 60;
+const FINGER_MEDIAN_SPEED = 0.5;
+/** In screen points, not time: a finger that stops at the end of a line must not leave a blob there. */
+const FINGER_PRESSURE_LAG_DISTANCE = 28;
 
 function getStylusPressure(rawPressure: number): number {
   return clampValue(rawPressure, 0, 1) ** STYLUS_PRESSURE_EXPONENT;
@@ -84,10 +85,10 @@ export class SampleFilter {
   }
 
   private updatePressure({ pressure }: StrokeSample, intervalMs: number, screenDistance: number): void {
-    const [target, lagMs] =
+    const [target, progress] =
       pressure === null
-        ? [getFingerPressure(screenDistance / intervalMs), FINGER_PRESSURE_LAG_MS]
-        : [getStylusPressure(pressure), STYLUS_PRESSURE_LAG_MS];
-    this.pressure = interpolateValue(this.pressure, target, 1 - Math.exp(-intervalMs / lagMs));
+        ? [getFingerPressure(screenDistance / intervalMs), screenDistance / FINGER_PRESSURE_LAG_DISTANCE]
+        : [getStylusPressure(pressure), intervalMs / STYLUS_PRESSURE_LAG_MS];
+    this.pressure = interpolateValue(this.pressure, target, 1 - Math.exp(-progress));
   }
 }

@@ -5,8 +5,9 @@ import type { Point } from '@/engine/geometry';
 /** A stored point of a stroke, in page pixels, with `pressure` in 0..1. */
 export type StrokePoint = [x: number, y: number, pressure: number];
 
-export type CenterlinePoint = Point & {
-  pressure: number;
+export type CurvePoint = Point & { pressure: number };
+
+export type CenterlinePoint = CurvePoint & {
   /** Arc length from the start of the stroke. */
   distance: number;
   /** Smoothed direction of travel, in radians. */
@@ -19,6 +20,8 @@ export type Segment = { points: readonly CenterlinePoint[]; isLast: boolean };
 export type MarkOptions = {
   size: number;
   seed: number;
+  /** Interpolates the brush's `radiusRatios`, in pixels. */
+  getRadius(pressure: number): number;
   /** An opaque fill paint in the stroke's color. The brush may change it. */
   paint: SkPaint;
 };
@@ -37,8 +40,8 @@ export type Brush = {
   blendMode: BlendMode;
   /** Distance between centerline points, as a fraction of the size. */
   spacingRatio: number;
-  /** Largest distance of a mark from the centerline, as a fraction of the size. */
-  maxRadiusRatio: number;
+  /** How far marks extend from the centerline at pressure 0 and at pressure 1, as fractions of the size. */
+  radiusRatios: [min: number, max: number];
   /** Must depend on its arguments only: it runs once for each tile that `segment` touches, and again on replay. */
   drawMarks(canvas: SkCanvas, segment: Segment, options: MarkOptions): void;
   /**

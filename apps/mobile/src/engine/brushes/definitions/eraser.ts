@@ -12,8 +12,6 @@ export const eraser: Brush = {
   defaultOpacity: 1,
   blendMode: BlendMode.DstOut,
   spacingRatio: 0.05,
-  maxRadiusRatio: 0.5,
-  drawMarks(canvas, segment, { size, paint }) {
-    drawRoundLine(canvas, segment, paint, size);
-  },
+  radiusRatios: [0.5, 0.5],
+  drawMarks: drawRoundLine,
 };

@@ -1,7 +1,5 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
-import { interpolateValue } from '@/engine/geometry';
-
 import { drawNibSweep } from '../marks/nib';
 import type { Brush } from '../types';
 
@@ -19,12 +17,11 @@ export const fountainPen: Brush = {
   defaultOpacity: 1,
   blendMode: BlendMode.SrcOver,
   spacingRatio: 0.1,
-  maxRadiusRatio: 0.8,
-  drawMarks(canvas, segment, { size, paint }) {
-    drawNibSweep(canvas, segment, paint, {
+  radiusRatios: [0.24, 0.78],
+  drawMarks(canvas, segment, options) {
+    drawNibSweep(canvas, segment, options, {
       angle: NIB_ANGLE,
-      thickness: Math.max(MIN_THICKNESS, size * THICKNESS_RATIO),
-      getLength: pressure => size * interpolateValue(0.45, 1.55, pressure),
+      thickness: Math.max(MIN_THICKNESS, options.size * THICKNESS_RATIO),
     });
   },
 };

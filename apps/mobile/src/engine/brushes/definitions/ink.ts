@@ -1,59 +1,88 @@
-import { BlendMode, FilterMode, Skia } from '@shopify/react-native-skia';
+import { BlendMode, FilterMode } from '@shopify/react-native-skia';
 
-import { interpolateValue } from '@/engine/geometry';
 import { compileShader, withDisposables } from '@/engine/raster';
 
-import { drawRibbon } from '../marks/ribbon';
+import { drawRibbon, drawRibbonCap } from '../marks/ribbon';
 import { createPaperShader, getNoiseOffset } from '../paperTexture';
-import type { Brush, CenterlinePoint } from '../types';
+import type { Brush, CenterlinePoint, Segment } from '../types';
 
-/** Writes the ink's opacity as an opaque gray, so that `BlendMode.Lighten` keeps the larger of two marks. */
+/** A ribbon folds over itself in a turn that is sharper than this many radians per point. */
+const SHARP_TURN_ANGLE = 0.4;
+
+/**
+ * Writes the ink's opacity to red and the bristles' contact with the paper to green. The output is opaque, so that
+ * `BlendMode.Lighten` keeps the larger values where marks overlap.
+ */
 const BRISTLE_SHADER = `
   uniform shader noise;
   uniform float size;
   uniform float2 noiseOffset;
+  // The arc length at the center of a cap, and the reciprocal of its radius. Both are 0 for a ribbon.
+  uniform float capDistance;
+  uniform float capScale;
 
   const float FADE_LENGTH = 600;
   const float DRY_OPACITY = 0.2;
 
   half4 main(float2 coordinate) {
-    float dryness = saturate(coordinate.x / FADE_LENGTH);
-    float edgeProximity = abs(coordinate.y);
-    float2 grain = noise.eval(noiseOffset + coordinate * float2(0.035, 2.6 * sqrt(size))).rg;
-    float bristleLoad = dot(grain, float2(0.55, 0.45));
-    float threshold = mix(-0.1, 0.46, sqrt(dryness)) + 0.2 * pow(edgeProximity, 4);
-    float streak = smoothstep(-0.04, 0.04, bristleLoad - threshold);
-    float edge = saturate((1 - edgeProximity) * size * 0.5);
-    return half4(half3(mix(1, DRY_OPACITY, dryness) * streak * edge), 1);
+    // Noise that is stretched along the stroke: positive for a bristle that holds more ink than the average.
+    float2 streaks = noise.eval(noiseOffset + coordinate * float2(0.025, 2.2 * sqrt(size))).rg;
+    float bristleLoad = dot(streaks, float2(0.6, 0.4)) - 0.5;
+
+    // Bristles dry at different rates, but all are full at 0 and dry at FADE_LENGTH.
+    float progress = saturate(coordinate.x / FADE_LENGTH);
+    float dryness = smoothstep(0, 1, progress - 6 * bristleLoad * progress * (1 - progress));
+
+    float edgeProximity = length(float2((coordinate.x - capDistance) * capScale, coordinate.y));
+    float contact = mix(1 + 0.5 * bristleLoad, 0.52 + 2.2 * bristleLoad, sqrt(progress));
+    float edgeFade = saturate((1 - edgeProximity) * sqrt(size));
+    return half4(mix(1, DRY_OPACITY, dryness), saturate(contact * edgeFade), 0, 1);
   }
 `;
+
+/** Returns the ends of the stroke and the points of sharp turns. */
+function listCapPoints({ points, isLast }: Segment): CenterlinePoint[] {
+  return points.filter((point, index) => {
+    const turnAngle = Math.abs(point.angle - (points[index - 1] ?? point).angle);
+    return point.distance === 0 || turnAngle > SHARP_TURN_ANGLE || (isLast && index === points.length - 1);
+  });
+}
 
 /** A bristle brush that is full at touch-down, then fades and breaks into streaks as it runs dry. */
 export const ink: Brush = {
   label: 'Ink brush',
-  defaultSize: 32,
+  defaultSize: 28,
   minSize: 8,
   maxSize: 140,
   defaultOpacity: 1,
   blendMode: BlendMode.SrcOver,
-  spacingRatio: 0.08,
-  maxRadiusRatio: 0.85,
-  drawMarks(canvas, segment, { size, seed, paint }) {
-    const getRadius = ({ pressure }: CenterlinePoint): number => size * interpolateValue(0.15, 0.85, pressure);
+  spacingRatio: 0.1,
+  radiusRatios: [0.17, 0.95],
+  drawMarks(canvas, segment, options) {
+    const { size, seed, paint } = options;
     paint.setBlendMode(BlendMode.Lighten);
-    paint.setColor(Skia.Color('white'));
-    const [start] = segment.points;
-    if (start?.distance === 0) canvas.drawCircle(start.x, start.y, getRadius(start) - 0.5, paint);
+    paint.setAntiAlias(false);
     withDisposables(track => {
       const noise = track(createPaperShader(FilterMode.Linear));
-      const uniforms = [size, ...getNoiseOffset(seed)];
-      paint.setShader(track(compileShader(BRISTLE_SHADER).makeShaderWithChildren(uniforms, [noise])));
-      drawRibbon(canvas, segment, paint, getRadius);
+      const setBristleShader = (capDistance: number, capScale: number): void => {
+        const uniforms = [size, ...getNoiseOffset(seed), capDistance, capScale];
+        paint.setShader(track(compileShader(BRISTLE_SHADER).makeShaderWithChildren(uniforms, [noise])));
+      };
+
+      setBristleShader(0, 0);
+      drawRibbon(canvas, segment, options);
+      for (const point of listCapPoints(segment)) {
+        setBristleShader(point.distance, 1 / options.getRadius(point.pressure));
+        drawRibbonCap(canvas, point, options);
+      }
     });
   },
   pigmentShader: `
     float4 shadePixel(float4 mark, float2 position) {
-      return float4(color, 1) * mark.r;
+      // Bristles that barely touch the paper mark only the peaks of its grain.
+      float paperHeight = dot(paper.eval(position).rg, float2(0.6, 0.4));
+      float coverage = smoothstep(0.36, 0.62, mark.g + 0.5 * (paperHeight - 0.5));
+      return float4(color, 1) * mark.r * coverage;
     }
   `,
 };

@@ -1,7 +1,5 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
-import { interpolateValue } from '@/engine/geometry';
-
 import { drawNibSweep } from '../marks/nib';
 import type { Brush } from '../types';
 
@@ -18,12 +16,11 @@ export const marker: Brush = {
   defaultOpacity: 0.7,
   blendMode: BlendMode.Multiply,
   spacingRatio: 0.07,
-  maxRadiusRatio: 0.65,
-  drawMarks(canvas, segment, { size, paint }) {
-    drawNibSweep(canvas, segment, paint, {
+  radiusRatios: [0.4, 0.64],
+  drawMarks(canvas, segment, options) {
+    drawNibSweep(canvas, segment, options, {
       angle: NIB_ANGLE,
-      thickness: size * THICKNESS_RATIO,
-      getLength: pressure => size * interpolateValue(0.75, 1.25, pressure),
+      thickness: options.size * THICKNESS_RATIO,
     });
   },
   pigmentShader: `

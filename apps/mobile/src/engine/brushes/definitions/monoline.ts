@@ -12,8 +12,6 @@ export const monoline: Brush = {
   defaultOpacity: 1,
   blendMode: BlendMode.SrcOver,
   spacingRatio: 0.1,
-  maxRadiusRatio: 0.5,
-  drawMarks(canvas, segment, { size, paint }) {
-    drawRoundLine(canvas, segment, paint, size);
-  },
+  radiusRatios: [0.5, 0.5],
+  drawMarks: drawRoundLine,
 };

@@ -38,7 +38,7 @@ export const pen: Brush = {
   defaultOpacity: 1,
   blendMode: BlendMode.SrcOver,
   spacingRatio: 0.15,
-  maxRadiusRatio: (1 + THINNING) / 2,
+  radiusRatios: [(1 - THINNING) / 2, (1 + THINNING) / 2],
   drawMarks(canvas, { points }, { size, paint }) {
     withDisposables(track => canvas.drawPath(track(createPolygonPath(getOutline(points, size))), paint));
   },

@@ -7,21 +7,17 @@ import { createRandomGenerator } from '../random';
 import type { Brush, CenterlinePoint } from '../types';
 
 const DEFAULT_SIZE = 70;
+const MIST_RADIUS_RATIO = 0.7;
 
 /** `diameter` and `count` (per dab, at full pressure) apply at the default size. */
 const DROPLET_CLASSES = [
-  { diameter: 1.4, count: 80, opacity: 0.75 },
+  { diameter: 1.4, count: 110, opacity: 0.85 },
   { diameter: 2.6, count: 14, opacity: 0.95 },
 ];
 
-function getConeRadius(size: number, pressure: number): number {
-  return size * interpolateValue(0.5, 0.9, pressure);
-}
-
 /** Returns up to `maxCount` random positions around `center`, densest in the middle. */
-function scatterDroplets(center: CenterlinePoint, size: number, maxCount: number, seed: number): Point[] {
+function scatterDroplets(center: CenterlinePoint, coneRadius: number, maxCount: number, seed: number): Point[] {
   const getRandom = createRandomGenerator(seed, Math.round(center.distance));
-  const coneRadius = getConeRadius(size, center.pressure);
   const count = Math.ceil(maxCount * interpolateValue(0.3, 1, center.pressure));
   return Array.from({ length: count }, () => {
     const angle = 2 * Math.PI * getRandom();
@@ -40,12 +36,11 @@ export const spray: Brush = {
   defaultOpacity: 1,
   blendMode: BlendMode.SrcOver,
   spacingRatio: 0.12,
-  maxRadiusRatio: 0.92,
-  drawMarks(canvas, segment, { size, seed, paint }) {
-    drawDabs(canvas, segment, paint, ({ pressure }) => ({
-      radius: 0.7 * getConeRadius(size, pressure),
-      flow: interpolateValue(0.01, 0.06, pressure),
-    }));
+  radiusRatios: [0.5, 0.9],
+  drawMarks(canvas, segment, options) {
+    const { size, seed, paint, getRadius } = options;
+    const mistOptions = { ...options, getRadius: (pressure: number) => getRadius(pressure) * MIST_RADIUS_RATIO };
+    drawDabs(canvas, segment, mistOptions, pressure => interpolateValue(0.02, 0.12, pressure));
 
     const scale = size / DEFAULT_SIZE;
     const centers = listDabPoints(segment);
@@ -53,7 +48,12 @@ export const spray: Brush = {
     paint.setStrokeCap(StrokeCap.Round);
     DROPLET_CLASSES.forEach(({ diameter, count, opacity }, classIndex) => {
       const droplets = centers.flatMap((center, dabIndex) =>
-        scatterDroplets(center, size, count * scale, seed + dabIndex * DROPLET_CLASSES.length + classIndex),
+        scatterDroplets(
+          center,
+          getRadius(center.pressure),
+          count * scale,
+          seed + dabIndex * DROPLET_CLASSES.length + classIndex,
+        ),
       );
       paint.setAlphaf(opacity);
       paint.setStrokeWidth(diameter * Math.sqrt(scale));

@@ -1,7 +1,5 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
-import { interpolateValue } from '@/engine/geometry';
-
 import { drawDabs } from '../marks/dabs';
 import type { Brush } from '../types';
 
@@ -17,12 +15,9 @@ export const watercolor: Brush = {
   defaultOpacity: 0.9,
   blendMode: BlendMode.Multiply,
   spacingRatio: 0.14,
-  maxRadiusRatio: 0.95,
-  drawMarks(canvas, segment, { size, paint }) {
-    drawDabs(canvas, segment, paint, ({ pressure }) => ({
-      radius: size * interpolateValue(0.35, 0.95, pressure),
-      flow: 0.4,
-    }));
+  radiusRatios: [0.3, 0.95],
+  drawMarks(canvas, segment, options) {
+    drawDabs(canvas, segment, options, () => 0.4);
   },
   pigmentShader: `
     float4 shadePixel(float4 mark, float2 position) {
@@ -34,9 +29,9 @@ export const watercolor: Brush = {
       // The marks rise from 0 to 1 over about a quarter of the size, which converts depth to pixels.
       float edgeDistance = depth * size * 0.25;
 
-      float wash = mix(0.24, 0.6, variation) * mix(1.15, 0.9, mark.a);
+      float wash = mix(0.14, 0.68, variation) * mix(1.15, 0.9, mark.a);
       float rim = 0.36 * exp(-max(edgeDistance, 0) / (1 + size * 0.03));
-      float granulation = mix(0.88, 1.12, 0.6 * grain.g + 0.4 * grain.r);
+      float granulation = mix(0.82, 1.18, 0.6 * grain.g + 0.4 * grain.r);
       float density = saturate((wash + rim) * granulation);
       // Concentrated pigment is deeper in hue, not only more opaque.
       float3 pigment = color * mix(float3(1), color, 0.45 * density);

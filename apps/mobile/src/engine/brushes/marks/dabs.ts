@@ -1,33 +1,27 @@
-import { FilterMode, MipmapMode, type SkCanvas, type SkImage, type SkPaint } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
-import { compileShader, createPaint, renderImage, withDisposables } from '@/engine/raster';
+import { clampValue } from '@/engine/geometry';
+import { createAlphaImage } from '@/engine/raster';
 
-import type { CenterlinePoint, Segment } from '../types';
+import type { CenterlinePoint, MarkOptions, Segment } from '../types';
 
-/** A soft round mark. `flow` is its alpha at the center. */
-type Dab = { radius: number; flow: number };
-
-const SPRITE_RECT = { x: 0, y: 0, width: 64, height: 64 };
-/** A smaller dab could fall between pixel centers. */
-const MIN_RADIUS = 1;
+const SPRITE_RADIUS = 32;
+const SPRITE_RECT = { x: 0, y: 0, width: 2 * SPRITE_RADIUS, height: 2 * SPRITE_RADIUS };
+/** The outer fraction of the radius over which a dab fades out. */
+const SOFTNESS = 0.65;
 /** A tap stands for this many dabs, about as many as overlap at a point of a line. */
-const TAP_DAB_COUNT = 4;
-
-const SPRITE_SHADER = `
-  uniform float radius;
-
-  half4 main(float2 position) {
-    return half4(1 - smoothstep(0.35, 1, length(position - radius) / radius));
-  }
-`;
+const TAP_DAB_COUNT = 5;
 
 let sprite: SkImage | undefined;
 
-function renderSprite(): SkImage {
-  return withDisposables(track => {
-    const shader = track(compileShader(SPRITE_SHADER).makeShader([SPRITE_RECT.width / 2]));
-    return renderImage(SPRITE_RECT, canvas => canvas.drawPaint(track(createPaint({ shader }))));
+function createSprite(): SkImage {
+  const { width, height } = SPRITE_RECT;
+  const alphas = Uint8Array.from({ length: width * height }, (_, index) => {
+    const distance = Math.hypot((index % width) + 0.5 - SPRITE_RADIUS, Math.floor(index / width) + 0.5 - SPRITE_RADIUS);
+    const depth = clampValue((1 - distance / SPRITE_RADIUS) / SOFTNESS, 0, 1);
+    return Math.round(255 * depth * depth * (3 - 2 * depth));
   });
+  return createAlphaImage(alphas, SPRITE_RECT);
 }
 
 /**
@@ -42,20 +36,22 @@ export function listDabPoints({ points, isLast }: Segment): readonly CenterlineP
   return points.flatMap(point => Array<CenterlinePoint>(repeatCount).fill(point));
 }
 
-/** Draws one dab per point. Overlapping dabs accumulate, most of all on the centerline. */
+/**
+ * Draws a soft round dab at each point. `getFlow` returns the alpha at a dab's center. Overlapping dabs accumulate,
+ * most of all on the centerline.
+ */
 export function drawDabs(
   canvas: SkCanvas,
   segment: Segment,
-  paint: SkPaint,
-  getDab: (point: CenterlinePoint) => Dab,
+  { paint, getRadius }: MarkOptions,
+  getFlow: (pressure: number) => number,
 ): void {
-  sprite ??= renderSprite();
+  sprite ??= createSprite();
   paint.setAntiAlias(false);
-  for (const point of listDabPoints(segment)) {
-    const dab = getDab(point);
-    const radius = Math.max(MIN_RADIUS, dab.radius);
-    const destination = { x: point.x - radius, y: point.y - radius, width: 2 * radius, height: 2 * radius };
-    paint.setAlphaf(dab.flow);
+  for (const { x, y, pressure } of listDabPoints(segment)) {
+    const radius = getRadius(pressure);
+    const destination = { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius };
+    paint.setAlphaf(getFlow(pressure));
     canvas.drawImageRectOptions(sprite, SPRITE_RECT, destination, FilterMode.Linear, MipmapMode.None, paint);
   }
 }

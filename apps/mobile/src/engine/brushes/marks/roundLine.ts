@@ -1,13 +1,13 @@
-import { PaintStyle, Skia, StrokeCap, StrokeJoin, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
+import { PaintStyle, Skia, StrokeCap, StrokeJoin, type SkCanvas } from '@shopify/react-native-skia';
 
 import { withDisposables } from '@/engine/raster';
 
-import type { Segment } from '../types';
+import type { MarkOptions, Segment } from '../types';
 
-/** Draws `segment` as a line of constant `width` with round ends. */
-export function drawRoundLine(canvas: SkCanvas, { points }: Segment, paint: SkPaint, width: number): void {
+/** Draws `segment` as a line of constant width with round ends. */
+export function drawRoundLine(canvas: SkCanvas, { points }: Segment, { size, paint }: MarkOptions): void {
   paint.setStyle(PaintStyle.Stroke);
-  paint.setStrokeWidth(width);
+  paint.setStrokeWidth(size);
   paint.setStrokeCap(StrokeCap.Round);
   paint.setStrokeJoin(StrokeJoin.Round);
   withDisposables(track => {
