@@ -3,7 +3,7 @@ import { getDistance, interpolateValue, type Point } from '@/engine/geometry';
 import type { CenterlinePoint, CurvePoint, Segment, StrokePoint } from './types';
 
 /** A live stroke redraws its open segment on each frame, so this length bounds the cost of a frame. */
-const SEGMENT_LENGTH = 48;
+const SEGMENT_LENGTH = 32;
 /** A corner is rounded from at most this far away, so that a long straight run stays straight. */
 const MAX_CORNER_DISTANCE = 48;
 /** Length of the chords that approximate a curve. */

@@ -53,6 +53,14 @@ export class LayerPreview {
     }
   }
 
+  writeChangedTiles(canvas: SkCanvas): void {
+    this.renderDirtyTiles();
+    for (const tile of this.pageTiles) {
+      const image = this.changedTiles.get(tile);
+      if (image !== undefined) drawImageAt(canvas, image, tile, { blendMode: BlendMode.Src });
+    }
+  }
+
   dispose(): void {
     this.changedTiles.dispose();
   }

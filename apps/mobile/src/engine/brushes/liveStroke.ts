@@ -32,6 +32,11 @@ export type LiveStroke = {
    * if the stroke ended now. Results are cached by the identity of `layerImage`.
    */
   drawLayer(canvas: SkCanvas, layerImage: SkImage | null): void;
+  /**
+   * On a canvas that holds a copy of `layerImage`, has the effect of `drawStroke`, but only copies pixels that are
+   * already rendered. With it, committing a long stroke costs no more than committing a short one.
+   */
+  writeChangedTiles(canvas: SkCanvas, layerImage: SkImage | null): void;
   /** Returns the stroke to commit. Requires at least one sample. */
   finish(): Stroke;
   dispose(): void;
@@ -95,8 +100,8 @@ export function createLiveStroke({ style, pageSize, smoothing, viewScale, mask }
     return preview;
   }
 
-  function drawLayer(canvas: SkCanvas, layerImage: SkImage | null): void {
-    (previewsByLayerImage.get(layerImage) ?? createPreview(layerImage)).draw(canvas);
+  function getPreview(layerImage: SkImage | null): LayerPreview {
+    return previewsByLayerImage.get(layerImage) ?? createPreview(layerImage);
   }
 
   function dispose(): void {
@@ -104,5 +109,11 @@ export function createLiveStroke({ style, pageSize, smoothing, viewScale, mask }
     previewsByLayerImage.forEach(preview => preview.dispose());
   }
 
-  return { addSample, drawLayer, finish, dispose };
+  return {
+    addSample,
+    drawLayer: (canvas, layerImage) => getPreview(layerImage).draw(canvas),
+    writeChangedTiles: (canvas, layerImage) => getPreview(layerImage).writeChangedTiles(canvas),
+    finish,
+    dispose,
+  };
 }

@@ -17,9 +17,7 @@ import type { SeededStrokeStyle } from './stroke';
 
 const SHADER_UNIFORMS = `
   uniform shader marks;
-  // The paper texture. Sample "paper" at the pixel's position, and "noise", which interpolates, at any other scale.
   uniform shader paper;
-  uniform shader noise;
   uniform float3 color;
   uniform float size;
   uniform float2 noiseOffset;
@@ -36,11 +34,11 @@ const SHADER_MAIN = `
   }
 `;
 
-function createPatchShader({ image, bounds }: ImagePatch): SkShader {
+function createPatchShader({ image, bounds }: ImagePatch, tileMode = TileMode.Clamp): SkShader {
   return withDisposables(track => {
     const matrix = track(Skia.Matrix());
     matrix.translate(bounds.x, bounds.y);
-    return image.makeShaderOptions(TileMode.Decal, TileMode.Decal, FilterMode.Nearest, MipmapMode.None, matrix);
+    return image.makeShaderOptions(tileMode, tileMode, FilterMode.Nearest, MipmapMode.None, matrix);
   });
 }
 
@@ -55,7 +53,6 @@ function createPigmentShader(marks: ImagePatch, { brush, color, size, seed }: Se
     effect.makeShaderWithChildren(uniforms, [
       track(createPatchShader(marks)),
       track(createPaperShader(FilterMode.Nearest)),
-      track(createPaperShader(FilterMode.Linear)),
     ]),
   );
 }
@@ -71,7 +68,7 @@ export function drawPigment(
   withDisposables(track => {
     const pigment = track(createPigmentShader(marks, style));
     const shader = mask
-      ? track(Skia.Shader.MakeBlend(BlendMode.DstIn, pigment, track(createPatchShader(mask))))
+      ? track(Skia.Shader.MakeBlend(BlendMode.DstIn, pigment, track(createPatchShader(mask, TileMode.Decal))))
       : pigment;
     const paint = track(createPaint({ shader, opacity: style.opacity, blendMode: BRUSHES[style.brush].blendMode }));
     paint.setAntiAlias(false);

@@ -6,6 +6,8 @@ import type { Stroke, StrokeStyle } from './stroke';
 import type { CurvePoint, StrokePoint } from './types';
 
 const MIN_SPACING = 0.75;
+/** Keeps the lightest touch of the smallest brush visible. */
+const MIN_RADIUS = 0.6;
 const ANTIALIASING_MARGIN = 2;
 
 /** Pressure takes this many sizes to fall from 1 to 0, so a stylus that lifts abruptly leaves a taper, not a step. */
@@ -19,7 +21,7 @@ export function createCenterline(firstPoint: StrokePoint, { brush, size }: Strok
 }
 
 export function getMarkRadius({ brush, size }: StrokeStyle, pressure: number): number {
-  return size * interpolateValue(...BRUSHES[brush].radiusRatios, pressure);
+  return Math.max(MIN_RADIUS, size * interpolateValue(...BRUSHES[brush].radiusRatios, pressure));
 }
 
 /** Returns an integer rect that contains every pixel that the brush can mark along `points`. */

@@ -4,10 +4,7 @@ import { getStrokeOutlinePoints, type StrokePoint as OutlineInputPoint } from 'p
 import type { Polygon } from '@/engine/geometry';
 import { createPolygonPath, withDisposables } from '@/engine/raster';
 
-import type { Brush, CenterlinePoint } from '../types';
-
-/** perfect-freehand's effect of pressure: the width ranges from `1 - THINNING` to `1 + THINNING` times the size. */
-const THINNING = 0.75;
+import type { Brush, CenterlinePoint, MarkOptions } from '../types';
 
 /** Replaces the library's `getStrokePoints`, which would smooth the centerline again and drop its first points. */
 function createOutlineInput(points: readonly CenterlinePoint[]): OutlineInputPoint[] {
@@ -24,8 +21,9 @@ function createOutlineInput(points: readonly CenterlinePoint[]): OutlineInputPoi
   });
 }
 
-function getOutline(points: readonly CenterlinePoint[], size: number): Polygon {
-  const options = { size, thinning: THINNING, smoothing: 0, simulatePressure: false };
+function getOutline(points: readonly CenterlinePoint[], { getRadius }: MarkOptions): Polygon {
+  // With `size` and `thinning` at 1, the library's radius is `easing(pressure)`.
+  const options = { size: 1, thinning: 1, easing: getRadius, smoothing: 0, simulatePressure: false };
   return getStrokeOutlinePoints(createOutlineInput(points), options).map(([x, y]) => ({ x, y }));
 }
 
@@ -38,8 +36,8 @@ export const pen: Brush = {
   defaultOpacity: 1,
   blendMode: BlendMode.SrcOver,
   spacingRatio: 0.15,
-  radiusRatios: [(1 - THINNING) / 2, (1 + THINNING) / 2],
-  drawMarks(canvas, { points }, { size, paint }) {
-    withDisposables(track => canvas.drawPath(track(createPolygonPath(getOutline(points, size))), paint));
+  radiusRatios: [0.12, 0.88],
+  drawMarks(canvas, { points }, options) {
+    withDisposables(track => canvas.drawPath(track(createPolygonPath(getOutline(points, options))), options.paint));
   },
 };

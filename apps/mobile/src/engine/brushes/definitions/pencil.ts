@@ -9,7 +9,7 @@ import type { Brush } from '../types';
 export const pencil: Brush = {
   label: 'Pencil',
   defaultSize: 7,
-  minSize: 2,
+  minSize: 3,
   maxSize: 60,
   defaultOpacity: 1,
   blendMode: BlendMode.SrcOver,

@@ -11,8 +11,8 @@ const MIST_RADIUS_RATIO = 0.7;
 
 /** `diameter` and `count` (per dab, at full pressure) apply at the default size. */
 const DROPLET_CLASSES = [
-  { diameter: 1.4, count: 110, opacity: 0.85 },
-  { diameter: 2.6, count: 14, opacity: 0.95 },
+  { diameter: 1.4, count: 150, opacity: 0.85 },
+  { diameter: 2.6, count: 20, opacity: 0.95 },
 ];
 
 /** Returns up to `maxCount` random positions around `center`, densest in the middle. */
@@ -32,15 +32,15 @@ export const spray: Brush = {
   label: 'Spray',
   defaultSize: DEFAULT_SIZE,
   minSize: 16,
-  maxSize: 240,
+  maxSize: 200,
   defaultOpacity: 1,
   blendMode: BlendMode.SrcOver,
-  spacingRatio: 0.12,
+  spacingRatio: 0.18,
   radiusRatios: [0.5, 0.9],
   drawMarks(canvas, segment, options) {
     const { size, seed, paint, getRadius } = options;
     const mistOptions = { ...options, getRadius: (pressure: number) => getRadius(pressure) * MIST_RADIUS_RATIO };
-    drawDabs(canvas, segment, mistOptions, pressure => interpolateValue(0.02, 0.12, pressure));
+    drawDabs(canvas, segment, mistOptions, pressure => interpolateValue(0.03, 0.16, pressure));
 
     const scale = size / DEFAULT_SIZE;
     const centers = listDabPoints(segment);

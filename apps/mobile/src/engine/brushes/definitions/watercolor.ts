@@ -9,33 +9,32 @@ import type { Brush } from '../types';
  */
 export const watercolor: Brush = {
   label: 'Watercolor',
-  defaultSize: 60,
+  defaultSize: 56,
   minSize: 12,
-  maxSize: 200,
+  maxSize: 160,
   defaultOpacity: 0.9,
   blendMode: BlendMode.Multiply,
-  spacingRatio: 0.14,
+  spacingRatio: 0.18,
   radiusRatios: [0.3, 0.95],
   drawMarks(canvas, segment, options) {
-    drawDabs(canvas, segment, options, () => 0.4);
+    drawDabs(canvas, segment, options, () => 0.48);
   },
   pigmentShader: `
     float4 shadePixel(float4 mark, float2 position) {
       float3 grain = paper.eval(position).rgb;
-      float variation = noise.eval(position * 0.3 + noiseOffset).b;
-
       // Positive inside the wet area, whose outline the paper makes irregular.
-      float depth = mark.a - 0.06 - 0.3 * grain.b - 0.06 * grain.g;
+      float depth = mark.a - dot(grain, float3(0.02, 0.07, 0.3)) - 0.05;
       // The marks rise from 0 to 1 over about a quarter of the size, which converts depth to pixels.
-      float edgeDistance = depth * size * 0.25;
+      float edgeDistance = max(depth, 0) * size * 0.25;
 
-      float wash = mix(0.14, 0.68, variation) * mix(1.15, 0.9, mark.a);
-      float rim = 0.36 * exp(-max(edgeDistance, 0) / (1 + size * 0.03));
-      float granulation = mix(0.82, 1.18, 0.6 * grain.g + 0.4 * grain.r);
-      float density = saturate((wash + rim) * granulation);
+      // Displacing the lookup by the grain gives the patches of the wash feathered edges.
+      float variation = paper.eval(position * 0.35 + noiseOffset + grain.rg * 3 + grain.b * 14).b;
+      float wash = mix(0.12, 0.58, variation);
+      float rim = 0.6 / (1 + edgeDistance * 0.5);
+      float density = saturate((wash + rim) * mix(0.88, 1.12, grain.g));
       // Concentrated pigment is deeper in hue, not only more opaque.
-      float3 pigment = color * mix(float3(1), color, 0.45 * density);
-      return float4(pigment, 1) * density * smoothstep(0, 1.2, edgeDistance);
+      float3 pigment = mix(color, color * color, 0.4 * density);
+      return float4(pigment, 1) * (density * min(edgeDistance, 1));
     }
   `,
 };

@@ -5,7 +5,8 @@ import { createAlphaImage } from '@/engine/raster';
 
 import type { CenterlinePoint, MarkOptions, Segment } from '../types';
 
-const SPRITE_RADIUS = 32;
+/** Large enough for nearest sampling, which is much cheaper than linear sampling on a CPU surface. */
+const SPRITE_RADIUS = 64;
 const SPRITE_RECT = { x: 0, y: 0, width: 2 * SPRITE_RADIUS, height: 2 * SPRITE_RADIUS };
 /** The outer fraction of the radius over which a dab fades out. */
 const SOFTNESS = 0.65;
@@ -52,6 +53,6 @@ export function drawDabs(
     const radius = getRadius(pressure);
     const destination = { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius };
     paint.setAlphaf(getFlow(pressure));
-    canvas.drawImageRectOptions(sprite, SPRITE_RECT, destination, FilterMode.Linear, MipmapMode.None, paint);
+    canvas.drawImageRectOptions(sprite, SPRITE_RECT, destination, FilterMode.Nearest, MipmapMode.None, paint);
   }
 }
