@@ -1,10 +1,8 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { withDisposables } from '@/engine/raster';
-
 import { drawBubble } from './bubble';
 import { getTextPadding } from './layout';
-import { createParagraph } from './paragraph';
+import { getParagraph } from './paragraph';
 import type { TextItem } from './textItem';
 
 export function drawTextItem(canvas: SkCanvas, item: TextItem): void {
@@ -12,9 +10,7 @@ export function drawTextItem(canvas: SkCanvas, item: TextItem): void {
     drawBubble(canvas, item);
   }
   const padding = getTextPadding(item);
-  withDisposables(track => {
-    const paragraph = track(createParagraph(item, item.w - 2 * padding.x));
-    // Centering, rather than the top padding, tolerates a system font whose metrics differ from those at layout.
-    paragraph.paint(canvas, item.x + padding.x, item.y + (item.h - paragraph.getHeight()) / 2);
-  });
+  const paragraph = getParagraph(item, item.w - 2 * padding.x);
+  // Centering, rather than the top padding, tolerates a system font whose metrics differ from those at layout.
+  paragraph.paint(canvas, item.x + padding.x, item.y + (item.h - paragraph.getHeight()) / 2);
 }

@@ -4,12 +4,13 @@ import { getFontProvider, PAGE_FONT_FAMILY } from './pageFont';
 import type { TextItem } from './textItem';
 
 const LINE_HEIGHT_RATIO = 1.15;
+const MAX_CACHE_SIZE = 128;
 
-/**
- * Lays out the item's text, centered and wrapped at `width`. The caller disposes the result.
- * Unlike `drawText`, a paragraph takes the glyphs that the page font lacks from the system's fonts.
- */
-export function createParagraph({ text, color, size }: TextItem, width: number): SkParagraph {
+/** Every frame of a stroke draws the page's text, and shaping it each time is slow. Least recently used first. */
+const paragraphCache = new Map<string, SkParagraph>();
+
+/** Unlike `drawText`, a paragraph takes the glyphs that the page font lacks from the system's fonts. */
+function createParagraph({ text, color, size }: TextItem, width: number): SkParagraph {
   // The native builder has no `dispose` method.
   const builder = Skia.ParagraphBuilder.Make({ textAlign: TextAlign.Center }, getFontProvider());
   builder.pushStyle({
@@ -22,5 +23,20 @@ export function createParagraph({ text, color, size }: TextItem, width: number):
   builder.addText(text);
   const paragraph = builder.build();
   paragraph.layout(width);
+  return paragraph;
+}
+
+/** Returns the item's text, centered and wrapped at `width`. The caller must neither keep nor dispose it. */
+export function getParagraph(item: TextItem, width: number): SkParagraph {
+  const key = JSON.stringify([item.text, item.color, item.size, width]);
+  const paragraph = paragraphCache.get(key) ?? createParagraph(item, width);
+  paragraphCache.delete(key);
+  paragraphCache.set(key, paragraph);
+
+  for (const [oldestKey, oldestParagraph] of paragraphCache) {
+    if (paragraphCache.size <= MAX_CACHE_SIZE) break;
+    paragraphCache.delete(oldestKey);
+    oldestParagraph.dispose();
+  }
   return paragraph;
 }

@@ -28,6 +28,6 @@ export function getTextBox({ x, y, w, h }: TextItem): Rect {
 }
 
 /** Returns the topmost item whose box is within `tolerance` of `point`. `items` are ordered bottom to top. */
-export function findTextItemAt(items: readonly TextItem[], point: Point, tolerance = 0): TextItem | undefined {
+export function findTextItemAt(items: readonly TextItem[], point: Point, tolerance: number): TextItem | undefined {
   return items.findLast(item => isPointInRect(point, inflateRect(getTextBox(item), tolerance)));
 }
