@@ -3,19 +3,23 @@ import { Skia, TextAlign, type SkParagraph } from '@shopify/react-native-skia';
 import { getFontProvider, PAGE_FONT_FAMILY } from './pageFont';
 import type { TextItem } from './textItem';
 
+/**
+ * A glyph that the page font lacks comes from the sans-serif font of Android or iOS. For one that is missing there too,
+ * such as an emoji, a paragraph searches all system fonts, which `drawText` would not.
+ */
+const FONT_FAMILIES = [PAGE_FONT_FAMILY, 'sans-serif', 'Helvetica Neue'];
 const LINE_HEIGHT_RATIO = 1.15;
 const MAX_CACHE_SIZE = 128;
 
 /** Every frame of a stroke draws the page's text, and shaping it each time is slow. Least recently used first. */
 const paragraphCache = new Map<string, SkParagraph>();
 
-/** Unlike `drawText`, a paragraph takes the glyphs that the page font lacks from the system's fonts. */
 function createParagraph({ text, color, size }: TextItem, width: number): SkParagraph {
   // The native builder has no `dispose` method.
   const builder = Skia.ParagraphBuilder.Make({ textAlign: TextAlign.Center }, getFontProvider());
   builder.pushStyle({
     color: Skia.Color(color),
-    fontFamilies: [PAGE_FONT_FAMILY],
+    fontFamilies: FONT_FAMILIES,
     fontSize: size,
     heightMultiplier: LINE_HEIGHT_RATIO,
     halfLeading: true,

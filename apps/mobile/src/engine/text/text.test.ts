@@ -43,11 +43,11 @@ describe('plain text', () => {
     expect(pixels.filter(point => !isPointInRect(point, getTextBox(item)))).toEqual([]);
   });
 
-  it('takes the glyphs that the page font lacks from another font', () => {
+  it('takes the glyphs that the page font lacks from a system font', () => {
     // Rubik has Cyrillic glyphs and stands in for a system font. Without fallback, both words are the same boxes.
     const fontBytes = readFileSync(require.resolve('@expo-google-fonts/rubik/400Regular/Rubik_400Regular.ttf'));
     const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(new Uint8Array(fontBytes)));
-    getFontProvider().registerFont(typeface, 'System');
+    getFontProvider().registerFont(typeface, 'sans-serif');
 
     const changedPixels = findChangedPixels(renderItem({ text: 'Жук' }), renderItem({ text: 'Дом' }));
 
