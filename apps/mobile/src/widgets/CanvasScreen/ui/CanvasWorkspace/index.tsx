@@ -11,6 +11,7 @@ import { createScreenModel } from '../../model/screenModel';
 import { CanvasLayout } from '../CanvasLayout';
 import { CanvasSheets } from '../CanvasSheets';
 import { ExportFlow } from '../ExportFlow';
+import { RoundsFlow } from '../RoundsControls';
 
 type Props = { session: DrawingSession };
 
@@ -35,6 +36,7 @@ export function CanvasWorkspace({ session }: Props): ReactElement {
     <ScreenContext value={model}>
       <CanvasLayout />
       <CanvasSheets />
+      <RoundsFlow />
       <ExportFlow />
       {isBusy && <BusyOverlay label="One moment" />}
     </ScreenContext>

@@ -2,6 +2,7 @@ import { View, type Sx } from 'dripsy';
 import type { ReactElement } from 'react';
 
 import { AiButton } from '../AiButton';
+import { RoundsRow } from '../RoundsControls';
 import { TrayToggle } from '../TrayToggle';
 
 type Props = { sx?: Sx };
@@ -9,7 +10,7 @@ type Props = { sx?: Sx };
 export function RoundsBar({ sx }: Props): ReactElement {
   return (
     <View sx={{ flexDirection: 'row', alignItems: 'center', gap: 'xs', ...sx }}>
-      <View sx={{ flex: 1 }} />
+      <RoundsRow />
       <TrayToggle />
       <AiButton />
     </View>

@@ -6,6 +6,7 @@ import { Text } from '@/shared/ui';
 
 import { useCanvasScreen } from '../../model';
 import { DrawModeOnly } from '../DrawModeOnly';
+import { RoundsSidebar } from '../RoundsControls';
 import { SidePanel } from '../SidePanel';
 
 const WIDTH = 232;
@@ -16,7 +17,7 @@ export function TabletSidebar(): ReactElement {
     <SidePanel width={WIDTH}>
       {' '}
       <DrawModeOnly sx={{ flex: 1, gap: 'sm' }}>
-        <View sx={{ flex: 1 }} />
+        <RoundsSidebar />
         <View sx={{ px: 'lg' }}>
           <Text role="heading" variant="subheading">
             Layers
