@@ -44,14 +44,16 @@ export class FakeLedger {
   }
 
   transferCredits(installId: string, sourceInstallId: string): void {
+    if (sourceInstallId === installId || !this.installs.has(sourceInstallId)) {
+      throw new HttpError('invalid_request');
+    }
     const purchasedCount = sumDeltas(
       this.getHistory(sourceInstallId).filter(({ reason }) => reason === 'purchase' || reason === 'transfer'),
     );
     const delta = Math.min(purchasedCount, this.getBalance(sourceInstallId));
     if (delta > 0) {
-      const ref = crypto.randomUUID();
-      this.addEntry(sourceInstallId, { delta: -delta, reason: 'transfer', ref });
-      this.addEntry(installId, { delta, reason: 'transfer', ref });
+      this.addEntry(sourceInstallId, { delta: -delta, reason: 'transfer', ref: '' });
+      this.addEntry(installId, { delta, reason: 'transfer', ref: '' });
     }
   }
 
@@ -100,7 +102,7 @@ export class FakeLedger {
     if (install === undefined) {
       install = { entries: [], lateRefundCount: 0 };
       this.installs.set(installId, install);
-      this.addEntry(installId, { delta: FREE_CREDIT_COUNT, reason: 'grant', ref: 'grant' });
+      this.addEntry(installId, { delta: FREE_CREDIT_COUNT, reason: 'grant', ref: '' });
     }
     return install;
   }

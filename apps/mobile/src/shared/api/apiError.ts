@@ -1,4 +1,4 @@
-import type { ErrorBody, ErrorCode } from '@scribloop/api';
+import type { ErrorResponse, ErrorCode } from '@scribloop/api';
 import { AxiosError, isAxiosError, isCancel } from 'axios';
 
 /** A code from the server, or the reason why no reply of the server arrived. */
@@ -16,7 +16,7 @@ export class ApiError extends Error {
 
 export function convertToApiError(error: Error): ApiError {
   const { message } = error;
-  const body = isAxiosError<Partial<ErrorBody> | null>(error) ? error.response?.data : undefined;
+  const body = isAxiosError<Partial<ErrorResponse> | null>(error) ? error.response?.data : undefined;
   if (body?.code !== undefined) {
     return new ApiError(body.code, body.message ?? message);
   }

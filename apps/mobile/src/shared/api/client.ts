@@ -1,4 +1,5 @@
 import type {
+  BalanceMessage,
   BalanceResponse,
   CancelResponse,
   CreditsResponse,
@@ -74,7 +75,7 @@ export function createApiClient(server: ServerConnection, getInstallId: () => Pr
     watchBalance(installId, { onBalance, onClose }) {
       const url = http.getUri({ url: '/credits/live', params: { installId } }).replace(/^http/, 'ws');
       return server.openSocket(url, {
-        onMessage: data => onBalance((JSON.parse(data) as BalanceResponse).balance),
+        onMessage: data => onBalance((JSON.parse(data) as BalanceMessage).balance),
         onClose,
       });
     },

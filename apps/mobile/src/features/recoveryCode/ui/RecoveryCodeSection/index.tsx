@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { type ReactElement, useState } from 'react';
 
 import { useInstallId } from '@/entities/credits';
+import { ApiError } from '@/shared/api';
 import { showToast } from '@/shared/model';
 import { Button, Frame, IconButton, Text, TextField } from '@/shared/ui';
 
@@ -12,6 +13,12 @@ import { parseRecoveryCode } from '../../lib/recoveryCode';
 async function copyCode(code: string): Promise<void> {
   await setStringAsync(code);
   showToast('Recovery code copied', { tone: 'success' });
+}
+
+function describeTransferError(error: Error): string {
+  return error instanceof ApiError && error.code === 'invalid_request'
+    ? "We don't know that code. Check it for typos."
+    : "Couldn't move the credits. Check your connection and try again.";
 }
 
 export function RecoveryCodeSection(): ReactElement {
@@ -30,7 +37,7 @@ export function RecoveryCodeSection(): ReactElement {
       changeText('');
       showToast(`${creditCount} ${creditCount === 1 ? 'credit' : 'credits'} moved to this device`, { tone: 'success' });
     } else {
-      setError('That code has no bought credits left. Check it for typos.');
+      setError('That code has no bought credits left.');
     }
   }
 
@@ -43,7 +50,7 @@ export function RecoveryCodeSection(): ReactElement {
     } else {
       transfer.mutate(sourceInstallId, {
         onSuccess: reportTransfer,
-        onError: () => setError("Couldn't move the credits. Check your connection and try again."),
+        onError: transferError => setError(describeTransferError(transferError)),
       });
     }
   }
