@@ -1,0 +1,105 @@
+import { drawStroke, measurePage, selectColor, selectTool, tapPage } from './canvas';
+
+/** A sample's coordinates span 100 x 133 units of a portrait page. */
+const SAMPLE_WIDTH = 100;
+const POINT_SPACING = 3;
+
+/** `outline` is an SVG path with one stroke per subpath. `fills` lists the points to tap with each palette color. */
+export const SAMPLE_DRAWINGS = {
+  cat: {
+    title: 'Marmalade',
+    outline: `M28 42L26 18L42 30Q50 27 58 30L74 18L72 42Q80 70 50 70Q20 70 28 42L27 38
+      M38 68Q22 92 28 114Q50 119 72 114Q78 92 62 68 M43 98L43 116 M57 98L57 116 M73 108Q94 106 88 84
+      M41 45L41 49 M59 45L59 49 M43 58Q47 63 50 55Q53 63 57 58 M16 52L32 55 M17 62L32 59 M84 52L68 55 M83 62L68 59`,
+    fills: {
+      Orange: [
+        { x: 50, y: 38 },
+        { x: 50, y: 85 },
+      ],
+    },
+  },
+  cactus: {
+    title: 'Desk cactus',
+    outline: `M28 84L72 84L72 94L28 94L28 84L32 84 M33 94L37 120L63 120L67 94 M41 84L41 34Q50 18 59 34L59 84
+      M41 72Q22 72 23 50Q28 42 33 50Q32 61 41 61 M59 64Q78 64 77 40Q72 32 67 40Q68 53 59 53
+      M45 27Q41 15 50 15Q59 15 55 27 M44 102L44 104 M56 102L56 104 M45 110Q50 115 55 110 M50 40L50 48 M50 62L50 72`,
+    fills: {
+      Green: [
+        { x: 50, y: 55 },
+        { x: 28, y: 55 },
+        { x: 72, y: 45 },
+      ],
+      Red: [{ x: 50, y: 89 }],
+      Pink: [{ x: 50, y: 20 }],
+      Yellow: [{ x: 50, y: 99 }],
+    },
+  },
+  boat: {
+    title: 'Sunday sail',
+    outline: `M0 100Q8 94 16 100Q25 106 33 100Q42 94 50 100Q58 106 67 100Q75 94 83 100Q92 106 100 100
+      M28 103L16 84L84 84L72 97 M50 84L50 20 M50 24L82 76L50 76 M50 36L22 76L50 76
+      M14 20A9 9 0 1 1 32 20A9 9 0 1 1 14 20L15 16 M68 20Q72 16 75 21Q78 16 82 20`,
+    fills: {
+      Blue: [{ x: 50, y: 120 }],
+      Red: [{ x: 50, y: 90 }],
+      Yellow: [
+        { x: 23, y: 20 },
+        { x: 42, y: 68 },
+      ],
+      Pink: [{ x: 60, y: 64 }],
+    },
+  },
+  house: {
+    title: 'Our house',
+    outline: `M8 66L32 40L56 66L8 66L11 63 M14 66L14 102L50 102L50 66 M20 102L20 84Q25 75 30 84L30 102
+      M36 74L46 74L46 84L36 84L36 74L39 74 M0 99Q8 96 14 97 M50 98Q76 103 100 96
+      M72 20A9 9 0 1 1 90 20A9 9 0 1 1 72 20L73 16 M12 28Q4 20 15 18Q22 6 30 18Q42 18 36 28L12 28L10 26`,
+    fills: {
+      Green: [{ x: 50, y: 120 }],
+      Red: [{ x: 32, y: 56 }],
+      Yellow: [
+        { x: 81, y: 20 },
+        { x: 40, y: 94 },
+      ],
+      Blue: [
+        { x: 25, y: 92 },
+        { x: 22, y: 22 },
+      ],
+    },
+  },
+};
+
+function sampleStrokes(page, outline) {
+  return page.evaluate(
+    ({ subpaths, spacing }) =>
+      subpaths.map(subpath => {
+        const element = document.createElementNS('http://www.w3.org/2000/svg', 'path');
+        element.setAttribute('d', subpath);
+        const pointCount = Math.ceil(element.getTotalLength() / spacing) + 1;
+        return Array.from({ length: pointCount }, (_, index) => {
+          const { x, y } = element.getPointAtLength(index * spacing);
+          return { x, y };
+        });
+      }),
+    { subpaths: outline.split(/(?=M)/), spacing: POINT_SPACING },
+  );
+}
+
+/** Draws a sample on the open page with the current brush and Fill, and leaves Draw and black selected. */
+export async function drawSample(page, { outline, fills }) {
+  const scale = (await measurePage(page)).width / SAMPLE_WIDTH;
+  const toPagePoint = ({ x, y }) => ({ x: x * scale, y: y * scale });
+
+  for (const points of await sampleStrokes(page, outline)) {
+    await drawStroke(page, points.map(toPagePoint));
+  }
+  await selectTool(page, 'Fill');
+  for (const [colorName, points] of Object.entries(fills)) {
+    await selectColor(page, colorName);
+    for (const point of points) {
+      await tapPage(page, toPagePoint(point));
+    }
+  }
+  await selectColor(page, 'Black');
+  await selectTool(page, 'Draw');
+}
