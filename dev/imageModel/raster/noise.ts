@@ -1,0 +1,25 @@
+import { createHash } from 'node:crypto';
+
+import { clampValue } from '@/engine/geometry';
+
+const LATTICE_SIZE = 256;
+const LATTICE = createHash('shake256', { outputLength: LATTICE_SIZE ** 2 }).digest();
+
+/** Smooth, repeatable value noise from 0 to 1, with features about one unit across. */
+export function sampleNoise(x: number, y: number): number {
+  const column = Math.floor(x);
+  const row = Math.floor(y);
+  const weightX = smoothStep(0, 1, x - column);
+  const top = readLattice(column, row) * (1 - weightX) + readLattice(column + 1, row) * weightX;
+  const bottom = readLattice(column, row + 1) * (1 - weightX) + readLattice(column + 1, row + 1) * weightX;
+  return (top + (bottom - top) * smoothStep(0, 1, y - row)) / 255;
+}
+
+export function smoothStep(low: number, high: number, value: number): number {
+  const fraction = clampValue((value - low) / (high - low), 0, 1);
+  return fraction * fraction * (3 - 2 * fraction);
+}
+
+function readLattice(column: number, row: number): number {
+  return LATTICE[(row & (LATTICE_SIZE - 1)) * LATTICE_SIZE + (column & (LATTICE_SIZE - 1))]!;
+}
