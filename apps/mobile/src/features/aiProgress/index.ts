@@ -1,0 +1,3 @@
+export { AiActivityBanner } from './ui/AiActivityBanner';
+export { ProgressPanel } from './ui/ProgressPanel';
+export { Shimmer } from './ui/Shimmer';

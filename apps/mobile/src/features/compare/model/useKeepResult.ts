@@ -1,0 +1,55 @@
+import { useEffect, useRef } from 'react';
+
+import type { LayerChanges } from '@/engine/layers';
+import { triggerHaptic } from '@/shared/lib';
+import { runWithBusyOverlay, showToast } from '@/shared/model';
+
+/** Line separation waits this long, so that it does not delay the previews of a user who steps through versions. */
+const PRECOMPUTE_DELAY_MS = 800;
+
+type CommitChanges = (changes: LayerChanges) => Promise<unknown>;
+
+function disposeChanges({ images = {} }: LayerChanges): void {
+  Object.values(images).forEach(image => image?.dispose());
+}
+
+/**
+ * Runs the slow, memoized `createChanges` while Compare is open, and returns the function that keeps its outcome and
+ * resolves to whether it succeeded. `commitChanges` takes ownership of the images when it resolves.
+ */
+export function useKeepResult(
+  createChanges: () => Promise<LayerChanges>,
+): (commitChanges: CommitChanges) => Promise<boolean> {
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const precomputedRef = useRef<Promise<LayerChanges | null>>(null);
+
+  function takePrecomputedChanges(): Promise<LayerChanges | null> {
+    const precomputed = precomputedRef.current;
+    clearTimeout(timerRef.current);
+    precomputedRef.current = null;
+    return precomputed ?? Promise.resolve(null);
+  }
+
+  useEffect(() => {
+    timerRef.current = setTimeout(() => {
+      // Keep repeats a failed computation and reports its error.
+      precomputedRef.current = createChanges().catch(() => null);
+    }, PRECOMPUTE_DELAY_MS);
+    return () => void takePrecomputedChanges().then(changes => changes && disposeChanges(changes));
+  }, [createChanges]);
+
+  return commitChanges =>
+    runWithBusyOverlay('Making it yours', async () => {
+      let changes = await takePrecomputedChanges();
+      try {
+        changes ??= await createChanges();
+        await commitChanges(changes);
+      } catch {
+        if (changes !== null) disposeChanges(changes);
+        showToast("Couldn't save it. Free up some space, then tap Keep again.", { tone: 'error' });
+        return false;
+      }
+      triggerHaptic('success');
+      return true;
+    });
+}

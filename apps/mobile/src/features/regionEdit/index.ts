@@ -1,0 +1,2 @@
+export { useSendRegionEdit } from './model/useSendRegionEdit';
+export { RegionEditSheet } from './ui/RegionEditSheet';
