@@ -1,0 +1,6 @@
+export { createTitle } from './lib/createTitle';
+export { type NewPictureOptions, resetDraft, restoreDraft } from './model/draftStore';
+export { DescribeForm } from './ui/DescribeForm';
+export { FittedPage } from './ui/FittedPage';
+export { LayoutForm } from './ui/LayoutForm';
+export { LayoutPage } from './ui/LayoutPage';

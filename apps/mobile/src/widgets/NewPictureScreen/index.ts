@@ -1,0 +1,1 @@
+export { NewPictureScreen } from './ui/NewPictureScreen';

@@ -1,0 +1,60 @@
+import { Canvas, Group } from '@shopify/react-native-skia';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Polygon } from '@/engine/geometry';
+import type { NewPictureRequest } from '@/entities/aiRequest';
+import { BalanceChip } from '@/entities/credits';
+import { ProgressPanel, Shimmer } from '@/features/aiProgress';
+import { FittedPage } from '@/features/newPicture';
+import { useAppRouter } from '@/shared/lib';
+import { Screen, ScreenHeader } from '@/shared/ui';
+
+import { PageWithPanel } from '../PageWithPanel';
+
+type Props = { request: NewPictureRequest };
+
+/** Returns a layout's loops, or the whole page. */
+function getDrawnPolygons({ regions, pageSize: { width, height } }: NewPictureRequest): Polygon[] {
+  const pageCorners = [
+    { x: 0, y: 0 },
+    { x: width, y: 0 },
+    { x: width, y: height },
+    { x: 0, y: height },
+  ];
+  return regions?.map(({ polygon }) => polygon) ?? [pageCorners];
+}
+
+export function PictureProgress({ request }: Props): ReactElement {
+  const router = useAppRouter();
+  const polygons = useMemo(() => getDrawnPolygons(request), [request]);
+
+  return (
+    <Screen hasBottomInset={false}>
+      <ScreenHeader title="New picture" onBack={router.goBack}>
+        <BalanceChip />
+      </ScreenHeader>
+      <PageWithPanel
+        page={
+          <FittedPage pageSize={request.pageSize}>
+            {scale => (
+              <Canvas style={styles.canvas}>
+                <Group transform={[{ scale }]}>
+                  {polygons.map((polygon, index) => (
+                    <Shimmer key={index} polygon={polygon} />
+                  ))}
+                </Group>
+              </Canvas>
+            )}
+          </FittedPage>
+        }
+      >
+        <ProgressPanel request={request} />
+      </PageWithPanel>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1 },
+});
