@@ -7,6 +7,7 @@ import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { AiRequestProvider } from '@/entities/aiRequest';
 import { DrawingLibraryProvider } from '@/entities/drawing';
 import { usePageFont } from '@/features/text';
 import { colors, FONT_ASSETS, theme } from '@/shared/config';
@@ -38,9 +39,11 @@ export function AppShell(): ReactElement | null {
           <ServerProvider>
             <DrawingLibraryProvider>
               <StatusBar style="light" />
-              <OverlayHost>
-                <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={ErrorScreen} />
-              </OverlayHost>
+              <AiRequestProvider>
+                <OverlayHost>
+                  <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={ErrorScreen} />
+                </OverlayHost>
+              </AiRequestProvider>
             </DrawingLibraryProvider>
           </ServerProvider>
         </DripsyProvider>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { BalanceChip } from '@/entities/credits';
 import { useDrawingIds, useHasUnsavedDrawing } from '@/entities/drawing';
+import { AiActivityBanner } from '@/features/aiProgress';
 import { useExportCleanup } from '@/features/export';
 import { DrawingGrid, EmptyGallery, StartBar, useBlankDrawing, type StartActions } from '@/features/gallery';
 import { usePhotoImport } from '@/features/photoImport';
@@ -40,6 +41,7 @@ export function GalleryScreen(): ReactElement {
         <BalanceChip />
         <IconButton icon="gear" label="Settings" color="textMuted" onPress={() => router.push('/settings')} />
       </View>
+      <AiActivityBanner />
       {hasUnsavedDrawing && (
         <Notice
           tone="error"
