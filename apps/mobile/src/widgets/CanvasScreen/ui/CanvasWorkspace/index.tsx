@@ -8,6 +8,7 @@ import { BusyOverlay } from '@/shared/ui';
 
 import { ScreenContext } from '../../model/screenContext';
 import { createScreenModel } from '../../model/screenModel';
+import { AiFlow } from '../AiFlow';
 import { CanvasLayout } from '../CanvasLayout';
 import { CanvasSheets } from '../CanvasSheets';
 import { ExportFlow } from '../ExportFlow';
@@ -38,6 +39,7 @@ export function CanvasWorkspace({ session }: Props): ReactElement {
       <CanvasSheets />
       <RoundsFlow />
       <ExportFlow />
+      <AiFlow />
       {isBusy && <BusyOverlay label="One moment" />}
     </ScreenContext>
   );
