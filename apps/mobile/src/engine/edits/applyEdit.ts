@@ -1,4 +1,4 @@
-import { drawStroke, getStrokeBounds, type Stroke } from '@/engine/brushes';
+import { drawStroke, getStrokeBounds, type LiveStroke, type Stroke } from '@/engine/brushes';
 import { drawFill, type RegionFinder } from '@/engine/fill';
 import { createRect, getPixelBounds, type Rect } from '@/engine/geometry';
 import {
@@ -19,7 +19,14 @@ import type { Edit } from './edit';
 /** Returns the content of an image file that an edit refers to. */
 export type ImageFileReader = (imagePath: string) => Uint8Array;
 
-type EditContext = { regionFinder: RegionFinder; readImageFile: ImageFileReader };
+type EditContext = {
+  regionFinder: RegionFinder;
+  readImageFile: ImageFileReader;
+  /** The edit's stroke as it was just drawn. Copying its pixels spares rendering the stroke a second time. */
+  liveStroke?: LiveStroke;
+};
+
+type StrokeSource = { stroke: Stroke; liveStroke?: LiveStroke; mask?: ImagePatch };
 
 export type EditResult = {
   layers: Layers;
@@ -31,16 +38,17 @@ type EditOfType<Type extends Edit['type']> = Extract<Edit, { type: Type }>;
 
 /** Leaves `layers` unchanged. The caller owns the new images in the result. */
 export function applyEdit(layers: Layers, edit: Edit, context: EditContext): EditResult {
+  const { liveStroke } = context;
   switch (edit.type) {
     case 'stroke':
-      return paintStroke(layers, ['strokes'], edit.stroke);
+      return paintStroke(layers, ['strokes'], { stroke: edit.stroke, liveStroke });
     case 'erase':
-      return eraseLayers(layers, ['fill', 'strokes'], edit.stroke);
+      return eraseLayers(layers, ['fill', 'strokes'], { stroke: edit.stroke, liveStroke });
     case 'eraseBackground':
-      return eraseLayers(layers, ['background'], edit.stroke);
+      return eraseLayers(layers, ['background'], { stroke: edit.stroke, liveStroke });
     case 'stayInLines':
     case 'fill':
-      return paintRegion(layers, edit, context.regionFinder);
+      return paintRegion(layers, edit, context);
     case 'clearBackground':
       return clearBackground(layers);
     case 'paste':
@@ -64,27 +72,32 @@ function changeProperties(layers: Layers, changes: Omit<LayerChanges, 'images'>)
   return { layers: changeLayers(layers, changes), changedBounds: null };
 }
 
-function paintStroke(layers: Layers, kinds: RasterLayerKind[], stroke: Stroke, mask?: ImagePatch): EditResult {
+function paintStroke(layers: Layers, kinds: RasterLayerKind[], { stroke, liveStroke, mask }: StrokeSource): EditResult {
   const changedBounds = getPixelBounds(getStrokeBounds(stroke), layers.size);
   if (changedBounds === null) return { layers, changedBounds };
   let result = layers;
   for (const kind of kinds) {
-    result = paintLayer(showLayer(result, kind), kind, changedBounds, canvas => drawStroke(canvas, stroke, mask));
+    result = paintLayer(showLayer(result, kind), kind, changedBounds, canvas =>
+      liveStroke ? liveStroke.writeChangedTiles(canvas, layers.images[kind]) : drawStroke(canvas, stroke, mask),
+    );
   }
   return { layers: result, changedBounds };
 }
 
-function eraseLayers(layers: Layers, kinds: RasterLayerKind[], stroke: Stroke): EditResult {
+function eraseLayers(layers: Layers, kinds: RasterLayerKind[], source: StrokeSource): EditResult {
   const paintedKinds = kinds.filter(kind => layers.images[kind] !== null);
-  return paintStroke(layers, paintedKinds, stroke);
+  return paintStroke(layers, paintedKinds, source);
 }
 
-function paintRegion(layers: Layers, edit: EditOfType<'fill' | 'stayInLines'>, regionFinder: RegionFinder): EditResult {
+function paintRegion(layers: Layers, edit: EditOfType<'fill' | 'stayInLines'>, context: EditContext): EditResult {
+  const { regionFinder, liveStroke } = context;
   const region = regionFinder.findRegion(layers.images.strokes, edit.point, edit.gapTolerance);
   if (region === null) return { layers, changedBounds: null };
   return withDisposables(track => {
     track(region.image);
-    if (edit.type === 'stayInLines') return paintStroke(layers, ['fill'], edit.stroke, region);
+    if (edit.type === 'stayInLines') {
+      return paintStroke(layers, ['fill'], { stroke: edit.stroke, liveStroke, mask: region });
+    }
     const filledLayers = paintLayer(layers, 'fill', region.bounds, canvas => drawFill(canvas, region, edit.color));
     return { layers: showLayer(filledLayers, 'fill'), changedBounds: region.bounds };
   });

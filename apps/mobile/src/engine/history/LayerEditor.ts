@@ -1,3 +1,4 @@
+import type { LiveStroke } from '@/engine/brushes';
 import { applyEdit, type Edit, type EditResult, type ImageFileReader } from '@/engine/edits';
 import { RegionFinder } from '@/engine/fill';
 import type { Point } from '@/engine/geometry';
@@ -48,8 +49,8 @@ export class LayerEditor {
   }
 
   /** Applies a new edit. Returns false, and adds no undo step, when the edit has no effect. */
-  applyEdit(edit: Edit): boolean {
-    const result = this.renderEdit(edit);
+  applyEdit(edit: Edit, liveStroke?: LiveStroke): boolean {
+    const result = this.renderEdit(edit, liveStroke);
     if (result.layers === this.layers) return false;
     this.addUndoStep(result);
     return true;
@@ -77,8 +78,9 @@ export class LayerEditor {
     releaseLayers(this.layers);
   }
 
-  private renderEdit(edit: Edit): EditResult {
-    return applyEdit(this.layers, edit, { regionFinder: this.regionFinder, readImageFile: this.readImageFile });
+  private renderEdit(edit: Edit, liveStroke?: LiveStroke): EditResult {
+    const { regionFinder, readImageFile } = this;
+    return applyEdit(this.layers, edit, { regionFinder, readImageFile, liveStroke });
   }
 
   private addUndoStep(result: EditResult): void {

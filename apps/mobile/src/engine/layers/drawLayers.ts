@@ -36,7 +36,7 @@ function drawPage(canvas: SkCanvas, layers: Layers, { hasPaper, size = layers.si
   if (hasPaper) drawPaper(canvas);
   canvas.scale(size.width / layers.size.width, size.height / layers.size.height);
   // Below half size, linear sampling alone skips pixels and breaks up thin lines.
-  drawLayers(canvas, layers, size.width < layers.size.width / 2 ? MipmapMode.Linear : MipmapMode.None);
+  drawLayers(canvas, layers, size.width < layers.size.width / 2 ? MipmapMode.Nearest : MipmapMode.None);
 }
 
 /** Records the visible layers into a picture, which the caller disposes. */

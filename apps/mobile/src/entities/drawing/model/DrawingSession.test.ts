@@ -1,3 +1,4 @@
+import { createLiveStroke } from '@/engine/brushes';
 import { MIN_UNDO_DEPTH } from '@/engine/history';
 
 import { CHECKPOINT_INTERVAL, IDLE_SAVE_DELAY_MS } from '../config/limits';
@@ -14,6 +15,7 @@ import {
   openNewDrawing,
   openSession,
   pasteRectangle,
+  TEST_PAGE_SIZE,
   trackSkiaMemory,
 } from '../testing';
 
@@ -43,6 +45,30 @@ describe('editing', () => {
     session.commitEdit(createStrokeEdit(1));
 
     expect(operationNames).toEqual(['appendText']);
+  });
+
+  it('reopens a stroke that was committed from its live pixels', async () => {
+    const { app, id, session } = await openNewDrawing();
+    session.commitEdit(createStrokeEdit(1));
+    const style = { brush: 'watercolor', color: '#2080C0', size: 20, opacity: 0.8 };
+    const liveStroke = createLiveStroke({ style, pageSize: TEST_PAGE_SIZE, smoothing: 0.5, viewScale: 1 });
+    [5, 25, 45].forEach(x => liveStroke.addSample({ x, y: 24, pressure: 0.7, timeMs: x }));
+
+    session.commitEdit({ type: 'stroke', stroke: liveStroke.finish() }, liveStroke);
+    liveStroke.dispose();
+
+    expect(await hashReopenedPage(app, id)).toEqual(hashPage(session));
+  });
+
+  it('is busy until a slow edit is rendered', async () => {
+    const { session } = await openNewDrawing();
+    const points = Array.from({ length: 400 }, (_, index) => [index / 8, 24, 0.5]);
+
+    session.commitEdit({ type: 'stroke', stroke: createTestStroke(1, { points }) });
+
+    expect(session.store.getState()).toMatchObject({ isBusy: true, canUndo: false });
+    await jest.advanceTimersByTimeAsync(100);
+    expect(session.store.getState()).toMatchObject({ isBusy: false, canUndo: true });
   });
 
   it('refuses an edit that could not be read back', async () => {

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Edit } from '@/engine/edits';
+import type { LiveStroke } from '@/engine/brushes';
+import { isSlowEdit, type Edit } from '@/engine/edits';
 import type { Point } from '@/engine/geometry';
 import { releaseLayers, retainLayers, type LayerPatch, type Layers } from '@/engine/layers';
 import type { ImagePatch } from '@/engine/raster';
@@ -10,6 +11,9 @@ import { TaskQueue } from '../lib/TaskQueue';
 import { commitTitle } from '../lib/titles';
 import type { NewRound, OpenDrawing } from './OpenDrawing';
 import type { Manifest, Round } from './records';
+
+/** Two frames, in which the screen mounts its progress indicator. That then animates on the UI thread. */
+const PROGRESS_MOUNT_DELAY_MS = 32;
 
 export type SessionState = Manifest & {
   /** Its images are disposed after the next change. Use `retainLayers` to keep them longer. */
@@ -60,12 +64,17 @@ export class DrawingSession {
     if (!drawing.isThumbnailCurrent) this.scheduleSave(IDLE_SAVE_DELAY_MS);
   }
 
-  /** Applies `edit` as one undo step and appends it to the journal on disk. */
-  commitEdit(edit: Edit): void {
-    this.taskQueue.runWhenUnblocked(() => {
-      this.drawing.editor.applyEdit(edit);
+  /**
+   * Applies `edit` as one undo step and appends it to the journal on disk. `liveStroke` is the edit's stroke as it was
+   * just drawn, and can be disposed once this returns.
+   */
+  commitEdit(edit: Edit, liveStroke?: LiveStroke): void {
+    if (liveStroke !== undefined && !this.taskQueue.isBlocked) {
+      this.drawing.editor.applyEdit(edit, liveStroke);
       this.saveChange();
-    });
+    } else {
+      this.taskQueue.runWhenUnblocked(() => this.renderEdit(edit, () => this.drawing.editor.applyEdit(edit)));
+    }
   }
 
   /** Like `commitEdit`. The drawing stores its own copy of the pixels, and the caller disposes `patch` afterward. */
@@ -90,8 +99,9 @@ export class DrawingSession {
 
   redo(): void {
     this.taskQueue.runWhenUnblocked(() => {
-      this.drawing.editor.redo();
-      this.saveChange();
+      const { editor } = this.drawing;
+      const entry = editor.history.nextRedoEntry;
+      if (entry !== undefined) this.renderEdit(entry.edit, () => editor.redo());
     });
   }
 
@@ -148,6 +158,19 @@ export class DrawingSession {
     clearTimeout(this.saveTimer);
     releaseLayers(this.store.getState().layers);
     this.drawing.editor.dispose();
+  }
+
+  /** Calls `applyEdit` at once, or as a blocking task when `edit` is slow. */
+  private renderEdit(edit: Edit, applyEdit: () => void): void {
+    if (!isSlowEdit(edit, this.drawing.editor.layers.size)) {
+      applyEdit();
+      return this.saveChange();
+    }
+    void this.taskQueue.enqueueBlocking(async () => {
+      await new Promise(resolve => setTimeout(resolve, PROGRESS_MOUNT_DELAY_MS));
+      applyEdit();
+      this.saveChange();
+    });
   }
 
   private saveChange(): void {

@@ -1,3 +1,4 @@
+import type { LiveStroke } from '@/engine/brushes';
 import { editSchema, type Edit } from '@/engine/edits';
 import type { Point } from '@/engine/geometry';
 import { EditHistory, LayerEditor } from '@/engine/history';
@@ -89,9 +90,9 @@ export class RoundEditor {
   }
 
   /** Throws for an edit that could not be read back, such as one with a NaN. An edit with no effect is dropped. */
-  applyEdit(uncheckedEdit: Edit): void {
+  applyEdit(uncheckedEdit: Edit, liveStroke?: LiveStroke): void {
     const edit = editSchema.parse(uncheckedEdit);
-    if (this.layerEditor.applyEdit(edit)) {
+    if (this.layerEditor.applyEdit(edit, liveStroke)) {
       this.history.pushEntry({ position: this.journal.queueRecord({ type: 'edit', edit }), edit });
     }
   }
