@@ -45,7 +45,7 @@ async function waitUntilHealthy(url) {
 }
 
 /** Starts the Rust dev entry, the stand-in image model and the exported preview, each on a free loopback port. */
-export async function startServers({ modelTimeoutSeconds = 80 } = {}) {
+export async function startServers() {
   const modelPort = await findFreePort();
   const imageModelUrl = `http://${HOST}:${modelPort}`;
   const model = spawnService(process.execPath, ['--import', 'tsx', 'dev/imageModel/main.ts'], {
@@ -56,7 +56,6 @@ export async function startServers({ modelTimeoutSeconds = 80 } = {}) {
   const apiUrl = `http://${listenAddress}`;
   const api = spawnService(process.env.E2E_SERVER_PATH, [], {
     DATABASE_URL: getDatabaseUrl(),
-    IMAGE_MODEL_TIMEOUT_SECONDS: modelTimeoutSeconds,
     IMAGE_MODEL_URL: `${imageModelUrl}/v1`,
     LISTEN_ADDRESS: listenAddress,
     RUST_LOG: 'off',

@@ -9,3 +9,5 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 // dripsy imports React Native's deprecated SafeAreaView, which the app does not use.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
+// The test renderer has no native views, so it has no node handles either.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
