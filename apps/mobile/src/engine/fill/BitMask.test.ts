@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { BitMask } from './BitMask';
-import { dilateFlags, getPoint, growRegion, keepBlocks } from './testing/referenceFill';
+import { DIAGONAL_STEP, dilateFlags, getPoint, growRegion, keepBlocks } from './testing/referenceFill';
 
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 80 };
 
@@ -85,15 +85,18 @@ it('keeps the pixels that belong to a 2x2 block', () => {
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-it('adds the 4-connected component of a seed', () => {
+it.each([
+  [4, 1],
+  [8, DIAGONAL_STEP],
+])('adds the %i-connected component of a seed', (connectivity, stepLength) => {
   const property = fc.property(sampleArbitrary, fc.nat(), ({ size, flags }, seedNumber) => {
     const seedIndex = seedNumber % flags.length;
     const mask = new BitMask(size);
 
-    mask.addComponent(createMask(flags, size), getPoint(seedIndex, size));
+    mask.addComponent(createMask(flags, size), getPoint(seedIndex, size), { connectivity });
 
     const expected = flags.map((isSet, index) => isSet && index === seedIndex);
-    growRegion(expected, size, (_, to) => flags[to]);
+    growRegion(expected, size, stepLength, (_, to) => flags[to]);
     expect(getFlags(mask.getRuns(), size)).toEqual(expected);
   });
   fc.assert(property, PROPERTY_OPTIONS);

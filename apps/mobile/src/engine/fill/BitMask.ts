@@ -8,6 +8,13 @@ const FULL_WORD = -1;
 /** The pixels of row `y` from `left` up to, but not including, `right`. */
 export type Run = { y: number; left: number; right: number };
 
+type FloodOptions = {
+  /** With 8, pixels that share only a corner are connected too. */
+  connectivity: 4 | 8;
+  /** Runs before a row other than that of the seed is read. */
+  prepareRow?(y: number): void;
+};
+
 function getLowestBitIndex(word: number): number {
   return 31 - Math.clz32(word & -word);
 }
@@ -135,11 +142,9 @@ export class BitMask {
     this.markRowsUsed(rows.top, rows.bottom);
   }
 
-  /**
-   * Adds the 4-connected component of `passable` that contains `seed` and returns its runs, or none if it was already
-   * added. `prepareRow` runs before any other row of `passable` than that of `seed` is read.
-   */
-  addComponent(passable: BitMask, seed: Point, prepareRow?: (y: number) => void): Run[] {
+  /** Adds the connected component of `passable` that contains `seed`. Returns its runs, or none if it was there. */
+  addComponent(passable: BitMask, seed: Point, { connectivity, prepareRow }: FloodOptions): Run[] {
+    const reach = connectivity === 8 ? 1 : 0;
     const runs: Run[] = [];
     const pendingSeeds = passable.hasPixel(seed.x, seed.y) ? [seed] : [];
     for (let next = pendingSeeds.pop(); next !== undefined; next = pendingSeeds.pop()) {
@@ -148,10 +153,12 @@ export class BitMask {
       const run = { y, left: passable.findRunStart(x, y), right: passable.findRunEnd(x, y) };
       this.addRun(y, run.left, run.right);
       runs.push(run);
+      const left = Math.max(0, run.left - reach);
+      const right = Math.min(this.width, run.right + reach);
       for (let neighborY = y - 1; neighborY <= y + 1; neighborY += 2) {
         if (neighborY < 0 || neighborY >= this.height) continue;
         prepareRow?.(neighborY);
-        this.collectSeeds(passable, neighborY, run, pendingSeeds);
+        this.collectSeeds(passable, { y: neighborY, left, right }, pendingSeeds);
       }
     }
     return runs;
@@ -228,18 +235,18 @@ export class BitMask {
     }
   }
 
-  /** Pushes one pixel, at least, of each run of `passable` in row `y` that touches `run` and is not in this mask. */
-  private collectSeeds(passable: BitMask, y: number, run: Run, seeds: Point[]): void {
+  /** Pushes one pixel, at least, of each run of `passable` that overlaps the given run and is not in this mask. */
+  private collectSeeds(passable: BitMask, { y, left, right }: Run, seeds: Point[]): void {
     const { words } = this;
     const passableWords = passable.words;
     const rowStart = y * this.wordsPerRow;
-    const firstIndex = rowStart + (run.left >> 5);
-    const lastIndex = rowStart + ((run.right - 1) >> 5);
+    const firstIndex = rowStart + (left >> 5);
+    const lastIndex = rowStart + ((right - 1) >> 5);
     let previousBits = 0;
     for (let index = firstIndex; index <= lastIndex; index++) {
       let bits = passableWords[index]! & ~words[index]!;
-      if (index === firstIndex) bits &= getBitsFrom(run.left);
-      if (index === lastIndex) bits &= getBitsBefore(run.right);
+      if (index === firstIndex) bits &= getBitsFrom(left);
+      if (index === lastIndex) bits &= getBitsBefore(right);
       for (let starts = bits & ~((bits << 1) | (previousBits >>> 31)); starts !== 0; starts &= starts - 1) {
         seeds.push({ x: (index - rowStart) * BITS_PER_WORD + getLowestBitIndex(starts), y });
       }

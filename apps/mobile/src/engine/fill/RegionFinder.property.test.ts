@@ -23,7 +23,7 @@ const sceneArbitrary = fc.noBias(
     const outline = fc.record({
       polygon: fc.array(point, { minLength: 2, maxLength: 5 }),
       strokeWidth: fc.constantFrom(1, 2.5, 6),
-      color: fc.constantFrom('#000000', '#2040FF80', '#00000030'),
+      color: fc.constantFrom('#000000', '#2040FF80', '#00000020'),
     });
     return fc.record({
       size: fc.constant(size),

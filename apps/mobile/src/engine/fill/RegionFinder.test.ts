@@ -1,7 +1,8 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
+import { BRUSHES, drawStroke } from '@/engine/brushes';
 import { createRect, getDistance, isPointInPolygon } from '@/engine/geometry';
-import { createPaint, drawImageAt, drawPaper, renderImage } from '@/engine/raster';
+import { createPaint, drawImageAt, drawPaper, readPixels, renderImage } from '@/engine/raster';
 import {
   createCirclePolygon,
   createRectPolygon,
@@ -11,7 +12,7 @@ import {
   getPixel,
 } from '@/engine/raster/testing';
 
-import { DEFAULT_GAP_TOLERANCE, MAX_GAP_TOLERANCE } from './constants';
+import { DEFAULT_GAP_TOLERANCE, MAX_GAP_TOLERANCE, MIN_BOUNDARY_ALPHA } from './constants';
 import { drawFill } from './drawFill';
 import { RegionFinder } from './RegionFinder';
 
@@ -61,6 +62,41 @@ it('leaves no paper between the fill and an antialiased line', () => {
   expect(findPixels(page, ([, green], point) => green > 0 && getDistance(point, CENTER) < CIRCLE_RADIUS)).toEqual([]);
 });
 
+describe.each([
+  ['pencil', 0.2],
+  ['pencil', 0.9],
+  ['crayon', 0.5],
+  ['marker', 0.5],
+])('inside a %s circle drawn at pressure %d', (brush, pressure) => {
+  const { defaultSize: size, defaultOpacity: opacity } = BRUSHES[brush];
+  let strokes, fill;
+  beforeAll(() => {
+    const circle = createCirclePolygon(CENTER, CIRCLE_RADIUS);
+    const points = [...circle, ...circle.slice(0, 4)].map(({ x, y }) => [x, y, pressure]);
+    strokes = renderImage(PAGE_SIZE, canvas =>
+      drawStroke(canvas, { brush, color: '#000000', size, opacity, seed: 1, points }),
+    );
+    fill = renderFill(strokes, CENTER, DEFAULT_GAP_TOLERANCE);
+  });
+
+  it('does not leak through the grain', () => {
+    expect(getAlpha(fill, CORNER)).toBe(0);
+  });
+
+  it('leaves no paper between the fill and the line', () => {
+    const [fillPixels, linePixels] = [readPixels(fill), readPixels(strokes)];
+    const getAlphaOffset = ({ x, y }) => (y * PAGE_SIZE.width + x) * 4 + 3;
+    const isFilledUpToLine = y => {
+      const offsets = Array.from({ length: CIRCLE_RADIUS }, (_, step) => getAlphaOffset({ x: CENTER.x - step, y }));
+      const lineIndex = offsets.findIndex(offset => linePixels[offset] >= MIN_BOUNDARY_ALPHA);
+      return offsets.slice(0, lineIndex + 1).every(offset => fillPixels[offset] === 255);
+    };
+
+    const rows = Array.from({ length: 60 }, (_, index) => CENTER.y - 30 + index);
+    expect(rows.filter(y => !isFilledUpToLine(y))).toEqual([]);
+  });
+});
+
 it('fills the tips of a star at the largest tolerance', () => {
   const star = Array.from({ length: 10 }, (_, index) => {
     const [radius, angle] = [index % 2 === 0 ? 95 : 24, (index * Math.PI) / 5];
@@ -74,7 +110,7 @@ it('fills the tips of a star at the largest tolerance', () => {
   });
 
   const isInStar = ({ x, y }) => isPointInPolygon({ x: x + 0.5, y: y + 0.5 }, star);
-  expect(findPixels(page, (pixel, point) => pixel[3] < 32 && isInStar(point))).toEqual([]);
+  expect(findPixels(page, (pixel, point) => pixel[3] < MIN_BOUNDARY_ALPHA && isInStar(point))).toEqual([]);
 });
 
 it('fills a cell that is smaller than the gap-closing disc', () => {

@@ -1,6 +1,6 @@
 import type { Point, Size } from '@/engine/geometry';
 
-import { MIN_BOUNDARY_ALPHA } from '../constants';
+import { MIN_BOUNDARY_ALPHA, MIN_EDGE_ALPHA_STEP } from '../constants';
 
 /** One flag per pixel, row by row. These functions define what the packed implementation must compute. */
 export type PixelFlags = boolean[];
@@ -12,9 +12,10 @@ export function getPoint(index: number, size: Size): Point {
 /** Returns the indices of the pixels within `radius` of pixel `index`, in reading order. */
 export function getDiscIndices(index: number, radius: number, size: Size): number[] {
   const center = getPoint(index, size);
+  const reach = Math.floor(radius);
   const indices = [];
-  for (let y = Math.max(0, center.y - radius); y <= Math.min(size.height - 1, center.y + radius); y++) {
-    for (let x = Math.max(0, center.x - radius); x <= Math.min(size.width - 1, center.x + radius); x++) {
+  for (let y = Math.max(0, center.y - reach); y <= Math.min(size.height - 1, center.y + reach); y++) {
+    for (let x = Math.max(0, center.x - reach); x <= Math.min(size.width - 1, center.x + reach); x++) {
       if ((x - center.x) ** 2 + (y - center.y) ** 2 <= radius ** 2) indices.push(y * size.width + x);
     }
   }
@@ -36,11 +37,19 @@ export function keepBlocks(flags: PixelFlags, size: Size): PixelFlags {
   });
 }
 
-/** Grows `region` in place, one 4-connected step at a time, wherever `canStep` allows. */
-export function growRegion(region: PixelFlags, size: Size, canStep: (from: number, to: number) => boolean): void {
+/** The radius of the disc that holds a pixel's 8 neighbors. */
+export const DIAGONAL_STEP = 1.5;
+
+/** Grows `region` in place, by steps of at most `stepLength`, wherever `canStep` allows. */
+export function growRegion(
+  region: PixelFlags,
+  size: Size,
+  stepLength: number,
+  canStep: (from: number, to: number) => boolean,
+): void {
   const pending = region.flatMap((isSet, index) => (isSet ? [index] : []));
   for (let from = pending.pop(); from !== undefined; from = pending.pop()) {
-    for (const to of getDiscIndices(from, 1, size)) {
+    for (const to of getDiscIndices(from, stepLength, size)) {
       if (!region[to] && canStep(from, to)) {
         region[to] = true;
         pending.push(to);
@@ -64,10 +73,20 @@ export function findReferenceRegion(alphas: number[], size: Size, point: Point, 
     .sort((first, second) => getSquaredDistance(first) - getSquaredDistance(second));
 
   const centers = alphas.map((_, index) => index === openIndex);
-  growRegion(centers, size, (_, to) => open[to]!);
-  const region = dilateFlags(centers, gapTolerance, size);
-  region[pointIndex] ||= narrow[pointIndex]!;
-  growRegion(region, size, (_, to) => narrow[to]!);
-  growRegion(region, size, (from, to) => boundary[to]! && alphas[to]! > alphas[from]!);
+  growRegion(centers, size, 1, (_, to) => open[to]!);
+  const openArea = dilateFlags(centers, gapTolerance, size);
+
+  const narrowArea = dilateFlags(openArea, 1, size).map(
+    (isSet, index) => narrow[index]! && !openArea[index] && (isSet || index === pointIndex),
+  );
+  growRegion(narrowArea, size, DIAGONAL_STEP, (_, to) => narrow[to]!);
+
+  const region = openArea.map((isSet, index) => isSet || narrowArea[index]!);
+  growRegion(
+    region,
+    size,
+    1,
+    (from, to) => boundary[to]! && (!boundary[from] || alphas[to]! >= alphas[from]! + MIN_EDGE_ALPHA_STEP),
+  );
   return region;
 }
