@@ -4,7 +4,7 @@ import type { Point, Size } from '@/engine/geometry';
 import { drawImageAt, getImageSize, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
 
 /** Averages out paper grain, which would otherwise split a wash into many regions. */
-const SMOOTHING_SIGMA = 1.5;
+const SMOOTHING_SIGMA = 2.2;
 /** A gradient compares the pixels at this distance on either side. */
 const GRADIENT_RADIUS = 2;
 
@@ -12,7 +12,7 @@ const GRADIENT_RADIUS = 2;
 const EDGE_SKSL = `${SKSL_PRELUDE}
   uniform shader horizontalGradient, verticalGradient;
 
-  const float MIN_GRADIENT = 13 * LEVEL;
+  const float MIN_GRADIENT = 12 * LEVEL;
 
   float getHorizontal(float2 position) { return getMaxChannel(horizontalGradient.eval(position).rgb); }
   float getVertical(float2 position) { return getMaxChannel(verticalGradient.eval(position).rgb); }

@@ -48,7 +48,10 @@ const INPAINT_SKSL = `${LINE_DENSITY_SKSL}
 
   half4 main(float2 position) {
     if (lineDensity.eval(position).a <= LINE_DENSITY) return half4(0);
-    return unpremul(nearColors.eval(position) + FAR_WEIGHT * farColors.eval(position)).rgb1;
+    half4 near = nearColors.eval(position);
+    // At a low alpha, 8 bits no longer hold the hue.
+    float nearWeight = smoothstep(0.03, 0.15, near.a);
+    return unpremul(nearWeight * near + FAR_WEIGHT * farColors.eval(position)).rgb1;
   }
 `;
 
