@@ -4,6 +4,7 @@ use std::collections::HashMap;
 use std::sync::{Mutex, MutexGuard, PoisonError};
 use std::time::Duration;
 
+use anyhow::Context;
 use sqlx::postgres::PgListener;
 use tokio::sync::broadcast;
 use tokio::time::{sleep, timeout};
@@ -61,9 +62,8 @@ impl BalanceFeed {
             sender.send(BalanceEvent::Stale).ok();
         }
 
-        while let Ok(received) = timeout(SILENCE_TIMEOUT, listener.try_recv()).await
-            && let Some(notification) = received?
-        {
+        while let Ok(received) = timeout(SILENCE_TIMEOUT, listener.try_recv()).await {
+            let notification = received?.context("the connection was closed")?;
             let change: BalanceChange = serde_json::from_str(notification.payload())?;
             if let Some(sender) = self.lock_senders().get(&change.install_id) {
                 sender.send(BalanceEvent::Changed(change)).ok();

@@ -6,6 +6,7 @@ use ipnet::IpNet;
 use crate::image_model::ImageModelConfig;
 use crate::mail::MailConfig;
 use crate::packs::PriceConfig;
+use crate::stores::StoresConfig;
 
 #[derive(Parser)]
 #[command(version, about)]
@@ -26,8 +27,11 @@ pub struct Config {
     #[arg(long, env = "TRUSTED_PROXY_NETWORKS", value_delimiter = ',')]
     pub trusted_proxy_networks: Vec<IpNet>,
 
-    #[command(flatten, next_help_heading = "Image model")]
+    #[command(flatten)]
     pub image_model: ImageModelConfig,
+
+    #[command(flatten)]
+    pub stores: StoresConfig,
 
     #[command(flatten, next_help_heading = "Prices")]
     pub prices: PriceConfig,

@@ -3,10 +3,10 @@
 use std::sync::Arc;
 use std::time::Duration;
 
+use sqlx::PgPool;
 use tokio::time::sleep;
 use tokio_util::sync::CancellationToken;
 use tracing::Instrument;
-use uuid::Uuid;
 
 use crate::balance_feed::{BalanceEvent, Subscription};
 use crate::image_model::{ImageJob, ModelError, ResultImage};
@@ -84,7 +84,7 @@ async fn reserve_and_settle(
     let model_result = tokio::select! {
         biased;
         () = disconnect.cancelled() => Err(GenerationError::Cancelled),
-        () = wait_for_refund(subscription, key.request_id) => Err(GenerationError::Cancelled),
+        () = wait_for_refund(&state.pool, subscription, key) => Err(GenerationError::Cancelled),
         images = state.image_model.generate(job, version_count.into()) => images.map_err(GenerationError::Model),
     };
     let result = match model_result {
@@ -101,15 +101,16 @@ async fn reserve_and_settle(
     result
 }
 
-/// Completes when POST /ai/cancel refunds the request on any instance. If the notification is missed, the model call
-/// runs to its end and the commit finds the refund.
-async fn wait_for_refund(mut subscription: Subscription<'_>, request_id: Uuid) {
-    let reference = request_id.to_string();
+/// Completes when POST /ai/cancel refunds the request on any instance.
+async fn wait_for_refund(pool: &PgPool, mut subscription: Subscription<'_>, key: RequestKey) {
+    let reference = key.request_id.to_string();
     loop {
-        if let BalanceEvent::Changed(change) = subscription.receive_event().await
-            && change.reason == LedgerReason::Refund
-            && change.reference == reference
-        {
+        let is_refunded = match subscription.receive_event().await {
+            BalanceEvent::Changed(change) => change.reason == LedgerReason::Refund && change.reference == reference,
+            // If this read fails, the model call runs to its end and the commit finds the refund.
+            BalanceEvent::Stale => ledger::is_request_refunded(pool, key).await.unwrap_or(false),
+        };
+        if is_refunded {
             return;
         }
     }

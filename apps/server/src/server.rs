@@ -15,6 +15,7 @@ use hyper::service::{Service, service_fn};
 use hyper_util::rt::{TokioIo, TokioTimer};
 use hyper_util::service::TowerToHyperService;
 use tokio::net::{TcpListener, TcpStream};
+use tokio::time::timeout;
 
 use crate::config::Config;
 use crate::http::build_router;
@@ -77,7 +78,10 @@ impl Server {
         drop(self.listener);
         state.shutdown.cancel();
         state.tasks.close();
-        state.tasks.wait().await;
+        let upload_timeout = Duration::from_secs(state.config.limits.upload_timeout_seconds);
+        timeout(upload_timeout + state.config.image_model.timeout, state.tasks.wait())
+            .await
+            .context("requests were still in flight after UPLOAD_TIMEOUT_SECONDS plus IMAGE_MODEL_TIMEOUT_SECONDS")?;
         scheduler.shutdown().await?;
         state.pool.close().await;
         Ok(())

@@ -7,16 +7,14 @@ mod error;
 mod extractors;
 mod health;
 mod live_balance;
+mod middleware;
 
 use std::sync::Arc;
-use std::time::Instant;
 
 use axum::Router;
-use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
+use axum::extract::DefaultBodyLimit;
 use axum::http::StatusCode;
-use axum::middleware::{self, Next};
-use axum::response::Response;
-use tracing::Instrument;
+use axum::middleware::from_fn;
 use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -37,7 +35,10 @@ pub fn render_openapi() -> serde_json::Result<String> {
 
 pub(crate) fn build_router(state: Arc<AppState>) -> Router {
     Router::from(collect_routes())
-        .route_layer(middleware::from_fn(log_request))
+        .route_layer((
+            from_fn(middleware::log_request),
+            from_fn(middleware::drain_refused_body),
+        ))
         .fallback(async || {
             (
                 StatusCode::NOT_FOUND,
@@ -60,21 +61,4 @@ fn collect_routes() -> OpenApiRouter<Arc<AppState>> {
         .routes(routes!(live_balance::watch_balance))
         .routes(routes!(health::check_health))
         .merge(ai::collect_routes())
-}
-
-/// Logs the route and never the URI, whose query string holds the installId.
-async fn log_request(route: MatchedPath, request: Request, next: Next) -> Response {
-    let span = tracing::info_span!("request", route = route.as_str());
-    let is_read = request.method().is_safe();
-    let start_time = Instant::now();
-    let response = next.run(request).instrument(span.clone()).await;
-
-    let status = response.status().as_u16();
-    let elapsed_ms = start_time.elapsed().as_millis();
-    if is_read && status < 400 {
-        tracing::debug!(parent: &span, status, elapsed_ms);
-    } else {
-        tracing::info!(parent: &span, status, elapsed_ms);
-    }
-    response
 }

@@ -18,7 +18,9 @@ pub use free_credits::grant_free_credits;
 pub use installs::{Balance, fetch_balance};
 pub use pruning::prune_old_records;
 pub use purchases::{RedeemError, claim_due_consumption, mark_consumed, redeem_purchase};
-pub use refunds::{Cancellation, cancel_request, refund_expired_reservations, refund_undelivered_request};
+pub use refunds::{
+    Cancellation, cancel_request, is_request_refunded, refund_expired_reservations, refund_undelivered_request,
+};
 pub use reports::{ReportClaim, claim_report, release_report};
 pub use reservations::{RequestKey, Reservation, ReserveError, commit_charge, reserve_credits};
 pub use transfers::transfer_credits;

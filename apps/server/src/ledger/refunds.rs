@@ -73,6 +73,18 @@ pub async fn cancel_request(pool: &PgPool, key: RequestKey) -> sqlx::Result<Canc
     Ok(cancellation)
 }
 
+pub async fn is_request_refunded(pool: &PgPool, key: RequestKey) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT EXISTS (
+            SELECT FROM ai_requests WHERE install_id = $1 AND request_id = $2 AND status = 'refunded'
+        ) AS "is_refunded!""#,
+        key.install_id,
+        key.request_id,
+    )
+    .fetch_one(pool)
+    .await
+}
+
 async fn refund_if_status(pool: &PgPool, key: RequestKey, refundable: &[RequestStatus]) -> sqlx::Result<()> {
     let mut transaction = pool.begin().await?;
     lock_install(&mut transaction, key.install_id).await?;

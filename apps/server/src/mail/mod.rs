@@ -5,7 +5,7 @@ mod smtp;
 
 use async_trait::async_trait;
 
-pub(crate) use quota_alert::send_quota_alert;
+pub use quota_alert::send_quota_alert;
 pub use smtp::{MailConfig, create_smtp_mailer};
 
 #[derive(Clone, Debug)]
