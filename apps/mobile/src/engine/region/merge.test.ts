@@ -147,8 +147,10 @@ it('bounds a fill by the border of a shape that has no outline', async () => {
 
   const page = flattenOnPaper(fillAt(kept, EAR.center, '#0000FF'));
 
+  // Where three colors meet, smoothing moves the border by a pixel or two.
+  const isBeyondBorder = point => getDistanceToEarCenter(point) > EAR.radius + 3;
   expect(getPixel(page, EAR.center)).toEqual(BLUE);
-  expect(findChangedPixels(page, flattenOnPaper(kept)).filter(isOutsideEar)).toEqual([]);
+  expect(findChangedPixels(page, flattenOnPaper(kept)).filter(isBeyondBorder)).toEqual([]);
 });
 
 it('moves everything inside the lasso into a photo', async () => {
