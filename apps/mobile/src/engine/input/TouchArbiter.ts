@@ -13,7 +13,7 @@ type TrackedPointer = { start: PointerInput; latest: PointerInput; hasMoved: boo
 
 type State =
   | { name: 'idle' }
-  | { name: 'dragging'; pointer: TrackedPointer; drag: Drag | null }
+  | { name: 'dragging'; pointer: TrackedPointer; drag: Drag }
   | {
       name: 'multiTouch';
       fingers: readonly [TrackedPointer, TrackedPointer];
@@ -52,7 +52,7 @@ export class TouchArbiter {
 
     const { state } = this;
     if (state.name === 'dragging' && state.pointer === pointer) {
-      state.drag?.move(input);
+      state.drag.move?.(input);
     } else if (state.name === 'multiTouch' && state.fingers.some(finger => finger.hasMoved)) {
       state.pinch ??= this.target.beginPinch(state.startPair);
       state.pinch.update([state.fingers[0].latest, state.fingers[1].latest]);
@@ -69,7 +69,7 @@ export class TouchArbiter {
     const { state } = this;
     if (state.name === 'dragging' && state.pointer === pointer) {
       this.state = { name: 'idle' };
-      state.drag?.end({ isTap: !pointer.hasMoved });
+      state.drag.end?.({ isTap: !pointer.hasMoved });
     } else if (state.name === 'multiTouch') {
       this.cancelGesture();
       const isTap = pointers.every(
@@ -91,13 +91,13 @@ export class TouchArbiter {
     const { pointer, drag } = this.state;
     if (pointer.start.kind !== 'finger') return true;
     const isUnderWay = pointer.hasMoved && input.timeMs - pointer.start.timeMs > MAX_SECOND_FINGER_DELAY_MS;
-    return input.kind === 'finger' && drag !== null && isUnderWay;
+    return input.kind === 'finger' && drag.makesMarks === true && isUnderWay;
   }
 
   private cancelGesture(): void {
     const { state } = this;
     this.state = { name: 'idle' };
-    if (state.name === 'dragging') state.drag?.cancel();
+    if (state.name === 'dragging') state.drag.cancel?.();
     if (state.name === 'multiTouch') state.pinch?.end();
   }
 }

@@ -12,10 +12,12 @@ export type PointerInput = Point & {
 
 /** A one-pointer gesture in progress. Exactly one of `end` and `cancel` is called. */
 export type Drag = {
-  move(input: PointerInput): void;
+  /** Such a drag is not given up for a pinch once it is well under way. */
+  makesMarks?: boolean;
+  move?(input: PointerInput): void;
   /** `isTap` is true when the pointer stayed within the tap slop. */
-  end(result: { isTap: boolean }): void;
-  cancel(): void;
+  end?(result: { isTap: boolean }): void;
+  cancel?(): void;
 };
 
 /** A two-finger gesture in progress. */
@@ -23,8 +25,7 @@ export type Pinch = { update(pair: PointPair): void; end(): void };
 
 /** Receives the gestures that a `TouchArbiter` recognizes. */
 export type GestureTarget = {
-  /** Returns null to ignore the pointer; it can still become part of a pinch or a multi-finger tap. */
-  beginDrag(input: PointerInput): Drag | null;
+  beginDrag(input: PointerInput): Drag;
   beginPinch(pair: PointPair): Pinch;
   handleMultiFingerTap(fingerCount: number): void;
 };

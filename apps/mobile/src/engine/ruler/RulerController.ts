@@ -59,8 +59,6 @@ export class RulerController {
             ? { center: { x: center.x + point.x - start.x, y: center.y + point.y - start.y }, angle }
             : { center, angle: angle + getDirection(center, point) - getDirection(center, start) },
         ),
-      end: () => {},
-      cancel: () => {},
     };
   }
 

@@ -91,13 +91,12 @@ export class CanvasEditor {
     if (fingerCount === 3) this.emitEvent({ type: 'redoRequested' });
   }
 
-  private beginToolDrag(start: PointerInput): Drag | null {
+  private beginToolDrag(start: PointerInput): Drag {
     if (start.kind === 'stylus') this.emitEvent({ type: 'stylusDetected' });
     const settings = this.getSettings();
     const tool = settings.isReadOnly ? PRESS_TOOL : TOOLS[settings.tool];
     if (tool.makesMarks && settings.isPenOnly && start.kind === 'finger') {
-      this.emitEvent({ type: 'fingerIgnored' });
-      return null;
+      return { end: () => this.emitEvent({ type: 'fingerIgnored' }) };
     }
 
     const viewport = this.viewport.getViewport();
@@ -109,11 +108,10 @@ export class CanvasEditor {
     });
     const context = { document: this.document, settings, viewScale: viewport.scale, emitEvent: this.emitEvent };
     const gesture = tool.beginGesture(context, toSample(start));
-    if (gesture === null) return null;
-
     this.setGesture(gesture);
     this.emitEvent({ type: 'toolStarted' });
     return {
+      makesMarks: tool.makesMarks,
       move: input => {
         gesture.move?.(toSample(input));
         this.setGesture(gesture);

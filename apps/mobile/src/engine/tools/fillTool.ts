@@ -1,29 +1,12 @@
-import { createRect, isPointInRect, type Point } from '@/engine/geometry';
-import type { ImagePatch } from '@/engine/raster';
+import { createRect, isPointInRect } from '@/engine/geometry';
 
-import type { BeginGesture, ToolContext } from './types';
+import type { BeginGesture } from './types';
 
 /** Fills when the pointer lifts, so that the first finger of a pinch fills nothing. */
-export const beginFill: BeginGesture = (context, { x, y }) => ({
+export const beginFill: BeginGesture = ({ document, settings: { style, gapTolerance } }, { x, y }) => ({
   end: () => {
-    const { document, settings } = context;
-    const layersBefore = document.getLayers();
-    if (!isPointInRect({ x, y }, createRect(layersBefore.size))) return;
-    document.commitEdit({
-      type: 'fill',
-      point: { x, y },
-      color: settings.style.color,
-      gapTolerance: settings.gapTolerance,
-    });
-    context.emitEvent({
-      type: document.getLayers().images.fill === layersBefore.images.fill ? 'regionNotFound' : 'filled',
-    });
+    if (isPointInRect({ x, y }, createRect(document.getLayers().size))) {
+      document.commitEdit({ type: 'fill', point: { x, y }, color: style.color, gapTolerance });
+    }
   },
 });
-
-export function findRegion({ document, settings, emitEvent }: ToolContext, point: Point): ImagePatch | null {
-  const region = document.findFillRegion(point, settings.gapTolerance);
-  if (region === null && isPointInRect(point, createRect(document.getLayers().size)))
-    emitEvent({ type: 'regionNotFound' });
-  return region;
-}

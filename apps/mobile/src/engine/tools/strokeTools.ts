@@ -7,7 +7,6 @@ import { drawLayer, LAYER_KINDS, type Layers, type RasterLayerKind } from '@/eng
 import { createPaint, PAPER_COLOR, withDisposables, type ImagePatch } from '@/engine/raster';
 
 import { drawRing } from './drawRing';
-import { findRegion } from './fillTool';
 import type { BeginGesture, ToolContext, ToolGesture } from './types';
 
 const ERASER_RING_WIDTH = 1;
@@ -26,23 +25,23 @@ export const beginErase: BeginGesture = (context, start) =>
   beginStroke(context, start, { layerKinds: ['fill', 'strokes'], createEdit: stroke => ({ type: 'erase', stroke }) });
 
 export const beginEraseBackground: BeginGesture = (context, start) =>
-  context.document.getLayers().images.background &&
   beginStroke(context, start, {
     layerKinds: ['background'],
     createEdit: stroke => ({ type: 'eraseBackground', stroke }),
   });
 
 export const beginStayInLines: BeginGesture = (context, start) => {
+  const { document, emitEvent } = context;
+  const { gapTolerance } = context.settings;
   const point = { x: start.x, y: start.y };
-  const mask = findRegion(context, point);
-  return (
-    mask &&
-    beginStroke(context, start, {
-      layerKinds: ['fill'],
-      mask,
-      createEdit: stroke => ({ type: 'stayInLines', stroke, point, gapTolerance: context.settings.gapTolerance }),
-    })
-  );
+  const mask = document.findFillRegion(point, gapTolerance);
+  // The report waits for the pointer to lift, because it can still turn out to be a pinch.
+  if (mask === null) return { end: () => emitEvent({ type: 'regionNotFound' }) };
+  return beginStroke(context, start, {
+    layerKinds: ['fill'],
+    mask,
+    createEdit: stroke => ({ type: 'stayInLines', stroke, point, gapTolerance }),
+  });
 };
 
 function beginStroke(context: ToolContext, start: StrokeSample, target: StrokeTarget): ToolGesture {
@@ -65,8 +64,9 @@ function beginStroke(context: ToolContext, start: StrokeSample, target: StrokeTa
     },
     end: () => {
       const stroke = liveStroke.finish();
+      const isOnPage = getPixelBounds(getStrokeBounds(stroke), pageSize) !== null;
+      if (isOnPage) document.commitEdit(target.createEdit(stroke), liveStroke);
       disposeStroke();
-      if (getPixelBounds(getStrokeBounds(stroke), pageSize) !== null) document.commitEdit(target.createEdit(stroke));
     },
     cancel: disposeStroke,
     drawLayers: (canvas, layers) => drawLayersWithStroke(canvas, layers, liveStroke, target.layerKinds),

@@ -1,6 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { StrokeSample, StrokeStyle } from '@/engine/brushes';
+import type { LiveStroke, StrokeSample, StrokeStyle } from '@/engine/brushes';
 import type { Edit } from '@/engine/edits';
 import type { Point, Polygon } from '@/engine/geometry';
 import type { Layers } from '@/engine/layers';
@@ -23,7 +23,8 @@ export type ToolSettings = {
 /** The drawing that the tools read and change. */
 export type EditorDocument = {
   getLayers(): Layers;
-  commitEdit(edit: Edit): void;
+  /** `liveStroke` supplies the edit's pixels, so that they are not rendered again. */
+  commitEdit(edit: Edit, liveStroke?: LiveStroke): void;
   /** The caller disposes the returned image. */
   findFillRegion(point: Point, gapTolerance: number): ImagePatch | null;
 };
@@ -33,7 +34,6 @@ export type EditorEvent =
   | { type: 'frameChanged' }
   | { type: 'toolStarted' }
   | { type: 'toolUsed'; tool: ToolId }
-  | { type: 'filled' }
   | { type: 'regionNotFound' }
   | { type: 'selectionChanged'; selection: Polygon | null }
   | { type: 'selectionTooSmall' }
@@ -64,5 +64,4 @@ export type ToolGesture = {
   drawOverlay?(canvas: SkCanvas): void;
 };
 
-/** Returns null when the tool has nothing to do at `start`. */
-export type BeginGesture = (context: ToolContext, start: StrokeSample) => ToolGesture | null;
+export type BeginGesture = (context: ToolContext, start: StrokeSample) => ToolGesture;

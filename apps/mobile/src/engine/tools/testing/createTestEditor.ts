@@ -35,9 +35,9 @@ export function createTestEditor(layerChanges = {}) {
     getLayers: () => layers,
     findFillRegion: (point, gapTolerance) =>
       context.regionFinder.findRegion(layers.images.strokes, point, gapTolerance),
-    commitEdit(edit) {
+    commitEdit(edit, liveStroke) {
       edits.push(edit);
-      layers = applyEdit(layers, edit, context).layers;
+      layers = applyEdit(layers, edit, { ...context, liveStroke }).layers;
       context.regionFinder.invalidate();
     },
   };

@@ -1,3 +1,5 @@
+import type { LiveStroke } from '@/engine/brushes';
+import type { Edit } from '@/engine/edits';
 import { CanvasEditor, type EditorEvent, type ToolSettings } from '@/engine/tools';
 import type { DrawingSession } from '@/entities/drawing';
 import { triggerHaptic } from '@/shared/lib';
@@ -7,6 +9,7 @@ import { addRecentColor, getStrokeStyle, selectColor, useToolStore } from './too
 
 /** Until this long after a stylus touch, a finger on the page is taken to be a resting hand. */
 const STYLUS_IDLE_TIMEOUT_MS = 60_000;
+const NO_REGION_MESSAGE = 'Start inside a shape, not on its line';
 
 /** Creates an editor that changes `session` with the chosen tool, unless `isReadOnly` returns true. */
 export function createEditor(session: DrawingSession, isReadOnly: () => boolean): CanvasEditor {
@@ -22,10 +25,20 @@ export function createEditor(session: DrawingSession, isReadOnly: () => boolean)
     };
   }
 
+  function commitEdit(edit: Edit, liveStroke?: LiveStroke): void {
+    const previousLayers = session.store.getState().layers;
+    session.commitEdit(edit, liveStroke);
+    if (edit.type !== 'fill') return;
+    // A large page is filled in the background.
+    const { layers, isBusy } = session.store.getState();
+    if (isBusy || layers !== previousLayers) triggerHaptic('fill');
+    else showToast(NO_REGION_MESSAGE);
+  }
+
   const editor = new CanvasEditor(
     {
       getLayers: () => session.store.getState().layers,
-      commitEdit: edit => session.commitEdit(edit),
+      commitEdit,
       findFillRegion: (point, gapTolerance) => session.findFillRegion(point, gapTolerance),
     },
     getSettings,
@@ -40,11 +53,8 @@ function handleToolEvent(event: EditorEvent, session: DrawingSession): void {
     case 'toolUsed':
       markHintSeen(event.tool);
       break;
-    case 'filled':
-      triggerHaptic('fill');
-      break;
     case 'regionNotFound':
-      showToast('Start inside a shape, not on its line');
+      showToast(NO_REGION_MESSAGE);
       break;
     case 'selectionTooSmall':
       triggerHaptic('warning');
@@ -57,11 +67,11 @@ function handleToolEvent(event: EditorEvent, session: DrawingSession): void {
       break;
     case 'undoRequested':
       triggerHaptic('tap');
-      void session.undo();
+      session.undo();
       break;
     case 'redoRequested':
       triggerHaptic('tap');
-      void session.redo();
+      session.redo();
       break;
   }
 }

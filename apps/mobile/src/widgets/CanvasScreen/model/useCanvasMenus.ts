@@ -66,7 +66,7 @@ export function useCanvasMenus(): CanvasMenus {
       items: [
         { label: 'Rename', icon: 'pen-square', onPress: showRenamePrompt },
         layersItem,
-        { label: 'Fit to screen', icon: 'frame', onPress: () => editor.viewport.fitPage() },
+        { label: 'Fit to screen', icon: 'aspect-ratio', onPress: () => editor.viewport.fitPage() },
         {
           label: 'Pen-only drawing',
           icon: 'hand',

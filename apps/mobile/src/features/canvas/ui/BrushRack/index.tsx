@@ -3,6 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { BRUSHES, type BrushId } from '@/engine/brushes';
+import { sizes } from '@/shared/config';
+import { useLayoutSize } from '@/shared/lib';
 import { Pressable, Sprite } from '@/shared/ui';
 
 import { BRUSH_GROUPS, BRUSH_TOOLS } from '../../config/tools';
@@ -16,6 +18,12 @@ const RISE_DURATION_MS = 140;
 
 type Props = { onOpenOptions(): void };
 type ButtonProps = { brush: BrushId; isSelected: boolean; onPress(): void };
+
+/** When the last brush would be out of sight, spreads them so that one is cut in half and shows that the row scrolls. */
+function getContentWidth(rackWidth: number): number {
+  const visibleCount = Math.round(rackWidth / sizes.touchTarget);
+  return visibleCount >= BRUSH_GROUPS.length ? rackWidth : (rackWidth * BRUSH_GROUPS.length) / (visibleCount - 0.5);
+}
 
 function BrushButton({ brush, isSelected, onPress }: ButtonProps): ReactElement {
   const spriteStyle = useAnimatedStyle(() => ({
@@ -40,10 +48,11 @@ function BrushButton({ brush, isSelected, onPress }: ButtonProps): ReactElement 
   );
 }
 
-/** The chosen brush rises, and a second tap opens its options. The row scrolls on a narrow screen. */
+/** The chosen brush rises, and a second tap opens its options. */
 export function BrushRack({ onOpenOptions }: Props): ReactElement {
   const activeBrush = useToolStore(state => (BRUSH_TOOLS.includes(state.activeTool) ? getActiveBrush(state) : null));
   const recentBrushes = useToolStore(state => state.recentBrushes);
+  const [size, handleLayout] = useLayoutSize();
   return (
     <ScrollView
       role="radiogroup"
@@ -52,7 +61,8 @@ export function BrushRack({ onOpenOptions }: Props): ReactElement {
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       style={styles.rack}
-      contentContainerStyle={styles.content}
+      onLayout={handleLayout}
+      contentContainerStyle={[styles.content, size && { minWidth: getContentWidth(size.width) }]}
     >
       {BRUSH_GROUPS.map(group => {
         const brush = recentBrushes.find(recentBrush => group.includes(recentBrush)) ?? group[0];

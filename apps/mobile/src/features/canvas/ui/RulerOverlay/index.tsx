@@ -16,7 +16,7 @@ type Props = { editor: CanvasEditor };
 function RotationHandle(): ReactElement {
   return (
     <Frame fill="text" sx={{ width: HANDLE_SIZE, height: HANDLE_SIZE, alignItems: 'center', justifyContent: 'center' }}>
-      <Icon name="reload" color="onLight" />
+      <Icon name="refresh" color="onLight" />
     </Frame>
   );
 }
@@ -57,7 +57,9 @@ export function RulerOverlay({ editor }: Props): ReactElement | null {
             editor.ruler.rotateBy(nativeEvent.actionName === 'increment' ? -ACCESSIBILITY_STEP : ACCESSIBILITY_STEP)
           }
         >
-          <Text variant="title">{degrees}°</Text>
+          <Frame fill="surfaceInset" sx={{ minWidth: 56, alignItems: 'center' }}>
+            <Text variant="title">{degrees}°</Text>
+          </Frame>
         </View>
       </Animated.View>
       <RotationHandle />

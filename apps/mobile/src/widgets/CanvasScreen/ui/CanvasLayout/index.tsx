@@ -9,6 +9,7 @@ import { usePreferences } from '@/shared/model';
 import { DottedBackdrop } from '@/shared/ui';
 
 import { useCanvasLayout, useCanvasScreen, useScreenState } from '../../model';
+import type { ScreenState } from '../../model/screenModel';
 import { AiButton } from '../AiButton';
 import { BottomPanel } from '../BottomPanel';
 import { CanvasHeader } from '../CanvasHeader';
@@ -24,6 +25,8 @@ import { ToolRail } from '../ToolRail';
 import { TrayToggle } from '../TrayToggle';
 
 const FLOW_PANEL_WIDTH = 340;
+/** These flows open a sheet that leaves little room for the page, so the rounds bar gives way. */
+const TALL_SHEET_MODES: readonly ScreenState['mode'][] = ['ai', 'text', 'rounds'];
 
 /** Arranges the controls around one stage that stays mounted through rotation, split view and every flow. */
 export function CanvasLayout(): ReactElement {
@@ -33,8 +36,7 @@ export function CanvasLayout(): ReactElement {
   const layout = useCanvasLayout();
   const isLeftHanded = usePreferences(state => state.handedness === 'left');
   const isCollapsed = useScreenState(state => state.isTrayCollapsed && state.mode === 'draw');
-  // These flows open a sheet and the keyboard, which leave little room for the page.
-  const needsRoom = useScreenState(state => state.mode === 'ai' || state.mode === 'text');
+  const hasTallSheet = useScreenState(state => TALL_SHEET_MODES.includes(state.mode));
   const hasFlowTray = useIsSlotFilled('tray');
 
   const isTablet = layout === 'tablet' || layout === 'wideTablet';
@@ -58,7 +60,7 @@ export function CanvasLayout(): ReactElement {
             )}
           </CanvasHeader>
         )}
-        {hasTools && !isWide && !needsRoom && <RoundsBar sx={{ pl: 'sm', pr: 'lg', pb: 'xs' }} />}
+        {hasTools && !isWide && !hasTallSheet && <RoundsBar sx={{ pl: 'sm', pr: 'lg', pb: 'xs' }} />}
       </View>
       <View sx={{ flex: 1, flexDirection: isLeftHanded ? 'row-reverse' : 'row', ...sideInsets }}>
         {hasTools && isTablet && <ToolRail />}

@@ -20,8 +20,10 @@ type Props = { session: DrawingSession };
 export function CanvasWorkspace({ session }: Props): ReactElement {
   const model = useMemo(() => createScreenModel(session), [session]);
   const isBusy = useStore(session.store, state => state.isBusy);
+  const canShowTools = useStore(model.store, state => state.mode === 'draw' && state.isTrayCollapsed);
   const canClearSelection = useStore(model.store, state => state.mode === 'draw' && state.selection !== null);
 
+  useHardwareBack(() => model.store.setState({ isTrayCollapsed: false }), canShowTools);
   useHardwareBack(() => model.setSelection(null), canClearSelection);
 
   useEffect(() => {

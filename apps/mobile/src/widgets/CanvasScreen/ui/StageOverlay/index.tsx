@@ -43,7 +43,7 @@ export function StageOverlay({ hasCompactControls }: Props): ReactElement {
         sx={{ position: 'absolute', inset: 0, alignItems: 'center', gap: 'sm', p: 'sm', pointerEvents: 'box-none' }}
       >
         {hasCompactControls && (
-          <Frame fill="hint" sx={{ alignSelf: 'flex-end', flexDirection: 'row' }}>
+          <Frame fill="surface" sx={{ p: 'xs', alignSelf: 'flex-end', flexDirection: 'row' }}>
             <HistoryButtons />
             <TrayToggle />
           </Frame>
@@ -56,7 +56,7 @@ export function StageOverlay({ hasCompactControls }: Props): ReactElement {
           <Button
             label="Fit"
             aria-label="Fit to screen"
-            icon="frame"
+            icon="aspect-ratio"
             variant="secondary"
             size="small"
             onPress={() => viewport.fitPage()}
