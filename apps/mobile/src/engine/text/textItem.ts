@@ -31,3 +31,9 @@ export function getTextBox({ x, y, w, h }: TextItem): Rect {
 export function findTextItemAt(items: readonly TextItem[], point: Point, tolerance: number): TextItem | undefined {
   return items.findLast(item => isPointInRect(point, inflateRect(getTextBox(item), tolerance)));
 }
+
+/** Replaces the item that has the id of `newItem`, or adds `newItem` on top. */
+export function upsertTextItem(items: readonly TextItem[], newItem: TextItem): TextItem[] {
+  const isExisting = items.some(item => item.id === newItem.id);
+  return isExisting ? items.map(item => (item.id === newItem.id ? newItem : item)) : [...items, newItem];
+}

@@ -7,6 +7,8 @@ import { BRUSHES, type BrushId } from '../brushTable';
 import { drawStroke } from '../drawStroke';
 import type { Stroke, StrokeStyle } from '../stroke';
 
+export { createRandomGenerator } from '../random';
+
 export const BRUSH_IDS = Object.keys(BRUSHES) as BrushId[];
 export const PAINTING_BRUSH_IDS = BRUSH_IDS.filter(brush => brush !== 'eraser');
 

@@ -57,6 +57,7 @@ export function useTextEditor(session: DrawingSession): TextEditor {
   }
 
   function selectAt(point: Point, color: string): void {
+    if (isTyping) return;
     const { textItems, visibility } = session.store.getState().layers;
     const tolerance = TAP_TOLERANCE * getDefaultTextSize(pageSize);
     const tappedItem = visibility.text ? findTextItemAt(textItems, point, tolerance) : undefined;

@@ -13,6 +13,7 @@ import { CanvasLayout } from '../CanvasLayout';
 import { CanvasSheets } from '../CanvasSheets';
 import { ExportFlow } from '../ExportFlow';
 import { RoundsFlow } from '../RoundsControls';
+import { TextFlow } from '../TextFlow';
 
 type Props = { session: DrawingSession };
 
@@ -39,6 +40,7 @@ export function CanvasWorkspace({ session }: Props): ReactElement {
     <ScreenContext value={model}>
       <CanvasLayout />
       <CanvasSheets />
+      <TextFlow />
       <RoundsFlow />
       <ExportFlow />
       <AiFlow />
