@@ -3,8 +3,8 @@ import { Skia } from '@shopify/react-native-skia';
 import { drawImageAt, recordPicture, renderImage } from '@/engine/raster';
 import { findChangedPixels, getAlpha } from '@/engine/raster/testing';
 
-import { BRUSHES, createLiveStroke, drawStroke, strokeSchema } from '.';
-import { BRUSH_IDS, createTestStyle, getMeanAlpha } from './testing';
+import { BRUSH_IDS, BRUSHES, createLiveStroke, drawStroke, strokeSchema } from '.';
+import { createTestStyle, getMeanAlpha } from './testing';
 
 /** Four tiles, three of them cropped by the page. */
 const PAGE_SIZE = { width: 330, height: 300 };

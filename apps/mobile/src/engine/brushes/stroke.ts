@@ -1,18 +1,16 @@
 import { z } from 'zod';
 
-import { BRUSHES, type BrushId } from './brushTable';
+import { BRUSH_IDS } from './brushTable';
 
 /** Far outside any page. It bounds the work that one record of a damaged file can cause. */
 const MAX_COORDINATE = 100_000;
 const MAX_STROKE_SIZE = 1024;
 
-export const brushIdSchema = z.enum(Object.keys(BRUSHES) as BrushId[]);
-
 const coordinateSchema = z.number().min(-MAX_COORDINATE).max(MAX_COORDINATE);
 const fractionSchema = z.number().min(0).max(1);
 
 export const strokeSchema = z.object({
-  brush: brushIdSchema,
+  brush: z.enum(BRUSH_IDS),
   color: z.string().regex(/^#[0-9a-f]{6}$/i),
   size: z.number().positive().max(MAX_STROKE_SIZE),
   opacity: fractionSchema,

@@ -1,6 +1,7 @@
 import type { BlendMode, SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
 import type { Point } from '@/engine/geometry';
+import type { SpriteName } from '@/shared/lib';
 
 /** A stored point of a stroke, in page pixels, with `pressure` in 0..1. */
 export type StrokePoint = [x: number, y: number, pressure: number];
@@ -32,6 +33,9 @@ export type MarkOptions = {
  */
 export type Brush = {
   label: string;
+  spriteName: SpriteName;
+  /** Brushes with the same group name are variants that share one position in the tray. */
+  groupName?: string;
   /** Sizes are the width of the line at pressure 0.5, in page pixels. */
   defaultSize: number;
   minSize: number;

@@ -8,6 +8,7 @@ import type { Brush } from '../types';
 /** Opaque wax that skips the valleys of the paper's coarse grain. Pressure closes the gaps. */
 export const crayon: Brush = {
   label: 'Crayon',
+  spriteName: 'crayon',
   defaultSize: 24,
   minSize: 8,
   maxSize: 120,

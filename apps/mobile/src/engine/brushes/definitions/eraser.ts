@@ -6,6 +6,7 @@ import type { Brush } from '../types';
 /** Clears the layer. Its width ignores pressure and speed, so that what it removes is predictable. */
 export const eraser: Brush = {
   label: 'Eraser',
+  spriteName: 'eraser',
   defaultSize: 48,
   minSize: 4,
   maxSize: 300,

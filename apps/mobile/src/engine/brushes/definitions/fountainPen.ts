@@ -11,6 +11,8 @@ const MIN_THICKNESS = 1.2;
 /** A solid line from a thin angled nib. */
 export const fountainPen: Brush = {
   label: 'Fountain pen',
+  spriteName: 'fountainPen',
+  groupName: 'pens',
   defaultSize: 18,
   minSize: 4,
   maxSize: 80,

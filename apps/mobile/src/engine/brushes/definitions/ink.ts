@@ -51,6 +51,7 @@ function listCapPoints({ points, isLast }: Segment): CenterlinePoint[] {
 /** A bristle brush that is full at touch-down, then fades and breaks into streaks as it runs dry. */
 export const ink: Brush = {
   label: 'Ink brush',
+  spriteName: 'ink',
   defaultSize: 28,
   minSize: 8,
   maxSize: 140,

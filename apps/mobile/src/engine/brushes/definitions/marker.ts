@@ -10,6 +10,7 @@ const THICKNESS_RATIO = 0.3;
 /** A translucent chisel tip. Its marks are opaque, so a stroke does not darken where it crosses itself. */
 export const marker: Brush = {
   label: 'Marker',
+  spriteName: 'marker',
   defaultSize: 40,
   minSize: 8,
   maxSize: 160,

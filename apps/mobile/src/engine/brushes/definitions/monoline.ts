@@ -6,6 +6,8 @@ import type { Brush } from '../types';
 /** A solid round line of constant width. */
 export const monoline: Brush = {
   label: 'Monoline',
+  spriteName: 'monoline',
+  groupName: 'pens',
   defaultSize: 8,
   minSize: 1,
   maxSize: 120,

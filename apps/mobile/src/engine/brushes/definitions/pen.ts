@@ -30,6 +30,8 @@ function getOutline(points: readonly CenterlinePoint[], { getRadius }: MarkOptio
 /** A solid round line whose width follows the pressure. */
 export const pen: Brush = {
   label: 'Pen',
+  spriteName: 'pen',
+  groupName: 'pens',
   defaultSize: 10,
   minSize: 2,
   maxSize: 80,

@@ -8,6 +8,7 @@ import type { Brush } from '../types';
 /** Graphite on the paper's fine grain. Pressure mostly darkens the line, and widens it a little. */
 export const pencil: Brush = {
   label: 'Pencil',
+  spriteName: 'pencil',
   defaultSize: 7,
   minSize: 3,
   maxSize: 60,

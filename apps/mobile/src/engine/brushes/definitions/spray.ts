@@ -30,6 +30,7 @@ function scatterDroplets(center: CenterlinePoint, coneRadius: number, maxCount: 
 /** Separate droplets over a faint mist. */
 export const spray: Brush = {
   label: 'Spray',
+  spriteName: 'spray',
   defaultSize: DEFAULT_SIZE,
   minSize: 16,
   maxSize: 200,

@@ -9,6 +9,7 @@ import type { Brush } from '../types';
  */
 export const watercolor: Brush = {
   label: 'Watercolor',
+  spriteName: 'watercolor',
   defaultSize: 56,
   minSize: 12,
   maxSize: 160,

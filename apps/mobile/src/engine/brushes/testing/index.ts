@@ -3,13 +3,12 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Rect } from '@/engine/geometry';
 import { readPixels, renderImage } from '@/engine/raster';
 
-import { BRUSHES, type BrushId } from '../brushTable';
+import { BRUSH_IDS, BRUSHES, type BrushId } from '../brushTable';
 import { drawStroke } from '../drawStroke';
 import type { Stroke, StrokeStyle } from '../stroke';
 
 export { createRandomGenerator } from '../random';
 
-export const BRUSH_IDS = Object.keys(BRUSHES) as BrushId[];
 export const PAINTING_BRUSH_IDS = BRUSH_IDS.filter(brush => brush !== 'eraser');
 
 export function createTestStyle(brush: BrushId, overrides: Partial<StrokeStyle> = {}): StrokeStyle {
