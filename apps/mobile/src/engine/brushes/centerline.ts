@@ -1,4 +1,4 @@
-import { getDistance, interpolateValue, type Point } from '@/engine/geometry';
+import { getDistance, interpolateValue } from '@/engine/geometry';
 
 import type { CenterlinePoint, CurvePoint, Segment, StrokePoint } from './types';
 

@@ -1,4 +1,4 @@
-import { FilterMode, MipmapMode, Skia, TileMode, type SkImage, type SkShader } from '@shopify/react-native-skia';
+import { MipmapMode, Skia, TileMode, type FilterMode, type SkImage, type SkShader } from '@shopify/react-native-skia';
 
 import { compileShader, createPaint, renderImage, withDisposables } from '@/engine/raster';
 
