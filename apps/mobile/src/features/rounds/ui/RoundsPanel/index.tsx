@@ -10,19 +10,20 @@ import { RoundList } from '../RoundList';
 /** The list scrolls beyond this share of the window, so that the selected round stays visible above the sheet. */
 const MAX_LIST_HEIGHT_FRACTION = 0.42;
 
+const TIPS_BY_ROUND_COUNT: Record<number, string> = {
+  1: 'Each AI result you keep becomes a new round.',
+  2: 'Hold the Rounds button to see the round before.',
+};
+
 type Props = { session: DrawingSession; isOpen: boolean; onClose(): void; onHeightChange(height: number): void };
 
 export function RoundsPanel({ session, ...sheetProps }: Props): ReactElement {
-  const hasOneRound = useStore(session.store, state => state.rounds.length === 1);
+  const tip = useStore(session.store, state => TIPS_BY_ROUND_COUNT[state.rounds.length]);
   const maxHeight = useWindowDimensions().height * MAX_LIST_HEIGHT_FRACTION;
   return (
     <Sheet title="Rounds" subtitle="Go back to any round. Later ones are kept." backdrop="clear" {...sheetProps}>
       <RoundList session={session} style={{ maxHeight }} />
-      <Text variant="caption">
-        {hasOneRound
-          ? 'Each AI result you keep becomes a new round.'
-          : 'Hold the Rounds button to see the round before.'}
-      </Text>
+      {tip && <Text variant="caption">{tip}</Text>}
     </Sheet>
   );
 }
