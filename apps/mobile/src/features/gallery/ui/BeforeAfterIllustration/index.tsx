@@ -29,7 +29,7 @@ function RoughDog(): ReactElement {
       />
       <Path d="M28 50L24 39M44 48L50 38" />
       <Path fill={colors.paper} d="M22 60C22 51 29 46 37 46C46 47 51 53 51 61C50 70 43 75 35 74C27 73 22 68 22 60Z" />
-      <Path strokeWidth={4.5} d="M31 58h0.5M42 61h0.5" />
+      <Path strokeWidth={4} d="M32 58h0.1M41 61h0.1" />
       <Path stroke={colors.paper} d={LASSO_PATH} />
       <Path stroke={colors.primary} strokeLinecap="butt" strokeDasharray={[7, 4.9]} d={LASSO_PATH} />
     </>

@@ -1,4 +1,4 @@
-import { View } from 'dripsy';
+import { View, type Sx } from 'dripsy';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,11 +17,15 @@ const MAX_PICTURE_HEIGHTS = { phone: 156, landscape: 156, tablet: 260 };
 /** Smaller windows get compact tiles. */
 const MIN_LONG_SIDE_FOR_DESCRIPTIONS = 660;
 
+const STACKED_PANE: Sx = { width: '100%', maxHeight: 540 };
+const SIDE_BY_SIDE_PANE: Sx = { flexGrow: 1, flexBasis: 0, alignSelf: 'stretch' };
+
 export function EmptyGallery(actions: StartActions): ReactElement {
-  const layoutClass = useLayoutClass();
+  const maxPictureHeight = MAX_PICTURE_HEIGHTS[useLayoutClass()];
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isSideBySide = layoutClass === 'landscape';
+  const isSideBySide = width > height;
+  const paneSx: Sx = { ...(isSideBySide ? SIDE_BY_SIDE_PANE : STACKED_PANE), justifyContent: 'center', px: 'lg' };
 
   return (
     <ScrollView
@@ -29,28 +33,14 @@ export function EmptyGallery(actions: StartActions): ReactElement {
       contentContainerStyle={{
         flexGrow: 1,
         flexDirection: isSideBySide ? 'row' : 'column',
+        alignItems: 'center',
+        justifyContent: 'center',
         paddingBottom: Math.max(insets.bottom + space.sm, space.lg),
       }}
     >
-      <View
-        sx={{
-          flexGrow: 2,
-          flexBasis: isSideBySide ? 0 : 'auto',
-          alignItems: 'center',
-          justifyContent: 'center',
-          px: 'lg',
-          py: 'md',
-        }}
-      >
+      <View sx={{ ...paneSx, flexGrow: 1, alignItems: 'center', py: 'md' }}>
         <DottedBackdrop />
-        <View
-          sx={{
-            flexGrow: 1,
-            alignSelf: 'stretch',
-            minHeight: MIN_PICTURE_HEIGHT,
-            maxHeight: MAX_PICTURE_HEIGHTS[layoutClass],
-          }}
-        >
+        <View sx={{ flexGrow: 1, alignSelf: 'stretch', minHeight: MIN_PICTURE_HEIGHT, maxHeight: maxPictureHeight }}>
           <BeforeAfterIllustration />
         </View>
         <Text role="heading" variant="display" sx={{ mt: 'xl', mb: 'xs', textAlign: 'center' }}>
@@ -60,20 +50,7 @@ export function EmptyGallery(actions: StartActions): ReactElement {
           Draw something, circle a part, and AI redraws it in your style.
         </Text>
       </View>
-      <View
-        sx={
-          isSideBySide
-            ? { flexGrow: 2, flexBasis: 0, justifyContent: 'center', px: 'lg' }
-            : {
-                flexGrow: layoutClass === 'tablet' ? 1 : 0,
-                alignSelf: 'center',
-                width: '100%',
-                maxWidth: 'column',
-                px: 'lg',
-                pt: 'sm',
-              }
-        }
-      >
+      <View sx={{ ...paneSx, maxWidth: 'column', pt: 'sm' }}>
         <StartTiles {...actions} isCompact={Math.max(width, height) / fontScale < MIN_LONG_SIDE_FOR_DESCRIPTIONS} />
       </View>
     </ScrollView>

@@ -20,7 +20,7 @@ export function AboutSection({ onOpenLicenses }: Props): ReactElement {
       </View>
       <ListRow
         label="Licenses"
-        description="The fonts, icons and open-source code in this app"
+        description="Fonts, icons and open-source code"
         trailingIcon="chevron-right"
         onPress={onOpenLicenses}
         sx={{ my: -8 }}

@@ -39,7 +39,7 @@ export function GalleryScreen(): ReactElement {
           Scribloop
         </Text>
         <BalanceChip />
-        <IconButton icon="gear" label="Settings" color="textMuted" onPress={() => router.push('/settings')} />
+        <IconButton icon="settings-cog" label="Settings" color="textMuted" onPress={() => router.push('/settings')} />
       </View>
       <AiActivityBanner />
       {hasUnsavedDrawing && (
