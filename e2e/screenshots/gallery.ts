@@ -1,0 +1,63 @@
+import { captureScreen } from '../support/captureScreen';
+import { forceOutcomes } from '../support/device';
+import { clickButton, importPhoto, openDrawingMenu } from '../support/gallery';
+import { drawSample, SAMPLE_DRAWINGS } from '../support/sampleDrawings';
+import { test } from '../support/test';
+
+test('empty gallery', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Credits: 2' }).waitFor();
+  await captureScreen(page, 'gallery-empty');
+
+  await clickButton(page, 'Choose a page shape');
+  await captureScreen(page, 'gallery-page-shape');
+  await clickButton(page, 'Cancel');
+
+  await importPhoto(page, Buffer.from('not an image'), 'IMG_2041.jpg');
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, 'import-unreadable');
+  await clickButton(page, 'OK');
+
+  await forceOutcomes(page, { permissions: 'denied', disk: 'full' });
+  await clickButton(page, 'Import photo');
+  await captureScreen(page, 'import-denied');
+  await clickButton(page, 'Not now');
+
+  await clickButton(page, 'New blank');
+  await captureScreen(page, 'gallery-disk-full');
+
+  await page.goto('/no-such-screen');
+  await page.getByText('Nothing here').waitFor();
+  await captureScreen(page, 'not-found');
+});
+
+test('gallery with drawings', async ({ page }) => {
+  await page.goto('/');
+  for (const sample of Object.values(SAMPLE_DRAWINGS)) {
+    await clickButton(page, 'New blank');
+    await drawSample(page, sample);
+    await clickButton(page, 'Back');
+    await openDrawingMenu(page, 'Untitled');
+    await clickButton(page, 'Rename');
+    await page.getByRole('textbox', { name: 'Title' }).fill(sample.title);
+    await captureScreen(page, 'gallery-rename');
+    await clickButton(page, 'Rename');
+  }
+  await captureScreen(page, 'gallery');
+
+  await openDrawingMenu(page, 'Our house');
+  await captureScreen(page, 'gallery-menu');
+  await clickButton(page, 'Delete');
+  await captureScreen(page, 'gallery-delete');
+  await clickButton(page, 'Cancel');
+
+  await page.getByRole('button', { name: 'Our house,' }).click();
+  await clickButton(page, 'Save or share');
+  await page.getByRole('radio', { name: 'Transparent' }).click();
+  await captureScreen(page, 'export');
+
+  await forceOutcomes(page, { permissions: 'denied' });
+  await clickButton(page, 'Save to Photos');
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, 'export-denied');
+});
