@@ -18,6 +18,10 @@ export function getSendButton(page) {
   return page.getByRole('button', { name: /(send|generate), \d credit/i });
 }
 
+export function getBalanceChip(page, balance) {
+  return page.getByRole('button', { name: `Credits: ${balance}`, exact: true });
+}
+
 export function getKeepButton(page) {
   return page.getByRole('button', { name: 'Keep', exact: true });
 }

@@ -1,4 +1,4 @@
-export { createConsentNotice, OFFLINE_MESSAGE } from './config/messages';
+export { CANCELLED_MESSAGE, createConsentNotice, OFFLINE_MESSAGE } from './config/messages';
 export type { AiJob, AiResult } from './model/aiJob';
 export {
   type AiRequest,

@@ -4,14 +4,15 @@ import type { ApiErrorCode } from '@/shared/api';
 export type FailureCode = ApiErrorCode | 'charged_without_result' | 'device_failed' | 'interrupted' | 'partial_result';
 
 export const OFFLINE_MESSAGE = "You're offline – AI needs a connection";
+export const CANCELLED_MESSAGE = 'Cancelled, not charged';
 
 const TIMEOUT_MESSAGE = 'Took too long, not charged';
 const GENERAL_MESSAGE = 'Something went wrong, not charged';
 
 export const FAILURE_MESSAGES: Record<FailureCode, string> = {
-  aborted: 'Cancelled, not charged',
+  aborted: CANCELLED_MESSAGE,
   charged_without_result: "Your picture was drawn but didn't arrive, and we couldn't return the credit",
-  device_failed: 'This device is out of space, not charged',
+  device_failed: 'This device is out of space or memory, not charged',
   duplicate_request: GENERAL_MESSAGE,
   insufficient_credits: 'Not enough credits, not charged',
   interrupted: 'The app closed before your picture arrived, not charged',

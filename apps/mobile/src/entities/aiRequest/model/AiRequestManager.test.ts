@@ -2,10 +2,9 @@ import { createTestDevice } from '@test/createTestDevice';
 
 import { createRectPolygon } from '@/engine/raster/testing';
 
-import { createUpload, DESCRIBE_INPUT, DRAWING_ID, launchManager, REPLACE_INPUT } from '../testing';
+import { createUpload, DESCRIBE_INPUT, launchManager, REPLACE_INPUT } from '../testing';
 
 const INITIAL_BALANCE = 5;
-const LATE_REFUND_LIMIT = 3;
 
 let device;
 let app;
@@ -79,16 +78,27 @@ describe('a successful request', () => {
   it('leaves no file once it is closed', async () => {
     await app.manager.sendRegionEdit(REPLACE_INPUT, createUpload);
 
-    app.manager.closeRequests(DRAWING_ID);
+    app.manager.closeRequests(REPLACE_INPUT.drawingId);
 
     expect([...app.files.keys()]).toEqual([]);
   });
 
   it('is closed by the next launch when Keep had already created its drawing', async () => {
     await app.manager.sendNewPicture(DESCRIBE_INPUT);
-    app.fileStore.writeFile(`drawings/${DRAWING_ID}/drawing.json`, '{}');
 
-    expect(launchManager(device, app.files).getRequests()).toEqual([]);
+    expect(launchManager(device, app.files, [DESCRIBE_INPUT.drawingId]).getRequests()).toEqual([]);
+  });
+
+  it('is closed by the next launch when its drawing was deleted', async () => {
+    await app.manager.sendRegionEdit(REPLACE_INPUT, createUpload);
+
+    expect(launchManager(device, app.files, []).getRequests()).toEqual([]);
+  });
+
+  it('is charged once when it is sent twice at the same time', async () => {
+    await Promise.all([app.manager.sendNewPicture(DESCRIBE_INPUT), app.manager.sendNewPicture(DESCRIBE_INPUT)]);
+
+    expect(device.getServerBalance()).toBe(INITIAL_BALANCE - 1);
   });
 });
 
@@ -132,7 +142,7 @@ describe('a request that ends before the upload', () => {
   it('sends nothing and leaves no file when it is closed during preparation', async () => {
     const sending = app.manager.sendRegionEdit(REPLACE_INPUT, createUpload);
 
-    app.manager.closeRequests(DRAWING_ID);
+    app.manager.closeRequests(REPLACE_INPUT.drawingId);
     await sending;
 
     expect(device.server.requests.filter(({ path }) => path.startsWith('/ai'))).toEqual([]);
@@ -223,7 +233,7 @@ describe('a request that ends after the commit', () => {
   it('is refunded by a later launch after the user has dismissed it', async () => {
     app.manager.refundQueue.pause();
     await sendAndLoseReply();
-    app.manager.closeRequests(DRAWING_ID);
+    app.manager.closeRequests(DESCRIBE_INPUT.drawingId);
 
     const restartedApp = launchManager(device, app.files);
     await advanceTime();
@@ -233,9 +243,9 @@ describe('a request that ends after the commit', () => {
   });
 
   it('tells the user when the server refuses a late refund', async () => {
-    for (let attemptIndex = 0; attemptIndex <= LATE_REFUND_LIMIT; attemptIndex++) {
-      await sendAndLoseReply();
-    }
+    device.server.ledger.exhaustLateRefunds(device.installId);
+
+    await sendAndLoseReply();
 
     expect(app.getRequests().at(-1).error).toBe('charged_without_result');
     expect(app.onRefundDenied).toHaveBeenCalledTimes(1);

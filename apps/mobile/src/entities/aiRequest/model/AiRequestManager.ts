@@ -101,22 +101,29 @@ export class AiRequestManager {
 
   /** Ends every request of a drawing and deletes its results. */
   closeRequests(drawingId: string, keptRequestId?: string): void {
-    for (const { id } of this.listRequests(drawingId)) {
+    for (const { id } of this.listOpenRequests(drawingId)) {
       this.cancelRequest(id);
     }
-    for (const request of this.listRequests(drawingId)) {
+    for (const request of this.listOpenRequests(drawingId)) {
       this.updateEndedRequest({ ...request, status: request.id === keptRequestId ? 'kept' : 'discarded' });
     }
   }
 
+  /** Closes the requests of a drawing if all of them failed. */
+  dismissFailure(drawingId: string): void {
+    if (this.listOpenRequests(drawingId).every(({ status }) => status === 'failed')) this.closeRequests(drawingId);
+  }
+
   /** Finishes what the previous launch left incomplete. */
-  private recoverRequest(request: AiRequest): void {
-    if (isRequestRunning(request)) {
-      this.updateEndedRequest(markFailed(request, 'interrupted'));
-    } else if (isNewPictureRequest(request) && this.dependencies.hasDrawing(request.drawingId)) {
+  private recoverRequest(storedRequest: AiRequest): void {
+    const request = isRequestRunning(storedRequest) ? markFailed(storedRequest, 'interrupted') : storedRequest;
+    const hasDrawing = this.dependencies.hasDrawing(request.drawingId);
+    if (isNewPictureRequest(request) && hasDrawing) {
       this.updateEndedRequest({ ...request, status: 'kept' });
-    } else if (request.isRefundPending) {
-      this.refundQueue.add(request.id);
+    } else if (!isNewPictureRequest(request) && !hasDrawing) {
+      this.updateEndedRequest({ ...request, status: 'discarded' });
+    } else if (request.status !== 'done') {
+      this.updateEndedRequest(request);
     }
   }
 
@@ -124,6 +131,9 @@ export class AiRequestManager {
     draft: AiRequest,
     prepareRequest: (signal: AbortSignal) => Promise<PreparedRequest | null>,
   ): Promise<void> {
+    // A double tap must not charge twice.
+    if (this.listOpenRequests(draft.drawingId).some(isRequestRunning)) return;
+
     const abortController = new AbortController();
     const { signal } = abortController;
     this.abortControllers.set(draft.id, abortController);
@@ -208,7 +218,9 @@ export class AiRequestManager {
     return this.store.getState().requests.find(({ id }) => id === requestId);
   }
 
-  private listRequests(drawingId: string): AiRequest[] {
-    return this.store.getState().requests.filter(request => request.drawingId === drawingId);
+  private listOpenRequests(drawingId: string): AiRequest[] {
+    return this.store
+      .getState()
+      .requests.filter(request => request.drawingId === drawingId && !isRequestClosed(request));
   }
 }

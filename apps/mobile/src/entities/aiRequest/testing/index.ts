@@ -5,10 +5,8 @@ import { createRectPolygon } from '@/engine/raster/testing';
 
 import { AiRequestManager } from '../model/AiRequestManager';
 
-export const DRAWING_ID = 'drawing-1';
-
 export const DESCRIBE_INPUT = {
-  drawingId: DRAWING_ID,
+  drawingId: 'new-drawing',
   mode: 'describe',
   prompt: 'a lighthouse',
   style: 'pencil',
@@ -18,7 +16,7 @@ export const DESCRIBE_INPUT = {
 };
 
 export const REPLACE_INPUT = {
-  drawingId: DRAWING_ID,
+  drawingId: 'existing-drawing',
   mode: 'replace',
   prompt: 'a puppy',
   style: null,
@@ -34,11 +32,11 @@ export async function createUpload() {
 }
 
 /** Starts a manager on a copy of `files`, so that a manager of an earlier launch cannot change them. */
-export function launchManager(device, files = device.files) {
+export function launchManager(device, files = device.files, drawingIds = [REPLACE_INPUT.drawingId]) {
   const ownFiles = new Map(files);
   const fileStore = createMemoryFileStore(ownFiles);
   const onRefundDenied = jest.fn();
-  const hasDrawing = drawingId => fileStore.exists(`drawings/${drawingId}`);
+  const hasDrawing = drawingId => drawingIds.includes(drawingId);
   const manager = new AiRequestManager({ api: device.api, fileStore, hasDrawing, onRefundDenied });
   manager.refundQueue.resume();
   return { manager, files: ownFiles, fileStore, onRefundDenied, getRequests: () => manager.store.getState().requests };

@@ -73,6 +73,10 @@ export function convertLineToLoop(line: Point[], loops: Loop[], pageSize: Size):
   return { status: 'drawn', loop: { id, points: outline ?? points, isClosed: outline !== null, name: '' } };
 }
 
+export function convertRegionsToLoops(regions: { name: string; polygon: Point[] }[]): Loop[] {
+  return regions.map(({ name, polygon }, id) => ({ id, name, points: polygon, isClosed: true }));
+}
+
 /** Moves `loop` by `offset`, as far as it stays on the page. */
 export function moveLoop(loop: Loop, offset: Point, pageSize: Size): Loop {
   const bounds = getBounds(loop.points);

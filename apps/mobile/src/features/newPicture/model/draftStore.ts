@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import type { NewPictureInput } from '@/entities/aiRequest';
 
-import type { Loop } from '../lib/loops';
+import { convertRegionsToLoops, type Loop } from '../lib/loops';
 
 /** What a form contributes to a request. */
 export type NewPictureOptions = Pick<NewPictureInput, 'mode' | 'prompt' | 'regions' | 'style'>;
@@ -34,7 +34,7 @@ export function restoreDraft({ prompt, regions, style }: NewPictureOptions): voi
   useDraftStore.setState(draft => ({
     sentence: prompt ?? draft.sentence,
     style: style ?? draft.style,
-    loops: regions?.map(({ name, polygon }, id) => ({ id, name, points: polygon, isClosed: true })) ?? draft.loops,
+    loops: regions === null ? draft.loops : convertRegionsToLoops(regions),
   }));
 }
 

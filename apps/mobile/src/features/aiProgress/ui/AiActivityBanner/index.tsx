@@ -1,5 +1,5 @@
 import { View } from 'dripsy';
-import type { Href } from 'expo-router';
+import { type Href, useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { type AiJob, type AiRequest, isNewPictureRequest, useAiJobs } from '@/entities/aiRequest';
@@ -27,6 +27,7 @@ function JobNotice({ job }: { job: AiJob }): ReactElement {
 /** Links to each request whose screen is closed. On mount, which is at launch, it reopens a waiting Compare. */
 export function AiActivityBanner(): ReactElement | null {
   const router = useAppRouter();
+  const isFocused = useIsFocused();
   const jobs = useAiJobs().filter(({ phase, errorMessage }) => phase !== 'failed' || errorMessage !== null);
   const [restoredJob] = useState(() => jobs.findLast(({ phase }) => phase === 'comparing'));
 
@@ -34,7 +35,8 @@ export function AiActivityBanner(): ReactElement | null {
     if (restoredJob !== undefined) router.push(getRequestHref(restoredJob.latestRequest));
   }, [restoredJob, router]);
 
-  if (jobs.length === 0) return null;
+  // A notice on a covered screen would still be announced by screen readers.
+  if (!isFocused || jobs.length === 0) return null;
 
   return (
     <View sx={{ alignSelf: 'center', width: '100%', maxWidth: 'column', gap: 'sm', px: 'lg', pb: 'md' }}>

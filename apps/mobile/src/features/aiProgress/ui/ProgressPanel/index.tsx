@@ -2,7 +2,7 @@ import { View } from 'dripsy';
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { type AiRequest, useAiRequestManager } from '@/entities/aiRequest';
+import { type AiRequest, CANCELLED_MESSAGE, useAiRequestManager } from '@/entities/aiRequest';
 import { showToast } from '@/shared/model';
 import { Button, ProgressBar, Text } from '@/shared/ui';
 
@@ -32,7 +32,7 @@ export function ProgressPanel({ request }: Props): ReactElement {
 
   function cancelRequest(): void {
     manager.cancelRequest(request.id);
-    showToast('Cancelled, not charged');
+    showToast(CANCELLED_MESSAGE);
   }
 
   return (

@@ -1,5 +1,5 @@
 import { View } from 'dripsy';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { type AiJob, useSendAuthorization } from '@/entities/aiRequest';
@@ -11,6 +11,8 @@ import { VersionPicker } from '../VersionPicker';
 
 /** The width that the three buttons need in one row, at the default text size. */
 const SINGLE_ROW_MIN_WIDTH = 328;
+/** The buttons appear where Cancel was. A tap meant for it must not discard the result or pay for another. */
+const INPUT_DELAY_MS = 400;
 
 type Props = {
   job: AiJob;
@@ -35,9 +37,15 @@ export function ComparePanel({
   const { consentNotice, authorizeSend } = useSendAuthorization();
   const { fontScale } = useWindowDimensions();
   const [panelSize, handleLayout] = useLayoutSize();
+  const [isInputEnabled, setIsInputEnabled] = useState(false);
   const isSingleRow = panelSize === null || panelSize.width >= SINGLE_ROW_MIN_WIDTH * fontScale;
   const size = isSingleRow ? 'large' : 'small';
   const cost = job.latestRequest.versions;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsInputEnabled(true), INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function sendAgain(): void {
     if (authorizeSend(cost)) onTryAgain();
@@ -59,7 +67,7 @@ export function ComparePanel({
   }
 
   return (
-    <View onLayout={handleLayout} sx={{ gap: 'lg' }}>
+    <View onLayout={handleLayout} sx={{ gap: 'lg', pointerEvents: isInputEnabled ? 'auto' : 'none' }}>
       {job.errorMessage !== null && <Notice tone="error" message={job.errorMessage} />}
       {isUnreadable && <Notice tone="error" message="This picture can't be opened" />}
       {job.results.length > 1 && <VersionPicker {...pickerProps} paths={job.results.map(({ path }) => path)} />}

@@ -1,15 +1,29 @@
 import { View } from 'dripsy';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
-import { Hint, Pressable } from '@/shared/ui';
+import { triggerHaptic } from '@/shared/lib';
+import { markHintSeen, useHasSeenHint } from '@/shared/model';
+import { Frame, Hint, Icon, Pressable } from '@/shared/ui';
 
+const HINT_NAME = 'holdToCompare';
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 type Props = { isOriginalShown: boolean; onChange(isOriginalShown: boolean): void };
 
-/** Says what the page shows. It can be held like the page, and a screen reader toggles it. */
+/**
+ * Explains hold to compare until the user has tried it, and is only an icon after that. It can be held like the page,
+ * and a screen reader toggles it.
+ */
 export function HoldHint({ isOriginalShown, onChange }: Props): ReactElement {
+  const hasSeenHint = useHasSeenHint(HINT_NAME);
   const toggleOriginal = (): void => onChange(!isOriginalShown);
+
+  useEffect(() => {
+    if (isOriginalShown) {
+      triggerHaptic('select');
+      markHintSeen(HINT_NAME);
+    }
+  }, [isOriginalShown]);
 
   return (
     <View sx={{ position: 'absolute', top: 'sm', left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' }}>
@@ -20,13 +34,20 @@ export function HoldHint({ isOriginalShown, onChange }: Props): ReactElement {
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         haptic={null}
         pressedOpacity={1}
+        // A screen reader's double tap is the `activate` action on Android and an accessibility tap on iOS.
         onAccessibilityAction={toggleOriginal}
         onAccessibilityTap={toggleOriginal}
         onPressIn={() => onChange(true)}
         onPressOut={() => onChange(false)}
-        sx={{ justifyContent: 'center' }}
+        sx={{ justifyContent: 'center', pointerEvents: 'box-only' }}
       >
-        <Hint icon="eye" message={isOriginalShown ? 'Before' : 'Hold to see before'} />
+        {hasSeenHint && !isOriginalShown ? (
+          <Frame fill="hint" sx={{ alignItems: 'center', py: 'xs' }}>
+            <Icon name="eye" />
+          </Frame>
+        ) : (
+          <Hint icon="eye" message={isOriginalShown ? 'Before' : 'Hold to see before'} />
+        )}
       </Pressable>
     </View>
   );

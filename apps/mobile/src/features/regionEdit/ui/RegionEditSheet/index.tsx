@@ -1,6 +1,7 @@
 import type { EditMode } from '@scribloop/api';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SendButton } from '@/entities/aiRequest';
 import { BalanceChip } from '@/entities/credits';
@@ -10,8 +11,8 @@ import { SegmentedControl, Sheet, Switch, Text, TextField } from '@/shared/ui';
 import { EDIT_MODE_OPTIONS, MAX_PROMPT_LENGTH, PROMPT_TEXTS } from '../../config/editModes';
 import type { RegionEditOptions } from '../../model/useSendRegionEdit';
 
-/** A shorter window needs the footnote's space for the circled part. */
-const FOOTNOTE_MIN_WINDOW_HEIGHT = 700;
+/** With less height above the keyboard, the sheet omits parts so that the circled area stays visible. */
+const FULL_SHEET_MIN_HEIGHT = 700;
 
 type Props = {
   isOpen: boolean;
@@ -26,6 +27,7 @@ type Props = {
 /** Keeps its values while it is closed, so they survive a failed request and a visit to Credits. */
 export function RegionEditSheet({ initialOptions, errorMessage, onSend, ...sheetProps }: Props): ReactElement {
   const window = useWindowDimensions();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
   const [mode, setMode] = useState(initialOptions?.mode ?? 'fix');
   const [promptText, setPromptText] = useState(initialOptions?.prompt ?? '');
   const [versions, setVersions] = useState(initialOptions?.versions ?? 1);
@@ -33,6 +35,8 @@ export function RegionEditSheet({ initialOptions, errorMessage, onSend, ...sheet
   const { placeholder, hint, missingPromptError } = PROMPT_TEXTS[mode];
   const prompt = promptText.trim() || null;
   const promptError = prompt === null ? missingPromptError : null;
+  const hasFullHeight = window.height - keyboardHeight >= FULL_SHEET_MIN_HEIGHT;
+  const areOptionsShown = hasFullHeight || keyboardHeight === 0;
 
   function changeMode(nextMode: EditMode): void {
     setMode(nextMode);
@@ -47,7 +51,9 @@ export function RegionEditSheet({ initialOptions, errorMessage, onSend, ...sheet
 
   return (
     <Sheet {...sheetProps} title="Change this part" backdrop="none" headerAccessory={<BalanceChip />}>
-      <SegmentedControl label="Kind of change" options={EDIT_MODE_OPTIONS} value={mode} onChange={changeMode} />
+      {areOptionsShown && (
+        <SegmentedControl label="Kind of change" options={EDIT_MODE_OPTIONS} value={mode} onChange={changeMode} />
+      )}
       <TextField
         label="Describe the change"
         value={promptText}
@@ -59,12 +65,14 @@ export function RegionEditSheet({ initialOptions, errorMessage, onSend, ...sheet
         returnKeyType="done"
         onChangeText={setPromptText}
       />
-      <Switch
-        label="3 versions"
-        description="Pick the one you like best"
-        value={versions === 3}
-        onChange={isOn => setVersions(isOn ? 3 : 1)}
-      />
+      {areOptionsShown && (
+        <Switch
+          label="3 versions"
+          description="Pick the one you like best"
+          value={versions === 3}
+          onChange={isOn => setVersions(isOn ? 3 : 1)}
+        />
+      )}
       <SendButton
         label="Send"
         cost={versions}
@@ -72,7 +80,7 @@ export function RegionEditSheet({ initialOptions, errorMessage, onSend, ...sheet
         onValidate={validatePrompt}
         onSend={() => onSend({ mode, prompt, versions })}
       />
-      {window.height >= FOOTNOTE_MIN_WINDOW_HEIGHT && (
+      {hasFullHeight && (
         <Text variant="caption" sx={{ textAlign: 'center' }}>
           Only the circled part changes.
         </Text>

@@ -33,6 +33,7 @@ export function AiFlow(): ReactElement {
   useEffect(() => {
     if (isJobKept) manager.closeRequests(drawingId);
   }, [drawingId, isJobKept, manager]);
+  useEffect(() => () => manager.dismissFailure(drawingId), [drawingId, manager]);
   useLayoutEffect(() => {
     if (jobLasso !== undefined) {
       setSelection(jobLasso);

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { type NewPictureInput, useAiRequestManager, useNewPictureJob } from '@/entities/aiRequest';
 import { type NewPictureOptions, resetDraft, restoreDraft } from '@/features/newPicture';
-import { createId, getPageSize, useAppRouter, useHardwareBack } from '@/shared/lib';
+import { createId, getPageSize, useAppRouter } from '@/shared/lib';
 import { LoadingState, Screen } from '@/shared/ui';
 
 import { PictureCompare } from '../PictureCompare';
@@ -17,6 +17,7 @@ export function NewPictureScreen({ initialTab }: Props): ReactElement {
   const manager = useAiRequestManager();
   const job = useNewPictureJob();
   const [restoredRequest] = useState(job?.latestRequest);
+  const [drawingId] = useState(() => restoredRequest?.drawingId ?? createId());
   const [pageSize] = useState(() => restoredRequest?.pageSize ?? getPageSize('portrait'));
   const [tab, setTab] = useState(initialTab);
   const [isKept, setIsKept] = useState(false);
@@ -24,25 +25,15 @@ export function NewPictureScreen({ initialTab }: Props): ReactElement {
   useEffect(() => {
     if (restoredRequest !== undefined) restoreDraft(restoredRequest);
   }, [restoredRequest]);
-  useHardwareBack(leaveScreen, job?.phase === 'failed');
+  useEffect(() => () => manager.dismissFailure(drawingId), [drawingId, manager]);
 
   function generatePicture({ mode, prompt, regions, style }: NewPictureOptions): void {
-    const drawingId = job?.latestRequest.drawingId ?? createId();
     void manager.sendNewPicture({ drawingId, mode, prompt, regions, style, pageSize, versions: 1 });
   }
 
-  function closeJob(keptRequestId?: string): void {
-    if (job !== null) manager.closeRequests(job.latestRequest.drawingId, keptRequestId);
-  }
-
-  function leaveScreen(): void {
-    closeJob();
-    router.goBack();
-  }
-
-  function openKeptDrawing(drawingId: string, requestId: string): void {
+  function openKeptDrawing(requestId: string): void {
     setIsKept(true);
-    closeJob(requestId);
+    manager.closeRequests(drawingId, requestId);
     resetDraft();
     router.replace(`/drawing/${drawingId}`);
   }
@@ -61,7 +52,7 @@ export function NewPictureScreen({ initialTab }: Props): ReactElement {
     return (
       <PictureCompare
         job={job}
-        onDiscard={() => closeJob()}
+        onDiscard={() => manager.closeRequests(drawingId)}
         onTryAgain={() => generatePicture(job.latestRequest)}
         onKept={openKeptDrawing}
       />
@@ -74,7 +65,7 @@ export function NewPictureScreen({ initialTab }: Props): ReactElement {
       errorMessage={job?.errorMessage ?? null}
       onTabChange={setTab}
       onGenerate={generatePicture}
-      onBack={leaveScreen}
+      onBack={router.goBack}
     />
   );
 }

@@ -16,7 +16,7 @@ type Props = {
   job: AiJob<NewPictureRequest>;
   onDiscard(): void;
   onTryAgain(): void;
-  onKept(drawingId: string, requestId: string): void;
+  onKept(requestId: string): void;
 };
 
 /** Compare for a new picture, whose original is a blank page. */
@@ -40,7 +40,7 @@ export function PictureCompare({ job, onDiscard, onTryAgain, onKept }: Props): R
     const isKept = await keepResult(changes =>
       library.createDrawing({ id: drawingId, size: pageSize, title, source: mode, prompt, style, changes }),
     );
-    if (isKept) onKept(drawingId, request.id);
+    if (isKept) onKept(request.id);
   }
 
   const page = (

@@ -6,7 +6,7 @@ import type { Polygon } from '@/engine/geometry';
 import type { NewPictureRequest } from '@/entities/aiRequest';
 import { BalanceChip } from '@/entities/credits';
 import { ProgressPanel, Shimmer } from '@/features/aiProgress';
-import { FittedPage } from '@/features/newPicture';
+import { convertRegionsToLoops, FittedPage, LoopOutlines } from '@/features/newPicture';
 import { useAppRouter } from '@/shared/lib';
 import { Screen, ScreenHeader } from '@/shared/ui';
 
@@ -38,13 +38,16 @@ export function PictureProgress({ request }: Props): ReactElement {
         page={
           <FittedPage pageSize={request.pageSize}>
             {scale => (
-              <Canvas style={styles.canvas}>
-                <Group transform={[{ scale }]}>
-                  {polygons.map((polygon, index) => (
-                    <Shimmer key={index} polygon={polygon} />
-                  ))}
-                </Group>
-              </Canvas>
+              <>
+                <Canvas style={styles.canvas}>
+                  <Group transform={[{ scale }]}>
+                    {polygons.map((polygon, index) => (
+                      <Shimmer key={index} polygon={polygon} />
+                    ))}
+                  </Group>
+                </Canvas>
+                <LoopOutlines loops={convertRegionsToLoops(request.regions ?? [])} pageSize={request.pageSize} />
+              </>
             )}
           </FittedPage>
         }
