@@ -12,7 +12,7 @@ import {
   type RasterLayerKind,
 } from '@/engine/layers';
 import { openEncodedImage, withDisposables, type ImagePatch } from '@/engine/raster';
-import type { TextItem } from '@/engine/text';
+import { upsertTextItem } from '@/engine/text';
 
 import type { Edit } from './edit';
 
@@ -123,9 +123,4 @@ function pasteImages(layers: Layers, edit: EditOfType<'paste'>, readImageFile: I
     }
     return { layers: result, changedBounds: bounds };
   });
-}
-
-function upsertTextItem(items: readonly TextItem[], newItem: TextItem): TextItem[] {
-  const isExisting = items.some(item => item.id === newItem.id);
-  return isExisting ? items.map(item => (item.id === newItem.id ? newItem : item)) : [...items, newItem];
 }
