@@ -2,5 +2,6 @@ export { useParentRoundPreview } from './model/useParentRoundPreview';
 export { KeepEditsButton } from './ui/KeepEditsButton';
 export { RoundList } from './ui/RoundList';
 export { RoundsButton } from './ui/RoundsButton';
-export { RoundsPanel } from './ui/RoundsPanel';
+export { RoundsColumn } from './ui/RoundsColumn';
+export { RoundsSheet } from './ui/RoundsSheet';
 export { RoundStrip } from './ui/RoundStrip';

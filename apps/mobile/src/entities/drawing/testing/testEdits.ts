@@ -4,7 +4,7 @@ import { renderImage } from '@/engine/raster';
 
 export const TEST_PAGE_SIZE = { width: 64, height: 48 };
 
-/** Each `index` gives a translucent stroke of another place and color, so every stroke changes the pixels. */
+/** Each `index` gives a translucent stroke with another position and color, so every stroke changes the pixels. */
 export function createTestStroke(index, style = {}) {
   const x = (index * 13) % TEST_PAGE_SIZE.width;
   const y = (index * 29) % TEST_PAGE_SIZE.height;

@@ -5,13 +5,14 @@ import {
   KeepEditsButton,
   RoundList,
   RoundsButton,
-  RoundsPanel,
+  RoundsColumn,
+  RoundsSheet,
   RoundStrip,
   useParentRoundPreview,
 } from '@/features/rounds';
 import { Hint, Text } from '@/shared/ui';
 
-import { useCanvasScreen, usePagePreview, useRevealRect, useScreenState } from '../../model';
+import { useCanvasLayout, useCanvasScreen, usePagePreview, useRevealRect, useScreenState } from '../../model';
 import { Slot } from '../Slot';
 
 function ParentRoundPreview(): ReactElement {
@@ -46,10 +47,11 @@ function RoundsButtonWithPreview(): ReactElement {
 
 export function RoundsRow(): ReactElement {
   const { session } = useCanvasScreen();
+  const matte = useCanvasLayout() === 'landscape' ? 'surface' : 'background';
   return (
     <View sx={{ flex: 1, flexDirection: 'row', alignItems: 'center' }}>
       <RoundsButtonWithPreview />
-      <RoundStrip session={session} />
+      <RoundStrip session={session} matte={matte} />
     </View>
   );
 }
@@ -70,12 +72,21 @@ export function RoundsSidebar(): ReactElement {
   );
 }
 
-export function RoundsFlow(): ReactElement {
+export function RoundsFlow(): ReactElement | null {
   const { session, setMode } = useCanvasScreen();
+  const isWide = ['landscape', 'wideTablet'].includes(useCanvasLayout());
   const isOpen = useScreenState(state => state.mode === 'rounds');
   const [sheetHeight, setSheetHeight] = useState(0);
-  useRevealRect(isOpen ? 'page' : null, sheetHeight);
+  const closePanel = (): void => setMode('draw');
+  useRevealRect(isOpen && !isWide ? 'page' : null, sheetHeight);
+
+  if (!isWide) {
+    return <RoundsSheet session={session} isOpen={isOpen} onClose={closePanel} onHeightChange={setSheetHeight} />;
+  }
+  if (!isOpen) return null;
   return (
-    <RoundsPanel session={session} isOpen={isOpen} onClose={() => setMode('draw')} onHeightChange={setSheetHeight} />
+    <Slot name="tray">
+      <RoundsColumn session={session} onClose={closePanel} />
+    </Slot>
   );
 }

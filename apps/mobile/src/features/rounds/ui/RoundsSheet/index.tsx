@@ -17,7 +17,7 @@ const TIPS_BY_ROUND_COUNT: Record<number, string> = {
 
 type Props = { session: DrawingSession; isOpen: boolean; onClose(): void; onHeightChange(height: number): void };
 
-export function RoundsPanel({ session, ...sheetProps }: Props): ReactElement {
+export function RoundsSheet({ session, ...sheetProps }: Props): ReactElement {
   const tip = useStore(session.store, state => TIPS_BY_ROUND_COUNT[state.rounds.length]);
   const maxHeight = useWindowDimensions().height * MAX_LIST_HEIGHT_FRACTION;
   return (
