@@ -41,6 +41,7 @@ const test = base.extend({
   implementation: ['fake', { option: true }],
   backend: async ({ implementation, servers }, use) => {
     if (implementation === 'rust') {
+      await setModelOutcome(servers, 'succeed');
       await use({
         connection: { baseUrl: servers.apiUrl },
         forceOutcome: outcome => setModelOutcome(servers, outcome),
