@@ -5,8 +5,7 @@ import { openRaster, type Raster, readRaster } from '../raster/raster';
 import { type Style, STYLES } from '../raster/styles';
 import { findSubject, type Subject } from '../sprites/catalog';
 import { loadSprite } from '../sprites/sprite';
-import { clearMask } from './clearMask';
-import { drawSubject } from './drawSubject';
+import { addSprite, replaceWithSprite } from './drawSubject';
 import { analyzeEditArea, hasFilledShapes } from './editArea';
 import { smoothLines } from './smoothLines';
 
@@ -33,8 +32,8 @@ export async function drawEdit(
   if (verb === 'Fix') {
     await smoothLines(area, versionIndex);
   } else {
-    if (verb === 'Replace') await clearMask(area);
     const subject = findSubject(userText);
+    const drawSubject = verb === 'Replace' ? replaceWithSprite : addSprite;
     await drawSubject(area, await loadSprite(subject, versionIndex), await chooseStyle(page, subject, styleName));
   }
 

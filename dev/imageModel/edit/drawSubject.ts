@@ -1,23 +1,48 @@
 import { getBounds, getRectCenter, type Point, type Rect } from '@/engine/geometry';
 
-import { getPixelPosition, listPixels } from '../raster/pixelSet';
-import { drawOverlay } from '../raster/raster';
+import { getLuma, readColor } from '../raster/color';
+import { getPixelPosition, listPixels, measureDistances } from '../raster/pixelSet';
+import { drawOverlay, type Raster } from '../raster/raster';
 import { renderArtwork } from '../raster/renderArtwork';
 import type { Style } from '../raster/styles';
 import { placeSprite, type Sprite } from '../sprites/sprite';
+import { clearMask } from './clearMask';
 import type { EditArea } from './editArea';
 
 /** Room for the app's feathered seam, the line jitter and the simulated shift. */
 const SEAM_CLEARANCE = 14;
+const MIN_FREE_SCALE = 0.35;
 const CENTER_GRID_SIZE = 14;
 const BISECTION_STEP_COUNT = 9;
 
-/** Draws the sprite as large as it fits inside the mask. */
-export async function drawSubject(area: EditArea, sprite: Sprite, style: Style): Promise<void> {
-  const markup = placeSprite(sprite, fitSpriteInMask(area, sprite), area.lineWidth);
-  drawOverlay(area.image, await renderArtwork(markup, area.image, style, area.ink));
+export async function replaceWithSprite(area: EditArea, sprite: Sprite, style: Style): Promise<void> {
+  await clearMask(area);
+  drawOverlay(area.image, await renderSprite(area, sprite, fitSpriteInMask(area, sprite), style));
 }
 
+/** Draws the sprite between the existing lines or, where they leave too little room, behind them. */
+export async function addSprite(area: EditArea, sprite: Sprite, style: Style): Promise<void> {
+  const lineDistances = measureDistances(area.lines, area.image);
+  const freeDepths = area.maskDepths.map((depth, index) => Math.min(depth, lineDistances[index]! + SEAM_CLEARANCE / 2));
+  const freeBox = fitSpriteInMask({ ...area, maskDepths: freeDepths }, sprite);
+  const fullBox = fitSpriteInMask(area, sprite);
+  const overlay = await renderSprite(
+    area,
+    sprite,
+    freeBox.width >= MIN_FREE_SCALE * fullBox.width ? freeBox : fullBox,
+    style,
+  );
+  for (const index of listPixels(area.lines)) {
+    if (getLuma(readColor(area.image, index)) < getLuma(readColor(overlay, index))) overlay.data[4 * index + 3] = 0;
+  }
+  drawOverlay(area.image, overlay);
+}
+
+function renderSprite({ image, ink, lineWidth }: EditArea, sprite: Sprite, box: Rect, style: Style): Promise<Raster> {
+  return renderArtwork(placeSprite(sprite, box, lineWidth), image, style, ink);
+}
+
+/** Returns the largest box in which the sprite keeps clear of the mask's border. */
 function fitSpriteInMask({ image, mask, maskDepths, lineWidth }: EditArea, { bounds, coveredPoints }: Sprite): Rect {
   const maskBounds = getBounds(listPixels(mask).map(index => getPixelPosition(index, image)));
   const clearance = Math.min(SEAM_CLEARANCE + lineWidth / 2, Math.min(maskBounds.width, maskBounds.height) / 7);

@@ -79,13 +79,14 @@ function cropRaster(raster: Raster, { x, y, width, height }: Rect): Promise<Rast
 /** A line pixel is darker than the pixels on two opposite sides of it. */
 async function findLines(image: Raster, lineWidth: number): Promise<PixelSet> {
   const { data, width, height } = await readRaster(openRaster(image).blur(GRAIN_BLUR_SIGMA));
+  const getLevel = (index: number): number => data[4 * index + 1] ?? 0;
   const reach = Math.round(lineWidth + 6);
   const offsets = [1, width, width + 1, width - 1].map(step => step * reach);
   return selectPixels({ width, height }, index => {
-    const minSideLevel = data[4 * index + 1]! + MIN_LINE_CONTRAST;
-    const isLighter = (sideIndex: number): boolean => (data[4 * sideIndex + 1] ?? 0) > minSideLevel;
+    const minSideLevel = getLevel(index) + MIN_LINE_CONTRAST;
+    if (minSideLevel > 255) return false;
     const x = index % width;
     const usableOffsets = x < reach || x >= width - reach ? [width * reach] : offsets;
-    return usableOffsets.some(offset => isLighter(index - offset) && isLighter(index + offset));
+    return usableOffsets.some(offset => Math.min(getLevel(index - offset), getLevel(index + offset)) >= minSideLevel);
   });
 }

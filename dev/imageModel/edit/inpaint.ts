@@ -1,9 +1,9 @@
-import { type Color, mixColors, PAPER, readColor } from '../raster/color';
 import { listNeighbors, listPixels, measureDistances, type PixelSet, selectPixels } from '../raster/pixelSet';
 import type { Raster } from '../raster/raster';
 import type { EditArea } from './editArea';
 
 const LINE_FRINGE_WIDTH = 2;
+const PAPER_RGBA = 0xffffffff;
 
 /** The line pixels together with their antialiased edges. */
 export function selectLinesWithFringe({ image, lines }: EditArea): PixelSet {
@@ -17,22 +17,31 @@ export function selectLinesWithFringe({ image, lines }: EditArea): PixelSet {
  */
 export function inpaintHoles(image: Raster, holes: PixelSet, barriers: PixelSet): void {
   const isKnown = selectPixels(image, index => !holes[index] && !barriers[index]);
-  const isFillable = (index: number): boolean => holes[index] === 1 && !barriers[index] && !isKnown[index];
-  const listKnownNeighbors = (index: number): number[] =>
-    listNeighbors(index, image).filter(neighbor => isKnown[neighbor]);
+  const unqueuedHoles = selectPixels(image, index => holes[index] === 1 && !barriers[index]);
+  const knownDistances = measureDistances(isKnown, image);
+  const queue = listPixels(unqueuedHoles).filter(index => knownDistances[index]! < 2);
+  for (const index of queue) unqueuedHoles[index] = 0;
+  for (const index of listPixels(holes)) image.data.writeUInt32BE(PAPER_RGBA, 4 * index);
 
-  const holeIndices = listPixels(holes);
-  for (const index of holeIndices) image.data.set(PAPER, 4 * index);
-  let frontier = holeIndices.filter(index => isFillable(index) && listKnownNeighbors(index).length > 0);
-  while (frontier.length > 0) {
-    for (const index of frontier) {
-      image.data.set(averageColors(image, listKnownNeighbors(index)).map(Math.round), 4 * index);
+  for (const index of queue) {
+    const neighbors = listNeighbors(index, image);
+    writeAverageColor(
+      image,
+      index,
+      neighbors.filter(neighbor => isKnown[neighbor]),
+    );
+    isKnown[index] = 1;
+    for (const neighbor of neighbors) {
+      if (unqueuedHoles[neighbor]) queue.push(neighbor);
+      unqueuedHoles[neighbor] = 0;
     }
-    for (const index of frontier) isKnown[index] = 1;
-    frontier = [...new Set(frontier.flatMap(index => listNeighbors(index, image).filter(isFillable)))];
   }
 }
 
-function averageColors(image: Raster, pixelIndices: number[]): Color {
-  return pixelIndices.reduce((mean, index, count) => mixColors(mean, readColor(image, index), 1 / (count + 1)), PAPER);
+function writeAverageColor({ data }: Raster, targetIndex: number, sourceIndices: number[]): void {
+  for (let channel = 0; channel < 3; channel++) {
+    let sum = 0;
+    for (const index of sourceIndices) sum += data[4 * index + channel]!;
+    data[4 * targetIndex + channel] = Math.round(sum / sourceIndices.length);
+  }
 }

@@ -8,7 +8,7 @@ import { inpaintHoles, selectLinesWithFringe } from './inpaint';
 import { thinLines } from './thinLines';
 
 /** Each version smooths over a different distance along the line, in pixels. */
-const SMOOTHING_SIGMAS = [22, 13, 32];
+const SMOOTHING_SIGMAS = [22, 14, 32];
 /** A short line is smoothed over at most this share of its length, so that an eye stays round. */
 const MAX_SIGMA_SHARE = 1 / 16;
 /** Bounds the time spent on a photo, which has far more line pixels than a sketch. */
@@ -18,6 +18,7 @@ const VISIBLE_NODE_COUNT = 16;
 /** Lines that were already smooth are redrawn this much wider, so that Fix always changes something. */
 const EMPHASIS_WIDTH = 4;
 const MAX_GAP_IN_LINE_WIDTHS = 7;
+const MAX_SPUR_IN_LINE_WIDTHS = 1.5;
 
 /** A pixel of a line's centerline. */
 type LineNode = Point & { pixelIndex: number; neighbors: LineNode[]; isInsideMask: boolean };
@@ -26,9 +27,11 @@ type LineNode = Point & { pixelIndex: number; neighbors: LineNode[]; isInsideMas
 export async function smoothLines(area: EditArea, versionIndex: number): Promise<void> {
   const { image, mask } = area;
   const variantIndex = versionIndex % SMOOTHING_SIGMAS.length;
-  const centerlines = traceCenterlines(area).filter(nodes => nodes.some(node => node.isInsideMask));
+  const tracedLines = traceCenterlines(area).filter(nodes => nodes.some(node => node.isInsideMask));
+  const maxGap = MAX_GAP_IN_LINE_WIDTHS * area.lineWidth;
+  closeGaps(tracedLines.filter(nodes => nodes.length > 2 * maxGap).flat(), maxGap);
+  const centerlines = tracedLines.map(nodes => removeSpurs(nodes, MAX_SPUR_IN_LINE_WIDTHS * area.lineWidth));
   const allNodes = centerlines.flat();
-  closeGaps(allNodes, MAX_GAP_IN_LINE_WIDTHS * area.lineWidth);
   for (const nodes of centerlines) {
     const sigma = Math.min(SMOOTHING_SIGMAS[variantIndex]!, MAX_SIGMA_SHARE * nodes.length);
     smoothNodes(nodes, Math.min(2 * sigma ** 2, MAX_NODE_UPDATE_COUNT / allNodes.length));
@@ -63,6 +66,23 @@ function traceCenterlines({ image, lines, mask }: EditArea): LineNode[][] {
     }
     return [...nodes.values()];
   });
+}
+
+/** Thinning leaves a short branch at each sharp bend, which would pin the line there. */
+function removeSpurs(nodes: LineNode[], maxLength: number): LineNode[] {
+  const remainingNodes = new Set(nodes);
+  for (const end of nodes.filter(node => node.neighbors.length === 1)) {
+    const spur = [end];
+    let next = end.neighbors[0];
+    while (next?.neighbors.length === 2 && spur.length < maxLength) {
+      spur.push(next);
+      next = next.neighbors.find(neighbor => !spur.includes(neighbor));
+    }
+    if (!next || next.neighbors.length < 3) continue;
+    next.neighbors = next.neighbors.filter(neighbor => !spur.includes(neighbor));
+    spur.forEach(node => remainingNodes.delete(node));
+  }
+  return [...remainingNodes];
 }
 
 /** Links pairs of line ends that are near each other and point toward each other. */

@@ -19,7 +19,10 @@ export function thinLines(lines: PixelSet, { width }: Size): PixelSet {
 
   for (let pass = 0, idlePassCount = 0; idlePassCount < 2; pass++) {
     const removableIndices = listPixels(skeleton).filter(index => isRemovable(index, pass % 2 === 0));
-    for (const index of removableIndices) skeleton[index] = 0;
+    for (const index of removableIndices) {
+      // The last pixel of a dot stays.
+      if (clockwiseOffsets.some(offset => skeleton[index + offset])) skeleton[index] = 0;
+    }
     idlePassCount = removableIndices.length === 0 ? idlePassCount + 1 : 0;
   }
   return skeleton;

@@ -36,10 +36,10 @@ const SKIES: Sky[] = [
     keywords: 'dusk dawn sunset sunrise evening twilight',
     colors: ['#b49be0', '#f7a3b5', '#ffcd8a'],
     decorations: [
-      ['orange sun', 0.15, 0.53, 0.22],
+      ['orange sun', 0.15, 0.54, 0.2],
       ['cloud', 0.19, 0.11, 0.26],
-      ['cloud', 0.84, 0.42, 0.2],
-      ['star', 0.86, 0.09, 0.07],
+      ['cloud', 0.8, 0.2, 0.2],
+      ['star', 0.62, 0.07, 0.06],
     ],
   },
   {

@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
 
-import { clampValue } from '@/engine/geometry';
-
 const LATTICE_SIZE = 256;
 const LATTICE = createHash('shake256', { outputLength: LATTICE_SIZE ** 2 }).digest();
 
@@ -16,7 +14,9 @@ export function sampleNoise(x: number, y: number): number {
 }
 
 export function smoothStep(low: number, high: number, value: number): number {
-  const fraction = clampValue((value - low) / (high - low), 0, 1);
+  if (value <= low) return 0;
+  if (value >= high) return 1;
+  const fraction = (value - low) / (high - low);
   return fraction * fraction * (3 - 2 * fraction);
 }
 

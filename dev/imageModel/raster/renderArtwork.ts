@@ -1,9 +1,14 @@
-import { clampValue, type Size } from '@/engine/geometry';
+import type { Size } from '@/engine/geometry';
 
-import { type Color, readColor } from './color';
-import { sampleNoise } from './noise';
+import type { Color } from './color';
+import * as colors from './color';
+import * as noise from './noise';
 import { openRaster, type Raster, readRaster, renderSvg } from './raster';
 import type { Style } from './styles';
+
+// Bound locally for speed, as in styles.ts.
+const { readColor } = colors;
+const { sampleNoise } = noise;
 
 const JITTER_WAVELENGTH = 42;
 const FILL_BLUR_SIGMA = 6;
@@ -28,8 +33,8 @@ export async function renderArtwork(markup: string, size: Size, style: Style, in
 
   const { width, height } = size;
   const pixels = new Uint8ClampedArray(4 * width * height);
-  const displaceCoordinate = (coordinate: number, noise: number, edge: number): number =>
-    clampValue(coordinate + style.jitter * (2 * noise - 1), 0, edge - 2);
+  const displaceCoordinate = (coordinate: number, noiseValue: number, edge: number): number =>
+    Math.min(edge - 2, Math.abs(coordinate + style.jitter * (2 * noiseValue - 1)));
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const sourceX = displaceCoordinate(x, sampleNoise(x / JITTER_WAVELENGTH, y / JITTER_WAVELENGTH), width);

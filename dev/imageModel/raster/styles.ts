@@ -1,6 +1,11 @@
 import type { StyleName } from '../parsePrompt';
-import { type Color, getColorDistance, getLuma, mixColors, PAPER } from './color';
-import { sampleNoise, smoothStep } from './noise';
+import type { Color } from './color';
+import * as colors from './color';
+import * as noise from './noise';
+
+// tsx compiles each use of an import to a getter call, which would dominate the time spent on a pixel.
+const { getColorDistance, getLuma, mixColors, PAPER } = colors;
+const { sampleNoise, smoothStep } = noise;
 
 /** The flat artwork at one pixel. */
 type Sample = {
@@ -30,8 +35,8 @@ const SCREENTONE_PITCH = 9;
 export const STYLES: Record<StyleName | 'flat', Style> = {
   flat: { lineWeight: 6, jitter: 2, shadePixel: ({ fill, ink, line }) => mixColors(fill, ink, line) },
   simple: { lineWeight: 6.5, jitter: 2, shadePixel: ({ ink, line }) => mixColors(PAPER, ink, line) },
-  pencil: { lineWeight: 4.5, jitter: 3, shadePixel: shadePencil },
-  watercolor: { lineWeight: 3.2, jitter: 3.5, shadePixel: shadeWatercolor },
+  pencil: { lineWeight: 5.2, jitter: 3, shadePixel: shadePencil },
+  watercolor: { lineWeight: 4.2, jitter: 3.5, shadePixel: shadeWatercolor },
   crayon: { lineWeight: 10, jitter: 4.5, shadePixel: shadeCrayon },
   manga: { lineWeight: 6, jitter: 0, shadePixel: shadeManga },
 };

@@ -1,10 +1,10 @@
 /** Space-separated words, and the sprites that successive versions use for them. */
 const SYNONYM_GROUPS: Record<string, string[]> = {
-  'puppy pup dog doggy': ['sitting puppy', 'standing puppy', 'dog face'],
+  'puppy pup dog doggy': ['sitting puppy', 'standing puppy', 'playful puppy'],
   'kitten kitty cat': ['kitten', 'cat', 'cat face'],
   'person people man boy child kid dad friend human figure': ['waving boy'],
   'woman girl mom mum lady sister': ['waving girl'],
-  'tree oak': ['round tree', 'evergreen tree', 'deciduous tree'],
+  'tree oak': ['round tree', 'evergreen tree'],
   'forest wood pine fir': ['evergreen tree'],
   'flower daisy garden': ['blossom', 'tulip', 'sunflower'],
   'house home cottage cabin barn farm village': ['house'],
