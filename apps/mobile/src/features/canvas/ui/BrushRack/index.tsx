@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { BRUSHES, type BrushId } from '@/engine/brushes';
+import { BRUSH_GROUPS, BRUSHES, type BrushId } from '@/engine/brushes';
 import { sizes } from '@/shared/config';
 import { useLayoutSize } from '@/shared/lib';
 import { Pressable, Sprite } from '@/shared/ui';
 
-import { BRUSH_GROUPS, BRUSH_TOOLS } from '../../config/tools';
+import { BRUSH_TOOLS } from '../../config/tools';
 import { getActiveBrush, selectBrush, useToolStore } from '../../model/toolStore';
 
 const HEIGHT = 66;
@@ -42,7 +42,7 @@ function BrushButton({ brush, isSelected, onPress }: ButtonProps): ReactElement 
       sx={{ flex: 1, height: HEIGHT, alignItems: 'center', overflow: 'hidden' }}
     >
       <Animated.View style={spriteStyle}>
-        <Sprite name={brush} scale={SPRITE_SCALE} />
+        <Sprite name={BRUSHES[brush].spriteName} scale={SPRITE_SCALE} />
       </Animated.View>
     </Pressable>
   );

@@ -1,12 +1,11 @@
 import { View } from 'dripsy';
 import type { ReactElement } from 'react';
 
-import { BRUSHES } from '@/engine/brushes';
+import { BRUSH_GROUPS, BRUSHES } from '@/engine/brushes';
 import type { ToolId } from '@/engine/tools';
 import type { DrawingSession } from '@/entities/drawing';
 import { SegmentedControl, Sheet, Slider } from '@/shared/ui';
 
-import { BRUSH_GROUPS } from '../../config/tools';
 import { formatPercent } from '../../lib/formatPercent';
 import {
   getActiveBrush,
