@@ -1,2 +1,10 @@
+export {
+  drawExtractedLines,
+  extractLines,
+  prepareExtraction,
+  type ExtractionPreset,
+  type ExtractionSettings,
+} from './extraction/extractLines';
 export { findMainColors, type Rgb } from './mainColors';
-export { separateLines } from './separateLines';
+export { removePaper } from './removePaper';
+export { separateLines } from './separation/separateLines';

@@ -3,7 +3,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { scaleSize } from '@/engine/geometry';
 import { getImageSize, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
 
-import { closeImage } from './closing';
+import { closeImage } from '../closing';
 
 /** In pixels of the half-size image. The far blur spans the thickest line. */
 const NEAR_SIGMA = 1.5;

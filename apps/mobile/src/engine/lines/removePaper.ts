@@ -1,0 +1,115 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import { DEFAULT_GAP_TOLERANCE, MIN_BOUNDARY_ALPHA, RegionFinder } from '@/engine/fill';
+import { createRect, inflateRect, limitSize, type Rect } from '@/engine/geometry';
+import { drawImageAt, getImageSize, Pipeline, readPixels, SKSL_PRELUDE } from '@/engine/raster';
+import type { BackgroundWork } from '@/shared/services';
+
+import { findMainColors, type Rgb } from './mainColors';
+
+const WHITE: Rgb = [255, 255, 255];
+const OUTLINE_SAMPLE_SIDE = 128;
+/** A color can be the paper when it has this share of the outline's most common color. */
+const MIN_PAPER_SHARE = 0.25;
+/** The surround is flooded in JavaScript, at this size at most. */
+const MAX_FLOOD_SIDE = 1024;
+/** Lets the gap-closing disc pass all the way around the clip. */
+const FLOOD_PADDING = 2 * DEFAULT_GAP_TOLERANCE + 2;
+
+const OUTLINE_SKSL = `
+  uniform shader clip;
+  uniform float2 size;
+
+  float getAlpha(float2 position) {
+    return position == clamp(position, float2(0), size) ? clip.eval(position).a : 0;
+  }
+
+  half4 main(float2 position) {
+    float horizontalAlpha = min(getAlpha(position - float2(2, 0)), getAlpha(position + float2(2, 0)));
+    float verticalAlpha = min(getAlpha(position - float2(0, 2)), getAlpha(position + float2(0, 2)));
+    return min(horizontalAlpha, verticalAlpha) < 1 ? clip.eval(position) : half4(0);
+  }
+`;
+
+const PAPER_SKSL = `${SKSL_PRELUDE}
+  uniform float3 paper;
+
+  /** Covers the grain and uneven light of photographed paper. */
+  const float PAPER_TOLERANCE = 24 * LEVEL;
+`;
+
+/** Everything but paper bounds the flood, with an alpha that rises toward the middle of a line. */
+const BOUNDARY_SKSL = `${PAPER_SKSL}
+  uniform shader clip;
+  uniform float4 clipEdges;
+
+  half4 main(float2 position) {
+    half4 color = clip.eval(position);
+    float difference = getMaxChannel(abs(color.rgb - paper * color.a));
+    bool isInClip = position == clamp(position, clipEdges.xy, clipEdges.zw);
+    return half4(isInClip && difference > PAPER_TOLERANCE ? mix(${MIN_BOUNDARY_ALPHA} * LEVEL, 1, difference) : 0);
+  }
+`;
+
+/** Solves `color = ink + (1 - alpha) * paper` for the smallest alpha, so an antialiased edge keeps no pale fringe. */
+const UNMIX_SKSL = `${PAPER_SKSL}
+  uniform shader clip, surround;
+
+  half4 main(float2 position) {
+    half4 pixel = clip.eval(position);
+    if (pixel.a == 0 || surround.eval(position).a < 0.5) return pixel;
+    float3 color = unpremul(pixel).rgb;
+    float darkAlpha = getMaxChannel((paper - color) / max(paper, LEVEL));
+    float lightAlpha = getMaxChannel((color - paper - PAPER_TOLERANCE) / max(1 - paper - PAPER_TOLERANCE, LEVEL));
+    float alpha = saturate(max(darkAlpha, lightAlpha));
+    float noiseGate = smoothstep(4 * LEVEL, 16 * LEVEL, getMaxChannel(abs(color - paper)));
+    return half4(clamp(color - (1 - alpha) * paper, 0, alpha), alpha) * noiseGate * pixel.a;
+  }
+`;
+
+function getBrightness([red, green, blue]: Rgb): number {
+  return red + green + blue;
+}
+
+/** Returns the brightest of the colors that are common along the outline of `clip`. */
+async function measurePaperColor(pipeline: Pipeline, clip: SkImage): Promise<Rgb> {
+  const size = limitSize(getImageSize(clip), OUTLINE_SAMPLE_SIDE);
+  const outline = await pipeline.renderShader(size, {
+    source: OUTLINE_SKSL,
+    inputs: [clip],
+    uniforms: [size.width, size.height],
+  });
+  const clusters = findMainColors(readPixels(outline));
+  const minPixelCount = MIN_PAPER_SHARE * (clusters[0]?.pixelCount ?? 0);
+  const commonColors = clusters.filter(({ pixelCount }) => pixelCount >= minPixelCount).map(({ color }) => color);
+  return commonColors.sort((first, second) => getBrightness(second) - getBrightness(first))[0] ?? WHITE;
+}
+
+/** Returns a mask of the paper that is connected to the outline of `clip`, including the edges of what it touches. */
+async function findSurround(pipeline: Pipeline, clip: SkImage, paper: number[]): Promise<SkImage> {
+  const size = limitSize(getImageSize(clip), MAX_FLOOD_SIDE);
+  const paddedSize = inflateRect(createRect(size), FLOOD_PADDING);
+  const clipRect: Rect = { x: FLOOD_PADDING, y: FLOOD_PADDING, ...size };
+  const boundary = await pipeline.renderShader(paddedSize, {
+    source: BOUNDARY_SKSL,
+    inputs: [[await pipeline.resizeImage(clip, size), clipRect]],
+    uniforms: [...paper, clipRect.x, clipRect.y, clipRect.x + size.width, clipRect.y + size.height],
+  });
+  const region = new RegionFinder(paddedSize).findRegion(boundary, { x: 0, y: 0 }, DEFAULT_GAP_TOLERANCE);
+  return pipeline.renderRect(clipRect, canvas => {
+    if (region !== null) drawImageAt(canvas, pipeline.trackImage(region.image), region.bounds);
+  });
+}
+
+/**
+ * Returns `clip` with the paper around its subject made transparent. Enclosed paper, such as the white of an eye,
+ * stays opaque. `clip` must stay alive until the promise settles. The caller disposes the result.
+ */
+export function removePaper(clip: SkImage, backgroundWork: BackgroundWork): Promise<SkImage> {
+  return Pipeline.run(backgroundWork, async pipeline => {
+    const paper = (await measurePaperColor(pipeline, clip)).map(channel => channel / 255);
+    const inputs = [clip, await findSurround(pipeline, clip, paper)];
+    const result = await pipeline.renderShader(getImageSize(clip), { source: UNMIX_SKSL, inputs, uniforms: paper });
+    return pipeline.detachImage(result);
+  });
+}
