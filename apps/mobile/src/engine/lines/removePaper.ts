@@ -2,8 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { DEFAULT_GAP_TOLERANCE, MIN_BOUNDARY_ALPHA, RegionFinder } from '@/engine/fill';
 import { createRect, inflateRect, limitSize, type Rect } from '@/engine/geometry';
-import { drawImageAt, getImageSize, Pipeline, readPixels, SKSL_PRELUDE } from '@/engine/raster';
-import type { BackgroundWork } from '@/shared/services';
+import { drawImageAt, getImageSize, readPixels, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
 
 import { findMainColors, type Rgb } from './mainColors';
 
@@ -62,7 +61,7 @@ const UNMIX_SKSL = `${PAPER_SKSL}
     float darkAlpha = getMaxChannel((paper - color) / max(paper, LEVEL));
     float lightAlpha = getMaxChannel((color - paper - PAPER_TOLERANCE) / max(1 - paper - PAPER_TOLERANCE, LEVEL));
     float alpha = saturate(max(darkAlpha, lightAlpha));
-    float noiseGate = smoothstep(4 * LEVEL, 16 * LEVEL, getMaxChannel(abs(color - paper)));
+    float noiseGate = smoothstep(4 * LEVEL, 16 * LEVEL, getMaxChannel(abs(color - paper)) * pixel.a);
     return half4(clamp(color - (1 - alpha) * paper, 0, alpha), alpha) * noiseGate * pixel.a;
   }
 `;
@@ -103,13 +102,12 @@ async function findSurround(pipeline: Pipeline, clip: SkImage, paper: number[]):
 
 /**
  * Returns `clip` with the paper around its subject made transparent. Enclosed paper, such as the white of an eye,
- * stays opaque. `clip` must stay alive until the promise settles. The caller disposes the result.
+ * stays opaque.
  */
-export function removePaper(clip: SkImage, backgroundWork: BackgroundWork): Promise<SkImage> {
-  return Pipeline.run(backgroundWork, async pipeline => {
-    const paper = (await measurePaperColor(pipeline, clip)).map(channel => channel / 255);
-    const inputs = [clip, await findSurround(pipeline, clip, paper)];
-    const result = await pipeline.renderShader(getImageSize(clip), { source: UNMIX_SKSL, inputs, uniforms: paper });
-    return pipeline.detachImage(result);
+export function removePaper(pipeline: Pipeline, clip: SkImage): Promise<SkImage> {
+  return pipeline.runStage(async stage => {
+    const paper = (await measurePaperColor(stage, clip)).map(channel => channel / 255);
+    const inputs = [clip, await findSurround(stage, clip, paper)];
+    return stage.renderShader(getImageSize(clip), { source: UNMIX_SKSL, inputs, uniforms: paper });
   });
 }

@@ -71,6 +71,11 @@ export class Pipeline {
     );
   }
 
+  /** The original may be disposed as soon as this returns. An encoded image is decoded. */
+  copyImage(image: SkImage): Promise<SkImage> {
+    return this.resizeImage(image, getImageSize(image));
+  }
+
   /** By default the result fades out toward its border, which is twice as fast as `TileMode.Clamp`. */
   blurImage(image: SkImage, sigma: number, tileMode: TileMode = TileMode.Decal): Promise<SkImage> {
     return this.renderImage(getImageSize(image), canvas =>

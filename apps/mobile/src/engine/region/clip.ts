@@ -1,19 +1,18 @@
 import { ClipOp, type SkImage } from '@shopify/react-native-skia';
 
-import { getPixelBounds, inflateRect, type Polygon, type Rect } from '@/engine/geometry';
+import { getBounds, type Polygon, type Rect } from '@/engine/geometry';
 import { drawLayers, type LayerPatch, type Layers } from '@/engine/layers';
 import { createPolygonPath, drawImageAt, drawImageScaled, drawPaper, withDisposables } from '@/engine/raster';
 import type { BackgroundWork } from '@/shared/services';
 
-import { getLassoBounds } from './lasso';
 import { detachImages, drawLayerImage, replaceInMask, separateIntoLayers, type RenderedLayers } from './layerContents';
 import { drawSource, getBackgroundKind, runLayerPipeline } from './sourceLayers';
-import { getContextMargin } from './uploadSpace';
+import { getWorkBounds, SEPARATION_MARGIN } from './workBounds';
 
 /** Returns what is visible inside `lasso`, on paper, and transparent outside it. The caller disposes the image. */
 export function copyClip(layers: Layers, lasso: Polygon, backgroundWork: BackgroundWork): Promise<SkImage> {
   return runLayerPipeline(layers, backgroundWork, async pipeline => {
-    const bounds = getLassoBounds(lasso, layers.size, 0);
+    const bounds = getWorkBounds(getBounds(lasso), layers.size, 0);
     // Flattening comes first: an antialiased edge applied to each layer would let the paper show through.
     const flattened = await pipeline.renderRect(bounds, canvas => {
       drawPaper(canvas);
@@ -28,18 +27,17 @@ export function copyClip(layers: Layers, lasso: Polygon, backgroundWork: Backgro
 }
 
 /**
- * Returns the patch that merges `clip`, stretched over `destination`, into the layers as lines and colors, or null
- * when it lies off the page. A photo under it is left as it is. The caller disposes the images of the patch.
+ * Returns the patch that merges `clip`, stretched over `destination`, into the layers as lines and colors.
+ * A photo under it is left as it is. The caller disposes the images of the patch.
  */
-export async function mergeClip(
+export function mergeClip(
   layers: Layers,
   clip: SkImage,
   destination: Rect,
   backgroundWork: BackgroundWork,
-): Promise<LayerPatch | null> {
-  const bounds = getPixelBounds(inflateRect(destination, getContextMargin(layers.size)), layers.size);
-  if (bounds === null) return null;
+): Promise<LayerPatch> {
   return runLayerPipeline(layers, backgroundWork, async pipeline => {
+    const bounds = getWorkBounds(destination, layers.size, SEPARATION_MARGIN);
     const placedClip = await pipeline.renderRect(bounds, canvas => drawImageScaled(canvas, clip, destination));
     const composite = await pipeline.renderRect(bounds, canvas => {
       drawSource(canvas, layers);

@@ -1,6 +1,6 @@
 import { BlendMode, ClipOp, FilterMode, MipmapMode, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
-import { createRect, roundRectOutward, type Polygon, type Rect } from '@/engine/geometry';
+import { createRect, getBounds, roundRectOutward, type Polygon, type Rect } from '@/engine/geometry';
 import type { Layers } from '@/engine/layers';
 import {
   drawImageAt,
@@ -14,9 +14,9 @@ import {
 import type { BackgroundWork } from '@/shared/services';
 
 import { drawFeatheredMask } from './feather';
-import { getLassoBounds } from './lasso';
 import { drawSource, drawUpload, runLayerPipeline } from './sourceLayers';
-import { convertRect, getContextMargin, getUploadSize } from './uploadSpace';
+import { convertRect, getUploadSize } from './uploadSpace';
+import { getWorkBounds, SEPARATION_MARGIN } from './workBounds';
 
 /** Spreads a change over its antialiased edge, so that no faint ghost of an erased line remains. */
 const CHANGE_SIGMA = 1.5;
@@ -68,7 +68,7 @@ export function compositeResult(
 ): Promise<ImagePatch> {
   return runLayerPipeline(layers, backgroundWork, async pipeline => {
     const uploadSize = getUploadSize(layers.size);
-    const bounds = getLassoBounds(lasso, layers.size, getContextMargin(layers.size));
+    const bounds = getWorkBounds(getBounds(lasso), layers.size, SEPARATION_MARGIN);
     const uploadBounds = roundRectOutward(convertRect(bounds, layers.size, uploadSize));
     const { result, change } = await compareWithUpload(pipeline, layers, resultPng, uploadBounds);
     const original = await pipeline.renderRect(bounds, canvas => drawSource(canvas, layers));

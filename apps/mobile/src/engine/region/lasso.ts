@@ -1,8 +1,6 @@
 import {
   createRect,
   getBounds,
-  getPixelBounds,
-  inflateRect,
   intersectRects,
   isPointInPolygon,
   type Polygon,
@@ -34,13 +32,4 @@ export function isLassoLargeEnough(lasso: Polygon, pageSize: Size): boolean {
     Math.min(bounds.width, bounds.height) >= MIN_LASSO_SIDE &&
     estimateEnclosedArea(lasso, bounds) >= MIN_LASSO_AREA
   );
-}
-
-/** Returns the page pixels within `margin` of the bounding box of `lasso`. */
-export function getLassoBounds(lasso: Polygon, pageSize: Size, margin: number): Rect {
-  const bounds = getPixelBounds(inflateRect(getBounds(lasso), margin), pageSize);
-  if (bounds === null) {
-    throw new RangeError(`lasso lies outside the ${pageSize.width}x${pageSize.height} page`);
-  }
-  return bounds;
 }

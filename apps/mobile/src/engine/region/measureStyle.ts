@@ -1,13 +1,13 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { createRect, limitSize, roundRectOutward, type Polygon, type Rect } from '@/engine/geometry';
+import { createRect, getBounds, limitSize, roundRectOutward, type Polygon, type Rect } from '@/engine/geometry';
 import type { Layers } from '@/engine/layers';
 import { findMainColors, type Rgb } from '@/engine/lines';
 import { drawImageScaled, getImageSize, readPixels, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
 
-import { getLassoBounds } from './lasso';
 import { measureLineWidth } from './lineWidth';
-import { convertRect, getUploadScale } from './uploadSpace';
+import { convertRect } from './uploadSpace';
+import { getWorkBounds } from './workBounds';
 
 /** `lineWidth` is in upload pixels. `palette` holds `#RRGGBB` colors, the most used first. */
 export type StyleHints = { lineWidth: number | null; palette: string[] };
@@ -71,7 +71,7 @@ export async function measureStyle(
   lasso: Polygon,
 ): Promise<StyleHints> {
   const uploadSize = getImageSize(upload);
-  const bounds = getLassoBounds(lasso, layers.size, NEIGHBORHOOD_MARGIN / getUploadScale(layers.size));
+  const bounds = getWorkBounds(getBounds(lasso), layers.size, NEIGHBORHOOD_MARGIN);
   const near = await measureArea(
     pipeline,
     layers,

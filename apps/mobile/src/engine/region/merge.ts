@@ -43,7 +43,7 @@ export function mergeResult(
   return runLayerPipeline(layers, backgroundWork, async pipeline => {
     const { bounds } = composite;
     // A copy, made before the first await, lets the caller dispose the composite at any time.
-    const image = await pipeline.resizeImage(composite.image, bounds);
+    const image = await pipeline.copyImage(composite.image);
     const contents = await splitComposite(pipeline, layers, { image, bounds });
     const mask = await pipeline.renderRect(bounds, canvas => drawFeatheredMask(canvas, lasso));
     const images: RenderedLayers = {};

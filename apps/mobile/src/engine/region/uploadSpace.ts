@@ -1,8 +1,6 @@
 import { limitSize, type Rect, type Size } from '@/engine/geometry';
 
 const MAX_UPLOAD_SIDE = 1536;
-/** In upload pixels. */
-const CONTEXT_MARGIN = 32;
 
 /** Returns the size of the images that go to the model and come back. */
 export function getUploadSize(pageSize: Size): Size {
@@ -18,9 +16,4 @@ export function getUploadScale({ width, height }: Size): number {
 export function convertRect(rect: Rect, sourceSize: Size, targetSize: Size): Rect {
   const [scaleX, scaleY] = [targetSize.width / sourceSize.width, targetSize.height / sourceSize.height];
   return { x: rect.x * scaleX, y: rect.y * scaleY, width: rect.width * scaleX, height: rect.height * scaleY };
-}
-
-/** Returns how many page pixels around an area line separation must see to tell its lines from its colors. */
-export function getContextMargin(pageSize: Size): number {
-  return CONTEXT_MARGIN / getUploadScale(pageSize);
 }

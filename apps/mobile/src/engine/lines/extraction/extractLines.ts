@@ -42,7 +42,7 @@ export function prepareExtraction(source: SkImage, backgroundWork: BackgroundWor
 
 /**
  * Returns the line art of a picture from `prepareExtraction`, black on transparent, or null when it has no lines.
- * `picture` must stay alive until the promise settles. The caller disposes the result.
+ * The caller disposes the result, and may dispose `picture` at any time.
  */
 export function extractLines(
   picture: SkImage,
@@ -53,7 +53,8 @@ export function extractLines(
   const lengthScale = Math.max(MIN_LENGTH_SCALE, Math.max(picture.width(), picture.height()) / REFERENCE_SIDE);
   const thresholdScale = THRESHOLD_RANGE ** (0.5 - detail);
   return Pipeline.run(backgroundWork, async pipeline => {
-    const detection = await detectLines(pipeline, picture, { lengthScale, thresholdScale });
+    const pictureCopy = await pipeline.copyImage(picture);
+    const detection = await detectLines(pipeline, pictureCopy, { lengthScale, thresholdScale });
     return removeSpecks(detection, minStrength * lengthScale ** 2 * MIN_STRENGTH_RANGE ** (0.5 - detail));
   });
 }

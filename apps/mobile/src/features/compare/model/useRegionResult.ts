@@ -4,10 +4,10 @@ import { type LayerChanges, type Layers, withRetainedLayers } from '@/engine/lay
 import type { ImagePatch } from '@/engine/raster';
 import { compositeResult, mergeResult } from '@/engine/region';
 import type { AiResult, RegionEditRequest } from '@/entities/aiRequest';
+import { useAsyncResource } from '@/shared/lib';
 import { useServices } from '@/shared/services';
 
 import { renderThumbnail } from '../lib/renderThumbnail';
-import { useAsyncResource } from './useAsyncResource';
 
 type RegionResult = {
   /** What Compare shows inside the lasso. Only the selected result is in memory. */

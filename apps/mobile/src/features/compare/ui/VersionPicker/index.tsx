@@ -4,10 +4,8 @@ import { Image } from 'expo-image';
 import { View } from 'dripsy';
 
 import { space } from '@/shared/config';
-import { useLayoutClass, useLayoutSize } from '@/shared/lib';
+import { useAsyncResource, useLayoutClass, useLayoutSize } from '@/shared/lib';
 import { PictureFrame, Pressable, Spinner } from '@/shared/ui';
-
-import { useAsyncResource } from '../../model/useAsyncResource';
 
 const COLUMN_COUNT = 3;
 /** With more versions than columns, part of the next thumbnail shows that the row scrolls. */

@@ -11,7 +11,9 @@ import { createScreenModel } from '../../model/screenModel';
 import { AiFlow } from '../AiFlow';
 import { CanvasLayout } from '../CanvasLayout';
 import { CanvasSheets } from '../CanvasSheets';
+import { ClipFlow } from '../ClipFlow';
 import { ExportFlow } from '../ExportFlow';
+import { ExtractFlow } from '../ExtractFlow';
 import { RoundsFlow } from '../RoundsControls';
 import { TextFlow } from '../TextFlow';
 
@@ -42,6 +44,8 @@ export function CanvasWorkspace({ session }: Props): ReactElement {
       <CanvasSheets />
       <TextFlow />
       <RoundsFlow />
+      <ClipFlow />
+      <ExtractFlow />
       <ExportFlow />
       <AiFlow />
       {isBusy && <BusyOverlay label="One moment" />}

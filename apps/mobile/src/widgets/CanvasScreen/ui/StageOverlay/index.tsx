@@ -6,6 +6,7 @@ import { SelectionBar, ToolHint, useToolStore } from '@/features/canvas';
 import { Button, FadeIn, Frame, Notice } from '@/shared/ui';
 
 import { useAiAction, useCanvasScreen, useScreenState } from '../../model';
+import { useCopySelection } from '../ClipFlow';
 import { HistoryButtons } from '../HistoryButtons';
 import { NewPictureLinks } from '../NewPictureLinks';
 import { useSlotNodes } from '../Slot';
@@ -34,6 +35,7 @@ export function StageOverlay({ hasCompactControls }: Props): ReactElement {
   const isDrawTool = useToolStore(state => state.activeTool === 'draw');
   const stageNodes = useSlotNodes('stage');
   const startAi = useAiAction();
+  const copySelection = useCopySelection();
 
   return (
     <>
@@ -64,7 +66,12 @@ export function StageOverlay({ hasCompactControls }: Props): ReactElement {
         </FadeIn>
       )}
       {isDrawMode && selection !== null && (
-        <SelectionBar selection={selection} viewportController={viewport} onCopyPress={() => {}} onAiPress={startAi} />
+        <SelectionBar
+          selection={selection}
+          viewportController={viewport}
+          onCopyPress={copySelection}
+          onAiPress={startAi}
+        />
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-type Resource<Value> = {
+export type Resource<Value> = {
   /** The latest loaded value. It stays while the next one loads, so the screen does not flash. */
   value: Value | null;
   status: 'loading' | 'ready' | 'failed';

@@ -1,0 +1,80 @@
+import { getDistance } from '@/engine/geometry';
+import { applyPatch, drawLayers, RASTER_LAYER_KINDS } from '@/engine/layers';
+import { drawImageScaled, drawPaper, getImageSize, renderImage } from '@/engine/raster';
+import {
+  createCirclePolygon,
+  drawPolygon,
+  findChangedPixels,
+  getAlpha,
+  getPixel,
+  inlineBackgroundWork,
+} from '@/engine/raster/testing';
+
+import { copyClip, mergeClip } from './clip';
+import { createMeadow, createMeadowOnBackground, fillAt, flattenOnPaper, LASSO, PAGE_SIZE } from './testing/scene';
+
+/** The clip is an outlined ball, pasted at twice its size across the horizon. */
+const DESTINATION = { x: 60, y: 70, width: 80, height: 80 };
+const BALL_CENTER = { x: 100, y: 110 };
+
+const isOutsideBall = point => getDistance(point, BALL_CENTER) > 40;
+
+function createBallClip() {
+  return renderImage({ width: 40, height: 40 }, canvas => {
+    const ball = createCirclePolygon({ x: 20, y: 20 }, 16);
+    drawPolygon(canvas, ball, { color: '#FF7A6E' });
+    drawPolygon(canvas, ball, { strokeWidth: 3 });
+  });
+}
+
+it('copies the inside of the lasso on paper, and nothing outside it', async () => {
+  const clip = await copyClip(createMeadow(), LASSO, inlineBackgroundWork);
+
+  expect(getImageSize(clip)).toEqual({ width: 140, height: 140 });
+  expect(getPixel(clip, { x: 70, y: 70 })).toEqual([255, 255, 255, 255]);
+  expect(getPixel(clip, { x: 70, y: 130 })).toEqual([0xb8, 0xe6, 0x88, 255]);
+  expect(getAlpha(clip, { x: 2, y: 130 })).toBe(0);
+});
+
+describe.each([
+  ['no background', () => createMeadow()],
+  ['a generated background', () => createMeadowOnBackground('generated')],
+  ['a photo', () => createMeadowOnBackground('photo')],
+])('pasting on %s', (_, createPage) => {
+  let layers, pasted;
+  beforeAll(async () => {
+    layers = createPage();
+    pasted = applyPatch(layers, await mergeClip(layers, createBallClip(), DESTINATION, inlineBackgroundWork));
+  });
+
+  it('restacks to the clip over the page within 2 levels', () => {
+    const expected = renderImage(PAGE_SIZE, canvas => {
+      drawPaper(canvas);
+      drawLayers(canvas, layers);
+      drawImageScaled(canvas, createBallClip(), DESTINATION);
+    });
+
+    expect(findChangedPixels(flattenOnPaper(pasted), expected, 2)).toEqual([]);
+  });
+
+  it('changes no byte that the clip does not cover', () => {
+    const changedPixels = RASTER_LAYER_KINDS.filter(kind => pasted.images[kind] !== null).flatMap(kind =>
+      findChangedPixels(pasted.images[kind], layers.images[kind]),
+    );
+
+    expect(changedPixels.filter(isOutsideBall)).toEqual([]);
+  });
+
+  it('lets Fill recolor the clip, also across a line that it covers', () => {
+    const page = flattenOnPaper(fillAt(pasted, BALL_CENTER, '#0000FF'));
+
+    expect(getPixel(page, { x: 100, y: 133 })).toEqual([0, 0, 255, 255]);
+    expect(findChangedPixels(page, flattenOnPaper(pasted)).filter(isOutsideBall)).toEqual([]);
+  });
+});
+
+it('never overwrites a photo', async () => {
+  const patch = await mergeClip(createMeadowOnBackground('photo'), createBallClip(), DESTINATION, inlineBackgroundWork);
+
+  expect(Object.keys(patch.images).sort()).toEqual(['fill', 'strokes']);
+});
