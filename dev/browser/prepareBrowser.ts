@@ -14,6 +14,11 @@ export async function prepareBrowser(): Promise<void> {
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
   // A browser has no hardware back button, and react-native-web logs an error for each listener.
   BackHandler.addEventListener = () => ({ remove: () => {} });
+  // A browser scrolls to a field that takes the focus while its sheet is still sliding in.
+  const { focus } = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function focusWithoutScrolling(options) {
+    focus.call(this, { preventScroll: true, ...options });
+  };
   // Skia's web view declares its sRGB pixels as Display P3, which oversaturates them.
   Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', { set: () => {} });
   await import('@shopify/react-native-skia');
