@@ -9,6 +9,7 @@ export { DrawingCanvas } from './ui/DrawingCanvas';
 export { LayerList } from './ui/LayerList';
 export { QuickSettings } from './ui/QuickSettings';
 export { SelectionBar } from './ui/SelectionBar';
+export { SettingsSheet } from './ui/SettingsSheet';
 export { ToolBar } from './ui/ToolBar';
 export { ToolHint } from './ui/ToolHint';
 export { ToolOptionsSheet } from './ui/ToolOptionsSheet';

@@ -1,6 +1,7 @@
 import { advanceTime, renderApp, resizeWindow, restartApp } from '@test/renderApp';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { BackHandler } from 'react-native';
 
 import { createCirclePolygon } from '@/engine/raster/testing';
 import { createSolidImage } from '@/entities/drawing/testing';
@@ -21,7 +22,7 @@ const mockOnRender = jest.fn();
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn(async () => {}) }));
 jest.mock('./ui/CanvasScreen', () => {
-  const { Profiler } = require('react');
+  const { Profiler } = jest.requireActual('react');
   const { CanvasScreen } = jest.requireActual('./ui/CanvasScreen');
   return {
     CanvasScreen: props => (
@@ -204,6 +205,17 @@ describe('the lasso', () => {
     await drawLasso(createCirclePolygon(CENTER, 7));
 
     expect(screen.getByText('Circle a bigger area')).toBeOnTheScreen();
+    expect(querySelectionBar()).toBeNull();
+  });
+
+  it("is cleared by Android's back button before the screen closes", async () => {
+    await openCanvas();
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await drawLasso(LOOP);
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    act(() => expect(handleBackPress()).toBe(true));
+
     expect(querySelectionBar()).toBeNull();
   });
 

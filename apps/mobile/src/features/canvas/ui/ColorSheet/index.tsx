@@ -1,16 +1,15 @@
 import { View } from 'dripsy';
 import type { ReactElement } from 'react';
 
-import { Frame, IconButton, Sheet, Text } from '@/shared/ui';
+import { Frame, IconButton, Text } from '@/shared/ui';
 
 import { toSwatch } from '../../lib/swatches';
 import { addRecentColor, selectColor, selectTool, useToolStore } from '../../model/toolStore';
 import { ColorPalette } from '../ColorPalette';
+import { SettingsSheet, type SettingsSheetProps } from '../SettingsSheet';
 import { SpectrumPicker } from '../SpectrumPicker';
 
-type Props = { isOpen: boolean; onClose(): void };
-
-export function ColorSheet({ isOpen, onClose }: Props): ReactElement {
+export function ColorSheet({ onClose, ...sheetProps }: SettingsSheetProps): ReactElement {
   const color = useToolStore(state => state.color);
   const recentColors = useToolStore(state => state.recentColors);
 
@@ -26,11 +25,11 @@ export function ColorSheet({ isOpen, onClose }: Props): ReactElement {
   }
 
   return (
-    <Sheet
-      isOpen={isOpen}
+    <SettingsSheet
+      {...sheetProps}
       onClose={handleClose}
       title="Colors"
-      backdrop="clear"
+      trayEnd="right"
       headerAccessory={
         <>
           <Text variant="caption">{color}</Text>
@@ -56,6 +55,6 @@ export function ColorSheet({ isOpen, onClose }: Props): ReactElement {
           </>
         )}
       </View>
-    </Sheet>
+    </SettingsSheet>
   );
 }

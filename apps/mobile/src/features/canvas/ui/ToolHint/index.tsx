@@ -36,7 +36,7 @@ export function ToolHint({ isForced }: Props): ReactElement | null {
 
   if (hint === undefined) return null;
   return (
-    <FadeIn key={activeTool} offsetY={-6} sx={{ mt: 'md', maxWidth: '100%' }}>
+    <FadeIn key={activeTool} offsetY={-6} sx={{ mt: 'md', maxWidth: '100%', pointerEvents: 'none' }}>
       <Hint message={hint.message} icon={hint.icon} />
     </FadeIn>
   );

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { BRUSH_GROUPS, BRUSHES } from '@/engine/brushes';
 import type { ToolId } from '@/engine/tools';
 import type { DrawingSession } from '@/entities/drawing';
-import { SegmentedControl, Sheet, Slider } from '@/shared/ui';
+import { SegmentedControl, Slider } from '@/shared/ui';
 
 import { formatPercent } from '../../lib/formatPercent';
 import {
@@ -17,6 +17,7 @@ import {
 } from '../../model/toolStore';
 import { EraseAllButton } from '../EraseAllButton';
 import { GapSlider } from '../GapSlider';
+import { SettingsSheet, type SettingsSheetProps } from '../SettingsSheet';
 import { SizeSlider } from '../SizeSlider';
 import { StrokePreview } from '../StrokePreview';
 
@@ -30,9 +31,9 @@ const TOOL_DESCRIPTIONS: Partial<Record<ToolId, string>> = {
   eraseBackground: 'Erases the picture underneath. Your lines stay.',
 };
 
-type Props = { session: DrawingSession; viewScale: number; isOpen: boolean; onClose(): void };
+type Props = SettingsSheetProps & { session: DrawingSession };
 
-function BrushOptions({ viewScale }: Pick<Props, 'viewScale'>): ReactElement {
+function BrushOptions({ viewScale }: { viewScale: number }): ReactElement {
   const brush = useToolStore(getActiveBrush);
   const opacity = useToolStore(state => getStrokeStyle(state).opacity);
   const smoothing = useToolStore(state => state.smoothing);
@@ -75,19 +76,20 @@ function BrushOptions({ viewScale }: Pick<Props, 'viewScale'>): ReactElement {
   );
 }
 
-export function ToolOptionsSheet({ session, viewScale, isOpen, onClose }: Props): ReactElement {
+export function ToolOptionsSheet({ session, viewport, isOpen, onClose }: Props): ReactElement {
   const activeTool = useToolStore(state => state.activeTool);
   const brush = useToolStore(getActiveBrush);
   return (
-    <Sheet
+    <SettingsSheet
+      viewport={viewport}
       isOpen={isOpen}
       onClose={onClose}
       title={TOOL_TITLES[activeTool] ?? BRUSHES[brush].label}
       subtitle={TOOL_DESCRIPTIONS[activeTool]}
-      backdrop="clear"
+      trayEnd="left"
     >
-      {activeTool === 'fill' ? <GapSlider /> : <BrushOptions viewScale={viewScale} />}
+      {activeTool === 'fill' ? <GapSlider /> : <BrushOptions viewScale={viewport.getViewport().scale} />}
       {activeTool === 'eraseBackground' && <EraseAllButton session={session} onErased={onClose} />}
-    </Sheet>
+    </SettingsSheet>
   );
 }

@@ -20,7 +20,7 @@ export function BottomPanel({ content, isTablet }: Props): ReactElement {
     </Panel>
   ) : (
     <Panel key="tools" sx={{ px: 6, pt: 'xs', pb: Math.max(insets.bottom, isTablet ? space.md : space.xs) }}>
-      <ToolTray isSingleRow={isTablet} />
+      <ToolTray />
     </Panel>
   );
 }

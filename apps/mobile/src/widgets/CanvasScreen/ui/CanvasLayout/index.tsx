@@ -52,6 +52,7 @@ export function CanvasLayout(): ReactElement {
       <View sx={{ bg: 'background', pt: insets.top, ...sideInsets }}>
         {!isCollapsed && (
           <CanvasHeader>
+            {layout === 'landscape' && hasTools && <RoundsBar sx={{ flex: 2.5, px: 'sm' }} />}
             {layout === 'wideTablet' && hasTools && (
               <View sx={{ flexDirection: 'row', gap: 'sm', py: 6 }}>
                 <AiButton />

@@ -1,36 +1,32 @@
 import { useState, type ReactElement } from 'react';
 
-import { ColorSheet, LayerList, ToolOptionsSheet } from '@/features/canvas';
-import { Sheet } from '@/shared/ui';
+import { ColorSheet, LayerList, SettingsSheet, ToolOptionsSheet } from '@/features/canvas';
+import { useLayoutClass } from '@/shared/lib';
 
 import { useCanvasScreen, useRevealRect, useScreenState } from '../../model';
 
 export function CanvasSheets(): ReactElement {
-  const { session, editor, setOpenSheet } = useCanvasScreen();
+  const { session, editor, viewport, setOpenSheet } = useCanvasScreen();
   const openSheet = useScreenState(state => state.openSheet);
+  const isPhone = useLayoutClass() === 'phone';
   const [layersSheetHeight, setLayersSheetHeight] = useState(0);
-  const closeSheet = (): void => setOpenSheet(null);
+  const sheetProps = { viewport, onClose: (): void => setOpenSheet(null) };
 
-  useRevealRect(openSheet === 'layers' ? 'page' : null, layersSheetHeight);
+  useRevealRect(isPhone && openSheet === 'layers' ? 'page' : null, layersSheetHeight);
 
   return (
     <>
-      <ToolOptionsSheet
-        session={session}
-        viewScale={editor.viewport.getViewport().scale}
-        isOpen={openSheet === 'toolOptions'}
-        onClose={closeSheet}
-      />
-      <ColorSheet isOpen={openSheet === 'colors'} onClose={closeSheet} />
-      <Sheet
+      <ToolOptionsSheet {...sheetProps} isOpen={openSheet === 'toolOptions'} session={session} />
+      <ColorSheet {...sheetProps} isOpen={openSheet === 'colors'} />
+      <SettingsSheet
+        {...sheetProps}
         isOpen={openSheet === 'layers'}
-        onClose={closeSheet}
         title="Layers"
-        backdrop="clear"
+        trayEnd="left"
         onHeightChange={setLayersSheetHeight}
       >
         <LayerList session={session} editor={editor} />
-      </Sheet>
+      </SettingsSheet>
     </>
   );
 }

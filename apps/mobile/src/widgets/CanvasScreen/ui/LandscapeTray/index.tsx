@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { RoundsBar } from '../RoundsBar';
 import { SidePanel } from '../SidePanel';
 import { ToolTray } from '../ToolTray';
 
 const WIDTH = 364;
 
-/** A phone in landscape has no height to spare, so the rounds and tools stand beside the page. */
+/** A phone in landscape has no height to spare, so the tools stand beside the page. */
 export function LandscapeTray(): ReactElement {
   return (
     <SidePanel width={WIDTH}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <RoundsBar sx={{ pr: 'xs' }} />
-        <ToolTray isSingleRow={false} />
+        <ToolTray />
       </ScrollView>
     </SidePanel>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: 6 },
+  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6 },
 });

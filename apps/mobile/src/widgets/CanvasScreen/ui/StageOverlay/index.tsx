@@ -23,6 +23,7 @@ type Props = {
 export function StageOverlay({ hasCompactControls }: Props): ReactElement {
   const { session, viewport } = useCanvasScreen();
   const isDrawMode = useScreenState(state => state.mode === 'draw');
+  const hasOpenSheet = useScreenState(state => state.openSheet !== null);
   const selection = useScreenState(state => state.selection);
   const isLassoHintForced = useScreenState(state => state.isLassoHintForced);
   const isFitted = useStore(viewport.store, state => state.isFitted);
@@ -51,7 +52,7 @@ export function StageOverlay({ hasCompactControls }: Props): ReactElement {
           </Frame>
         )}
         {hasSaveError && <Notice message={SAVE_ERROR_MESSAGE} tone="error" sx={{ maxWidth: '100%' }} />}
-        {isDrawMode && selection === null && <ToolHint isForced={isLassoHintForced} />}
+        {isDrawMode && !hasOpenSheet && selection === null && <ToolHint isForced={isLassoHintForced} />}
       </View>
       {!isFitted && (
         <FadeIn sx={{ position: 'absolute', left: 'sm', bottom: 'sm' }}>

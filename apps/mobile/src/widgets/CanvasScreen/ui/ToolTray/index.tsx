@@ -2,6 +2,7 @@ import { View } from 'dripsy';
 import type { ReactElement } from 'react';
 
 import { BrushRack, QuickSettings } from '@/features/canvas';
+import { useLayoutClass } from '@/shared/lib';
 
 import { useCanvasScreen } from '../../model';
 import { CanvasToolBar } from '../CanvasToolBar';
@@ -9,17 +10,20 @@ import { DrawModeOnly } from '../DrawModeOnly';
 
 const MAX_RACK_WIDTH = 376;
 
-type Props = {
-  /** One row without the toolbar, which a tablet shows at the side. */
-  isSingleRow: boolean;
-};
-
-export function ToolTray({ isSingleRow }: Props): ReactElement {
+/** A tablet has one row without the toolbar, which stands at the side there. */
+export function ToolTray(): ReactElement {
+  const layoutClass = useLayoutClass();
   const { session, setOpenSheet } = useCanvasScreen();
   const rack = <BrushRack onOpenOptions={() => setOpenSheet('toolOptions')} />;
-  const settings = <QuickSettings session={session} onOpenColors={() => setOpenSheet('colors')} />;
+  const settings = (
+    <QuickSettings
+      hasFullPalette={layoutClass === 'landscape'}
+      session={session}
+      onOpenColors={() => setOpenSheet('colors')}
+    />
+  );
 
-  return isSingleRow ? (
+  return layoutClass === 'tablet' ? (
     <DrawModeOnly sx={{ flexDirection: 'row', alignItems: 'center', gap: 'sm' }}>
       <View sx={{ width: '55%', maxWidth: MAX_RACK_WIDTH }}>{rack}</View>
       <View sx={{ flex: 1 }}>{settings}</View>
