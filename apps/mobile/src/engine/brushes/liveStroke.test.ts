@@ -2,6 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 
 import { drawImageAt, recordPicture, renderImage } from '@/engine/raster';
 import { findChangedPixels, getAlpha } from '@/engine/raster/testing';
+import { trackSkiaMemory } from '@/entities/drawing/testing/skiaMemory';
 
 import { BRUSH_IDS, BRUSHES, createLiveStroke, drawStroke, strokeSchema } from '.';
 import { createTestStyle, getMeanAlpha } from './testing';
@@ -117,6 +118,19 @@ describe('createLiveStroke', () => {
     });
 
     expect(getMeanAlpha(image)).toBe(255);
+  });
+
+  it('frees all of its images on dispose', () => {
+    const layerImage = createLayerImage();
+    const memory = trackSkiaMemory();
+    const liveStroke = createTestLiveStroke();
+    drawLoop(liveStroke, [layerImage, null]);
+
+    liveStroke.dispose();
+
+    memory.stopTracking();
+    expect(memory.peakByteCount).toBeGreaterThan(0);
+    expect(memory.byteCount).toBe(0);
   });
 
   it('draws no more segments in the last second of a 60 s scribble than in the first', () => {

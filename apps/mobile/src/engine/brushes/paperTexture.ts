@@ -28,6 +28,7 @@ const TEXTURE_SHADER = `
 `;
 
 let texture: SkImage | undefined;
+const shadersByFilterMode: Partial<Record<FilterMode, SkShader>> = {};
 
 function renderTexture(): SkImage {
   return withDisposables(track => {
@@ -41,12 +42,17 @@ function renderTexture(): SkImage {
 }
 
 /**
- * Creates a shader of repeating noise with a mean of 0.5: fine grain in red, coarse grain in green and broad
- * variation in blue. The caller disposes it.
+ * Returns a shader of repeating noise with a mean of 0.5: fine grain in red, coarse grain in green and broad
+ * variation in blue. It is shared and must not be disposed.
  */
-export function createPaperShader(filterMode: FilterMode): SkShader {
+export function getPaperShader(filterMode: FilterMode): SkShader {
   texture ??= renderTexture();
-  return texture.makeShaderOptions(TileMode.Repeat, TileMode.Repeat, filterMode, MipmapMode.None);
+  return (shadersByFilterMode[filterMode] ??= texture.makeShaderOptions(
+    TileMode.Repeat,
+    TileMode.Repeat,
+    filterMode,
+    MipmapMode.None,
+  ));
 }
 
 /** Returns a position in the texture, so that each stroke samples different noise. */

@@ -12,7 +12,7 @@ import type { Rect } from '@/engine/geometry';
 import { compileShader, createPaint, withDisposables, type ImagePatch } from '@/engine/raster';
 
 import { BRUSHES } from './brushTable';
-import { createPaperShader, getNoiseOffset } from './paperTexture';
+import { getNoiseOffset, getPaperShader } from './paperTexture';
 import type { SeededStrokeStyle } from './stroke';
 
 const SHADER_UNIFORMS = `
@@ -50,10 +50,7 @@ function createPigmentShader(marks: ImagePatch, { brush, color, size, seed }: Se
   const effect = compileShader(SHADER_UNIFORMS + pigmentShader + SHADER_MAIN);
   const uniforms = [...Skia.Color(color).slice(0, 3), size, ...getNoiseOffset(seed)];
   return withDisposables(track =>
-    effect.makeShaderWithChildren(uniforms, [
-      track(createPatchShader(marks)),
-      track(createPaperShader(FilterMode.Nearest)),
-    ]),
+    effect.makeShaderWithChildren(uniforms, [track(createPatchShader(marks)), getPaperShader(FilterMode.Nearest)]),
   );
 }
 

@@ -1,7 +1,7 @@
-import { drawPaper, renderImage } from '@/engine/raster';
+import { createPaint, drawPaper, renderImage } from '@/engine/raster';
 import { findChangedPixels, getAlpha, getPixel } from '@/engine/raster/testing';
 
-import { drawStroke } from '..';
+import { BRUSHES, drawStroke } from '..';
 import { createTestStroke, getMaxAlpha, getMeanAlpha, PAINTING_BRUSH_IDS, readAlphas, renderStrokes } from '../testing';
 
 const CENTER = { x: 100, y: 100 };
@@ -129,6 +129,15 @@ describe('crayon', () => {
 describe('spray', () => {
   it('is separate droplets away from its center', () => {
     expect(countRuns(readAlphas(renderLine('spray'), { ...CENTER_ROW, y: 124 }), 64)).toBeGreaterThan(5);
+  });
+
+  it('never passes an empty array to drawPoints, which throws on a phone', () => {
+    const canvas = { drawPoints: jest.fn() };
+    const lastSegment = { points: [{ ...CENTER, pressure: 0.5, distance: 36, angle: 0 }], isLast: true };
+
+    BRUSHES.spray.drawMarks(canvas, lastSegment, { size: 70, seed: 1, paint: createPaint(), getRadius: () => 49 });
+
+    expect(canvas.drawPoints).not.toHaveBeenCalled();
   });
 
   it('scatters differently for each seed', () => {

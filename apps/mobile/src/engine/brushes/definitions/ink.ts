@@ -3,7 +3,7 @@ import { BlendMode, FilterMode } from '@shopify/react-native-skia';
 import { compileShader, withDisposables } from '@/engine/raster';
 
 import { drawRibbon, drawRibbonCap } from '../marks/ribbon';
-import { createPaperShader, getNoiseOffset } from '../paperTexture';
+import { getNoiseOffset, getPaperShader } from '../paperTexture';
 import type { Brush, CenterlinePoint, Segment } from '../types';
 
 /** A ribbon folds over itself in a turn that is sharper than this many radians per point. */
@@ -64,7 +64,7 @@ export const ink: Brush = {
     paint.setBlendMode(BlendMode.Lighten);
     paint.setAntiAlias(false);
     withDisposables(track => {
-      const noise = track(createPaperShader(FilterMode.Linear));
+      const noise = getPaperShader(FilterMode.Linear);
       const setBristleShader = (capDistance: number, capScale: number): void => {
         const uniforms = [size, ...getNoiseOffset(seed), capDistance, capScale];
         paint.setShader(track(compileShader(BRISTLE_SHADER).makeShaderWithChildren(uniforms, [noise])));

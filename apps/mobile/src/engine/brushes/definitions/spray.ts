@@ -39,12 +39,15 @@ export const spray: Brush = {
   spacingRatio: 0.18,
   radiusRatios: [0.5, 0.9],
   drawMarks(canvas, segment, options) {
+    const centers = listDabPoints(segment);
+    // The native `drawPoints` throws for an empty array.
+    if (centers.length === 0) return;
+
     const { size, seed, paint, getRadius } = options;
     const mistOptions = { ...options, getRadius: (pressure: number) => getRadius(pressure) * MIST_RADIUS_RATIO };
     drawDabs(canvas, segment, mistOptions, pressure => interpolateValue(0.03, 0.16, pressure));
 
     const scale = size / DEFAULT_SIZE;
-    const centers = listDabPoints(segment);
     paint.setAntiAlias(true);
     paint.setStrokeCap(StrokeCap.Round);
     DROPLET_CLASSES.forEach(({ diameter, count, opacity }, classIndex) => {
