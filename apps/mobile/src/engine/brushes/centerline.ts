@@ -71,7 +71,7 @@ export class Centerline {
     copy.traceLine(copy.corner);
     const points = [...copy.openPoints, copy.lastPoint];
     if (getDistance(copy.lastPoint, copy.corner) > this.spacing / 10) {
-      points.push({ ...copy.corner, distance: copy.cursorDistance, angle: copy.lastPoint.angle });
+      points.push({ ...copy.lastPoint, x: copy.corner.x, y: copy.corner.y, distance: copy.cursorDistance });
     }
     return [...segments, ...copy.completedSegments, { points, isLast: true }];
   }

@@ -23,9 +23,11 @@ function groupSegmentsByTile(stroke: Stroke): TileContent[] {
   for (const segment of listSegments(stroke)) {
     const bounds = getMarkBounds(segment.points, stroke);
     for (const tile of listTiles(bounds)) {
+      const area = intersectRects(bounds, tile.cell);
+      if (area === null) continue;
       const content = contentsByKey.get(tile.key) ?? { tile, segments: [], areas: [] };
       content.segments.push(segment);
-      content.areas.push(intersectRects(bounds, tile) ?? tile);
+      content.areas.push(area);
       contentsByKey.set(tile.key, content);
     }
   }
@@ -40,7 +42,7 @@ export function drawStroke(canvas: SkCanvas, stroke: Stroke, mask?: ImagePatch):
   for (const { tile, segments, areas } of groupSegmentsByTile(stroke)) {
     withDisposables(track => {
       const image = track(renderMarks(tile, segments, stroke));
-      drawPigment(canvas, { image, bounds: tile }, areas, stroke, mask);
+      drawPigment(canvas, { image, bounds: tile.bounds }, areas, stroke, mask);
     });
   }
 }

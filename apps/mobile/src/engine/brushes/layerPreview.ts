@@ -23,7 +23,6 @@ type DrawStrokeArea = (canvas: SkCanvas, tile: Tile, area: Rect) => void;
 export class LayerPreview {
   private readonly changedTiles = new TileImages();
   private readonly pageRect: Rect;
-  /** Every tile of the page, cropped to it. */
   private readonly pageTiles: Tile[];
   private dirtyRect: Rect | null = null;
 
@@ -33,7 +32,7 @@ export class LayerPreview {
     private readonly drawStrokeArea: DrawStrokeArea,
   ) {
     this.pageRect = createRect(pageSize);
-    this.pageTiles = listTiles(this.pageRect).map(tile => ({ ...tile, ...intersectRects(tile, this.pageRect) }));
+    this.pageTiles = listTiles(this.pageRect).filter(tile => intersectRects(tile.cell, this.pageRect) !== null);
   }
 
   invalidateRect(rect: Rect): void {
@@ -41,38 +40,39 @@ export class LayerPreview {
   }
 
   draw(canvas: SkCanvas): void {
-    this.renderDirtyTiles();
-    for (const tile of this.pageTiles) {
-      const tileImage = this.changedTiles.get(tile);
-      const image = tileImage ?? this.layerImage;
-      if (image !== null) {
-        const source = tileImage ? createRect(tile) : tile;
-        // Without a paint the edges are not antialiased, so adjacent tiles leave no seam at any zoom or rotation.
-        canvas.drawImageRectOptions(image, source, tile, FilterMode.Linear, MipmapMode.None, null);
-      }
-    }
+    this.drawEachCell(canvas, (tile, tileImage) => {
+      const [image, { x, y }] = tileImage ? [tileImage, tile.bounds] : [this.layerImage, this.pageRect];
+      if (image !== null) canvas.drawImageOptions(image, x, y, FilterMode.Linear, MipmapMode.None, null);
+    });
   }
 
   writeChangedTiles(canvas: SkCanvas): void {
-    this.renderDirtyTiles();
-    for (const tile of this.pageTiles) {
-      const image = this.changedTiles.get(tile);
-      if (image !== undefined) drawImageAt(canvas, image, tile, { blendMode: BlendMode.Src });
-    }
+    this.drawEachCell(canvas, (tile, tileImage) => {
+      if (tileImage !== undefined) drawImageAt(canvas, tileImage, tile.bounds, { blendMode: BlendMode.Src });
+    });
   }
 
   dispose(): void {
     this.changedTiles.dispose();
   }
 
-  private renderDirtyTiles(): void {
-    const dirtyRect = this.dirtyRect && intersectRects(this.dirtyRect, this.pageRect);
-    this.dirtyRect = null;
-    if (dirtyRect === null) return;
-
-    for (const tile of listTiles(dirtyRect)) {
-      this.changedTiles.set(tile, this.renderArea(tile, intersectRects(dirtyRect, tile) ?? tile));
+  /** The clips are not antialiased, so each device pixel belongs to exactly one cell at any zoom and rotation. */
+  private drawEachCell(canvas: SkCanvas, drawCell: (tile: Tile, tileImage: SkImage | undefined) => void): void {
+    this.renderDirtyTiles();
+    for (const tile of this.pageTiles) {
+      canvas.save();
+      canvas.clipRect(tile.cell, ClipOp.Intersect, false);
+      drawCell(tile, this.changedTiles.get(tile));
+      canvas.restore();
     }
+  }
+
+  private renderDirtyTiles(): void {
+    for (const tile of this.pageTiles) {
+      const area = this.dirtyRect && intersectRects(this.dirtyRect, tile.bounds);
+      if (area !== null) this.changedTiles.set(tile, this.renderArea(tile, area));
+    }
+    this.dirtyRect = null;
   }
 
   /** Returns a copy of `tile` in which `area` is rendered again from the layer and the stroke. */
@@ -80,7 +80,7 @@ export class LayerPreview {
     return renderTile(tile, canvas => {
       const previousImage = this.changedTiles.get(tile);
       if (previousImage !== undefined) {
-        drawImageAt(canvas, previousImage, tile, { blendMode: BlendMode.Src });
+        drawImageAt(canvas, previousImage, tile.bounds, { blendMode: BlendMode.Src });
         canvas.clipRect(area, ClipOp.Intersect, false);
         canvas.clear(Skia.Color('transparent'));
       }

@@ -29,7 +29,7 @@ export type LiveStroke = {
   addSample(sample: StrokeSample): void;
   /**
    * Draws `layerImage` (null for an empty layer) with the stroke applied: the pixels that `drawStroke` would leave
-   * if the stroke ended now. Results are cached by the identity of `layerImage`.
+   * if the stroke ended now. The caller clips to the page. Results are cached by the identity of `layerImage`.
    */
   drawLayer(canvas: SkCanvas, layerImage: SkImage | null): void;
   /**
@@ -89,7 +89,7 @@ export function createLiveStroke({ style, pageSize, smoothing, viewScale, mask }
   function drawStrokeArea(canvas: SkCanvas, tile: Tile, area: Rect): void {
     withDisposables(track => {
       const image = track(renderMarks(tile, tailSegments, seededStyle, completedMarks.get(tile)));
-      drawPigment(canvas, { image, bounds: tile }, [area], seededStyle, mask);
+      drawPigment(canvas, { image, bounds: tile.bounds }, [area], seededStyle, mask);
     });
   }
 

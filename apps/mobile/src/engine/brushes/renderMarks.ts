@@ -19,7 +19,7 @@ export function renderMarks(
   const getRadius = (pressure: number): number => getMarkRadius(style, pressure);
   return renderTile(tile, canvas => {
     if (earlierMarks !== undefined) {
-      drawImageAt(canvas, earlierMarks, tile, { blendMode: BlendMode.Src });
+      drawImageAt(canvas, earlierMarks, tile.bounds, { blendMode: BlendMode.Src });
     }
     for (const segment of segments) {
       withDisposables(track =>

@@ -1,29 +1,34 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { Rect } from '@/engine/geometry';
+import { inflateRect, type Rect } from '@/engine/geometry';
 import { renderImage, type DrawCallback } from '@/engine/raster';
 
 /** A changed tile is uploaded to the GPU, 256 kB at this size, and each tile of the page is one draw call a frame. */
 const TILE_SIZE = 256;
 
-/** A cell of the page's tile grid. */
-export type Tile = Rect & { key: string };
+/** A tile's image repeats this much of its neighbors, so that a scaled view has no seam between tiles. */
+const GUTTER = 1;
 
-/** Returns the tiles that `rect` touches. */
+/** `cell` is one square of the page's grid, and `bounds` is the cell with its gutter: the area of the tile's images. */
+export type Tile = { key: string; cell: Rect; bounds: Rect };
+
+/** Returns the tiles whose `bounds` overlap `rect`. */
 export function listTiles(rect: Rect): Tile[] {
+  const area = inflateRect(rect, GUTTER);
   const tiles: Tile[] = [];
-  for (let y = Math.floor(rect.y / TILE_SIZE) * TILE_SIZE; y < rect.y + rect.height; y += TILE_SIZE) {
-    for (let x = Math.floor(rect.x / TILE_SIZE) * TILE_SIZE; x < rect.x + rect.width; x += TILE_SIZE) {
-      tiles.push({ x, y, width: TILE_SIZE, height: TILE_SIZE, key: `${x},${y}` });
+  for (let y = Math.floor(area.y / TILE_SIZE) * TILE_SIZE; y < area.y + area.height; y += TILE_SIZE) {
+    for (let x = Math.floor(area.x / TILE_SIZE) * TILE_SIZE; x < area.x + area.width; x += TILE_SIZE) {
+      const cell = { x, y, width: TILE_SIZE, height: TILE_SIZE };
+      tiles.push({ key: `${x},${y}`, cell, bounds: inflateRect(cell, GUTTER) });
     }
   }
   return tiles;
 }
 
-/** Runs `draw` in page coordinates and returns the pixels of `tile`, which the caller disposes. */
-export function renderTile(tile: Tile, draw: DrawCallback): SkImage {
-  return renderImage(tile, canvas => {
-    canvas.translate(-tile.x, -tile.y);
+/** Runs `draw` in page coordinates and returns the tile's pixels, which the caller disposes. */
+export function renderTile({ bounds }: Tile, draw: DrawCallback): SkImage {
+  return renderImage(bounds, canvas => {
+    canvas.translate(-bounds.x, -bounds.y);
     draw(canvas);
   });
 }

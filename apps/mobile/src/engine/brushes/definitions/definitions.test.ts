@@ -41,6 +41,14 @@ describe('pressure', () => {
 });
 
 describe('pen', () => {
+  it('ends round, not in a spike, when the pressure drops at the last point', () => {
+    const points = [...createLinePoints(0), [180.1, 100, 0.5], [181.5, 100, 0]];
+
+    const image = renderStrokes([createTestStroke('pen', points, { size: 20 })]);
+
+    expect(getAlpha(image, { x: 185, y: 105 })).toBe(255);
+  });
+
   it('is as wide as its size at pressure 0.5', () => {
     const image = renderLine('pen', { size: 20 });
 
