@@ -22,6 +22,7 @@ export { ScreenHeader } from './ScreenHeader';
 export { ScrollColumn } from './ScrollColumn';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { useDockedSheetWidth } from './Sheet/placement';
 export { Slider } from './Slider';
 export { Spinner } from './Spinner';
 export { Sprite } from './Sprite';

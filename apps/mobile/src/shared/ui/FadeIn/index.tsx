@@ -1,6 +1,5 @@
 import { useSx, type Sx } from 'dripsy';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -38,9 +37,9 @@ export function FadeIn({ offsetY = 0, delayMs = 0, sx = {}, children }: Props): 
     );
   }, [delayMs, progress]);
 
-  return <Animated.View style={[styles.container, resolveSx(sx), animatedStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View pointerEvents="box-none" style={[resolveSx(sx), animatedStyle]}>
+      {children}
+    </Animated.View>
+  );
 }
-
-const styles = StyleSheet.create({
-  container: { pointerEvents: 'box-none' },
-});

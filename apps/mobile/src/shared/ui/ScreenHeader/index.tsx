@@ -21,7 +21,7 @@ export function ScreenHeader({ title, backButton = 'back', onBack, children }: P
   return (
     <View sx={{ flexDirection: 'row', alignItems: 'center', minHeight: 56, pl: 'sm', pr: 'lg' }}>
       <IconButton {...BACK_BUTTONS[backButton]} onPress={() => onBack()} />
-      <Text role="heading" variant="title" numberOfLines={1} sx={{ flex: 1 }}>
+      <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit sx={{ flex: 1 }}>
         {title}
       </Text>
       {children}

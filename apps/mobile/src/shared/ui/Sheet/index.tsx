@@ -10,13 +10,14 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes, space } from '@/shared/config';
+import { colors, space } from '@/shared/config';
 import { useHardwareBack, useLayoutSize } from '@/shared/lib';
 
 import { Frame } from '../Frame';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { IsInSheetContext } from './context';
+import { useSheetPlacement } from './placement';
 
 const HANDLE_HEIGHT = 20;
 const ANIMATION_CONFIG = { duration: 220 };
@@ -30,15 +31,20 @@ type Props = {
   title: string;
   subtitle?: string;
   headerAccessory?: ReactNode;
-  /** `clear` closes on an outside tap without dimming; `none` leaves the screen behind usable. */
-  backdrop?: 'dim' | 'clear' | 'none';
-  /** Reports how much of the window's height the sheet and keyboard cover: 0 once closed. */
+  /** `clear` closes on an outside tap; `none` leaves the screen behind usable. */
+  backdrop?: 'clear' | 'none';
+  /** Reports how much of the window's height the keyboard and a centered sheet cover: 0 once closed. */
   onHeightChange?(coveredHeight: number): void;
   children: ReactNode;
 };
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <Frame fill="surface" notch="card" corners="top" style={style} />;
+}
+
+/** The border separates a sheet that is narrower than the window from the surfaces beside it. */
+function BorderedSheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <Frame fill="surface" border="border" notch="card" corners="top" style={style} />;
 }
 
 function SheetHandle(): ReactElement {
@@ -49,20 +55,18 @@ function SheetHandle(): ReactElement {
   );
 }
 
-function DimBackdrop(props: BottomSheetBackdropProps): ReactElement {
+function ClearBackdrop({ style, ...props }: BottomSheetBackdropProps): ReactElement {
   return (
     <View aria-hidden sx={{ position: 'absolute', inset: 0, pointerEvents: 'box-none' }}>
-      <BottomSheetBackdrop appearsOnIndex={0} disappearsOnIndex={-1} {...props} />
+      <BottomSheetBackdrop
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        {...props}
+        style={[style, { backgroundColor: colors.touchBlocker }]}
+      />
     </View>
   );
 }
-
-function ClearBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  // iOS sends no touches to a view whose opacity is 0, so the color is invisible instead.
-  return <DimBackdrop {...props} style={[props.style, { backgroundColor: colors.touchBlocker }]} />;
-}
-
-const BACKDROPS = { dim: DimBackdrop, clear: ClearBackdrop, none: undefined };
 
 function MountedSheet({
   isOpen,
@@ -70,7 +74,7 @@ function MountedSheet({
   title,
   subtitle,
   headerAccessory,
-  backdrop = 'dim',
+  backdrop = 'clear',
   onHeightChange,
   children,
 }: Props): ReactElement {
@@ -78,11 +82,12 @@ function MountedSheet({
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
+  const { isDocked, margins } = useSheetPlacement(isOpen);
   const [contentSize, handleContentLayout] = useLayoutSize();
 
   const topInset = insets.top + space.sm;
-  const openHeight = Math.min(window.height - topInset, HANDLE_HEIGHT + (contentSize?.height ?? 0) + keyboardHeight);
-  const coveredHeight = isOpen && contentSize ? openHeight : 0;
+  const sheetHeight = isDocked || contentSize === null ? 0 : HANDLE_HEIGHT + contentSize.height;
+  const coveredHeight = isOpen ? Math.min(window.height - topInset, sheetHeight + keyboardHeight) : 0;
   const reportHeight = useEffectEvent((height: number) => onHeightChange?.(height));
 
   useHardwareBack(onClose, isOpen);
@@ -101,7 +106,6 @@ function MountedSheet({
   return (
     <View
       aria-hidden={!isOpen}
-      accessibilityViewIsModal={isOpen && backdrop === 'dim'}
       onAccessibilityEscape={onClose}
       sx={{ position: 'absolute', inset: 0, pointerEvents: isOpen ? 'box-none' : 'none' }}
     >
@@ -113,14 +117,14 @@ function MountedSheet({
         accessibilityLabel={null}
         activeOffsetY={DRAG_THRESHOLDS}
         animationConfigs={ANIMATION_CONFIG}
-        backdropComponent={BACKDROPS[backdrop]}
-        backgroundComponent={SheetBackground}
+        backdropComponent={backdrop === 'clear' ? ClearBackdrop : undefined}
+        backgroundComponent={margins.marginLeft > 0 ? BorderedSheetBackground : SheetBackground}
         handleComponent={SheetHandle}
         enablePanDownToClose
         keyboardBlurBehavior="restore"
         topInset={topInset}
         onClose={() => isOpen && onClose()}
-        style={{ marginHorizontal: Math.max(insets.left, insets.right, (window.width - sizes.column) / 2) }}
+        style={margins}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={{ backgroundColor: colors.touchBlocker }}>
           <View onLayout={handleContentLayout} sx={{ px: 'lg', pb: insets.bottom + space.lg, gap: 'md' }}>
