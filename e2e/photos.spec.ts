@@ -51,11 +51,13 @@ test('imports all eight EXIF orientations upright', async ({ page }) => {
   }
 });
 
-test('shows the transparency of an import as paper', async ({ page }) => {
+test('shows a rotated, transparent WebP upright and on paper', async ({ page }) => {
+  const webp = await createFlatImage(64, 96, '#00000000').withMetadata({ orientation: 6 }).webp().toBuffer();
   await page.goto('/');
 
-  await importPhoto(page, await createFlatImage(64, 64, '#00000000').webp().toBuffer(), 'clear.webp');
+  await importPhoto(page, webp, 'clear.webp');
 
+  expect(await measurePage(page)).toMatchObject({ width: 96, height: 64 });
   await expect.poll(() => readPageColor(page, { x: 32, y: 32 })).toBe('#FFFFFF');
 });
 

@@ -1,10 +1,17 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { limitSize } from '@/engine/geometry';
+import { openEncodedImage, withDisposables } from '@/engine/raster';
 import type { PhotoLibrary, PhotoPicker, Sharing } from '@/shared/services';
 
 function downloadFile(uri: string): void {
   Object.assign(document.createElement('a'), { href: uri, download: 'drawing.png' }).click();
+}
+
+/** Chromium ignores a WebP file's EXIF orientation, so Skia decodes that format. */
+async function convertWebpToPng(file: Blob): Promise<Blob> {
+  const bytes = new Uint8Array(await file.arrayBuffer());
+  return new Blob([withDisposables(track => track(openEncodedImage(bytes)).encodeToBytes()).slice()]);
 }
 
 export const browserPhotoPicker: PhotoPicker = {
@@ -17,7 +24,8 @@ export const browserPhotoPicker: PhotoPicker = {
   },
   async convertToPng(photo, maxSideLength) {
     const response = await fetch(photo.uri);
-    const bitmap = await createImageBitmap(await response.blob());
+    const file = await response.blob();
+    const bitmap = await createImageBitmap(file.type === 'image/webp' ? await convertWebpToPng(file) : file);
     const { width, height } = limitSize({ width: bitmap.width, height: bitmap.height }, maxSideLength);
     const canvas = new OffscreenCanvas(width, height);
     canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);

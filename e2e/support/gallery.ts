@@ -6,7 +6,7 @@ export function clickButton(page, name) {
 export async function importPhoto(page, buffer, name = 'photo.jpg') {
   const fileChooser = page.waitForEvent('filechooser');
   await clickButton(page, 'Import photo');
-  await (await fileChooser).setFiles({ name, mimeType: 'image/jpeg', buffer });
+  await (await fileChooser).setFiles({ name, mimeType: `image/${name.split('.').at(-1)}`, buffer });
 }
 
 export async function openDrawingMenu(page, title) {
