@@ -1,3 +1,4 @@
+import { openBlankDrawing } from '../support/canvas';
 import { captureScreen } from '../support/captureScreen';
 import { forceOutcomes } from '../support/device';
 import { clickButton, importPhoto, openDrawingMenu } from '../support/gallery';
@@ -60,4 +61,33 @@ test('gallery with drawings', async ({ page }) => {
   await clickButton(page, 'Save to Photos');
   await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'export-denied');
+});
+
+test('damaged drawing and error screen', async ({ page }) => {
+  await openBlankDrawing(page);
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Choose a page shape');
+  await clickButton(page, 'Landscape');
+  await clickButton(page, 'Back');
+  await page.evaluate(() => {
+    const { fileStore } = globalThis.scribloopDev;
+    const directory = `drawings/${fileStore.listDirectory('drawings')[0]}`;
+    const manifestNames = fileStore.listDirectory(directory).filter(name => name.endsWith('.json'));
+    manifestNames.forEach(name => fileStore.writeFile(`${directory}/${name}`, '{}'));
+  });
+  await captureScreen(page, 'gallery-page-shapes');
+
+  await page.reload();
+  await page.getByText('Damaged drawing').waitFor();
+  await captureScreen(page, 'gallery-damaged');
+  await page.getByText('Damaged drawing').click();
+  await captureScreen(page, 'gallery-damaged-dialog');
+  await clickButton(page, 'Leave it');
+
+  // Credits formats a date while it renders, which now throws. React logs that error.
+  await page.evaluate(() => delete Date.prototype.getDay);
+  page.removeAllListeners('console');
+  await clickButton(page, 'Credits: 2');
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen(page, 'error');
 });

@@ -20,42 +20,42 @@ export function StartBar({
   const textWidth = width / fontScale;
 
   return (
-    <Panel
-      sx={{ flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: 'column', gap: 2, pl: 'sm', pr: 'md' }}
-    >
-      <View sx={{ flex: 1, flexDirection: 'row', mr: 'xs' }}>
-        <ToolButton icon="sparkles" label="Describe it" onPress={onDescribe} sx={{ flexGrow: 1 }} />
-        <ToolButton
-          icon="lasso"
-          label="Layout"
-          aria-label="Circle a layout"
-          onPress={onCircleLayout}
-          sx={{ flexGrow: 1 }}
+    <Panel sx={{ pl: 'sm', pr: 'md' }}>
+      <View sx={{ flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: 'column', gap: 2 }}>
+        <View sx={{ flex: 1, flexDirection: 'row', mr: 'xs' }}>
+          <ToolButton icon="sparkles" label="Describe it" onPress={onDescribe} sx={{ flexGrow: 1 }} />
+          <ToolButton
+            icon="lasso"
+            label="Layout"
+            aria-label="Circle a layout"
+            onPress={onCircleLayout}
+            sx={{ flexGrow: 1 }}
+          />
+          <ToolButton
+            icon="image"
+            label="Import"
+            aria-label="Import photo"
+            onPress={onImportPhoto}
+            sx={{ flexGrow: 1 }}
+          />
+        </View>
+        <Button
+          aria-label="New blank"
+          label={textWidth >= MIN_WIDTH_FOR_FULL_LABEL ? 'New blank' : 'New'}
+          icon={textWidth >= MIN_WIDTH_FOR_LABEL_AND_ICON ? 'plus' : undefined}
+          onPress={onNewBlank}
         />
-        <ToolButton
-          icon="image"
-          label="Import"
-          aria-label="Import photo"
-          onPress={onImportPhoto}
-          sx={{ flexGrow: 1 }}
-        />
+        <RaisedPressable
+          aria-label="Choose a page shape"
+          fill="primary"
+          edge="primaryEdge"
+          highlight="primaryHighlight"
+          onPress={onChoosePageShape}
+          faceSx={{ alignItems: 'center', justifyContent: 'center' }}
+        >
+          <Icon name="chevron-up" color="onPrimary" />
+        </RaisedPressable>
       </View>
-      <Button
-        aria-label="New blank"
-        label={textWidth >= MIN_WIDTH_FOR_FULL_LABEL ? 'New blank' : 'New'}
-        icon={textWidth >= MIN_WIDTH_FOR_LABEL_AND_ICON ? 'plus' : undefined}
-        onPress={onNewBlank}
-      />
-      <RaisedPressable
-        aria-label="Choose a page shape"
-        fill="primary"
-        edge="primaryEdge"
-        highlight="primaryHighlight"
-        onPress={onChoosePageShape}
-        faceSx={{ alignItems: 'center', justifyContent: 'center' }}
-      >
-        <Icon name="chevron-up" color="onPrimary" />
-      </RaisedPressable>
     </Panel>
   );
 }

@@ -33,13 +33,19 @@ export function GalleryScreen(): ReactElement {
 
   return (
     <Screen hasBottomInset={false}>
-      <View sx={{ flexDirection: 'row', alignItems: 'center', gap: 'sm', minHeight: 56, pl: 'lg', pr: 'sm' }}>
+      <View sx={{ flexDirection: 'row', alignItems: 'center', minHeight: 56, pl: 'lg', pr: 'sm' }}>
         <Sprite name="mascot" scale={2} />
-        <Text role="heading" variant="display" allowFontScaling={false} numberOfLines={1} sx={{ flex: 1 }}>
+        <Text role="heading" variant="display" allowFontScaling={false} numberOfLines={1} sx={{ flex: 1, ml: 'sm' }}>
           Scribloop
         </Text>
         <BalanceChip />
-        <IconButton icon="settings-cog" label="Settings" color="textMuted" onPress={() => router.push('/settings')} />
+        <IconButton
+          icon="settings-cog"
+          label="Settings"
+          color="textMuted"
+          onPress={() => router.push('/settings')}
+          sx={{ ml: 'xs' }}
+        />
       </View>
       <AiActivityBanner />
       {hasUnsavedDrawing && (
