@@ -10,7 +10,7 @@ type DialogButton = {
 
 type MenuItem = {
   label: string;
-  icon: IconName;
+  icon?: IconName;
   description?: string;
   isDestructive?: boolean;
   isSelected?: boolean;
