@@ -1,0 +1,9 @@
+const { projects, testTimeout } = require('../../../../jest.config');
+
+module.exports = {
+  ...projects.find(({ displayName }) => displayName === 'node'),
+  displayName: 'corpus',
+  rootDir: '../../../..',
+  testMatch: ['<rootDir>/apps/mobile/test/corpus/*.corpus.ts'],
+  testTimeout,
+};
