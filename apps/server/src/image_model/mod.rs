@@ -9,6 +9,8 @@ mod error;
 mod input;
 mod prompts;
 mod reply;
+#[cfg(test)]
+mod tests;
 mod validation;
 
 use std::sync::Arc;

@@ -39,6 +39,17 @@ pub struct Rect {
 }
 
 impl Rect {
+    /// The pixel and its adjacent pixels, within an image of `image_size`.
+    pub fn around_pixel(x: u32, y: u32, image_size: Size) -> Self {
+        Self {
+            left: x,
+            top: y,
+            right: x + 1,
+            bottom: y + 1,
+        }
+        .expand(1, image_size)
+    }
+
     pub fn width(self) -> u32 {
         self.right - self.left
     }

@@ -2,6 +2,7 @@
 //!
 //! Pixels are decoded only inside [`PixelWorkers`]. Between those steps a request holds temporary files alone.
 
+mod alignment;
 mod codec;
 mod frame;
 mod geometry;
@@ -9,6 +10,8 @@ mod mask;
 mod result;
 mod shift;
 mod temp_file;
+#[cfg(test)]
+pub(crate) mod tests;
 mod tint;
 mod upload;
 mod validation;

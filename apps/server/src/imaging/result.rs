@@ -3,24 +3,18 @@ use std::io;
 use base64::prelude::{BASE64_STANDARD, Engine};
 use bytes::Bytes;
 use futures_util::Stream;
-use image::{ImageError, ImageFormat, Pixel, Rgb, RgbImage, RgbaImage};
+use image::{ImageError, ImageFormat, RgbImage};
 
-use super::codec::{PAPER, decode_image, encode_png, flatten_image};
+use super::alignment::{align_result, snap_to_paper};
+use super::codec::{decode_image, encode_png, flatten_image};
 use super::frame::Frame;
 use super::geometry::Size;
-use super::mask::Mask;
-use super::shift::estimate_shift;
 use super::temp_file::TempFile;
-use super::tint::TintCorrection;
 use super::upload::{EditSource, MAX_IMAGE_EDGE};
-use super::validation::{compute_color_distance, is_changed_inside_mask, is_flat};
+use super::validation::is_flat;
 
 /// The largest edge of the Images protocol.
 const MAX_RESULT_EDGE: u32 = 3840;
-/// The app discards pixels outside the mask, so those beyond this margin are cleared to shrink the download.
-const MASK_MARGIN: u32 = 32;
-/// A pixel this close to the original or to paper takes that color, so that noise does not accumulate over rounds.
-const SNAP_DISTANCE: u8 = 3;
 
 #[derive(Debug, thiserror::Error)]
 pub enum ResultError {
@@ -54,9 +48,12 @@ impl ResultImage {
     }
 }
 
-/// Validates a generated picture and crops it to the page.
+/// Validates a generated picture and crops it to the page. Nearly white pixels become bare paper.
 pub fn finish_picture(encoded_result: &[u8], frame: &Frame) -> Result<ResultImage, ResultError> {
-    let picture = decode_result(encoded_result, frame)?;
+    let mut picture = decode_result(encoded_result, frame)?;
+    for pixel in picture.pixels_mut() {
+        *pixel = snap_to_paper(*pixel);
+    }
     Ok(ResultImage::from_png(&encode_png(&picture)?)?)
 }
 
@@ -68,7 +65,7 @@ pub fn finish_edit(encoded_result: &[u8], source: &EditSource) -> Result<ResultI
         ImageFormat::Png,
         MAX_IMAGE_EDGE,
     )?);
-    let aligned = align_result(&original, &result, &source.mask.load()?)?;
+    let aligned = align_result(&original, &result, &source.mask.load()?).ok_or(ResultError::Unchanged)?;
     Ok(ResultImage::from_png(&encode_png(&aligned)?)?)
 }
 
@@ -90,25 +87,4 @@ fn decode_result(encoded_result: &[u8], frame: &Frame) -> Result<RgbImage, Resul
         return Err(ResultError::Flat);
     }
     Ok(picture)
-}
-
-pub(super) fn align_result(original: &RgbImage, result: &RgbImage, mask: &Mask) -> Result<RgbaImage, ResultError> {
-    let shift = estimate_shift(original, result, mask);
-    let tint_correction = TintCorrection::estimate(original, result, mask, shift);
-    let get_corrected_pixel = |x, y| tint_correction.correct_pixel(shift.get_aligned_pixel(result, x, y));
-    if !is_changed_inside_mask(original, get_corrected_pixel, mask) {
-        return Err(ResultError::Unchanged);
-    }
-    let mut aligned = RgbaImage::new(original.width(), original.height());
-    for (x, y) in mask.bounds.expand(MASK_MARGIN, original.dimensions().into()).points() {
-        aligned[(x, y)] = snap_pixel(get_corrected_pixel(x, y), original[(x, y)]).to_rgba();
-    }
-    Ok(aligned)
-}
-
-fn snap_pixel(pixel: Rgb<u8>, original_pixel: Rgb<u8>) -> Rgb<u8> {
-    [original_pixel, PAPER]
-        .into_iter()
-        .find(|&color| compute_color_distance(pixel, color) <= SNAP_DISTANCE)
-        .unwrap_or(pixel)
 }

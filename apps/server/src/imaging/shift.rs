@@ -13,7 +13,7 @@ const SEARCH_WIDTH: usize = 2 * MAX_SHIFT as usize + 1;
 /// Distance between the two pixels of an edge.
 const EDGE_SPAN: u32 = 2;
 /// Each grid cell contributes the strongest edge of its first row and of its first column.
-const CELL_SIZE: u32 = 12;
+const CELL_SIZE: u32 = 13;
 const MIN_CONTRAST: u32 = 4;
 /// Edges with at least this contrast are equally reliable, so the ones nearest the mask are preferred.
 const RELIABLE_CONTRAST: u32 = 48;
@@ -59,6 +59,11 @@ impl Edge {
     fn contrast(&self) -> u32 {
         self.luma_difference.unsigned_abs()
     }
+
+    /// Two pixel pairs span a sharp edge equally well. Alternating between them locates it to one pixel.
+    fn rank(&self) -> (u32, u32) {
+        (self.contrast(), (self.start.0 + self.start.1) % 2)
+    }
 }
 
 /// Returns no shift when the area outside the mask has no edges or the result does not reproduce them.
@@ -93,10 +98,10 @@ fn select_edges(original: &RgbImage, mask: &Mask) -> Vec<Edge> {
         for left in (MAX_SHIFT..right).step_by(CELL_SIZE as usize) {
             let row =
                 (left..right.min(left + CELL_SIZE)).map(|x| Edge::measure(original, (x, top), (x + EDGE_SPAN, top)));
-            edges.extend(row.filter(is_usable).max_by_key(Edge::contrast));
+            edges.extend(row.filter(is_usable).max_by_key(Edge::rank));
             let column =
                 (top..bottom.min(top + CELL_SIZE)).map(|y| Edge::measure(original, (left, y), (left, y + EDGE_SPAN)));
-            edges.extend(column.filter(is_usable).max_by_key(Edge::contrast));
+            edges.extend(column.filter(is_usable).max_by_key(Edge::rank));
         }
     }
     if edges.len() > MAX_EDGE_COUNT {

@@ -52,6 +52,15 @@ impl TintCorrection {
     pub fn correct_pixel(&self, pixel: Rgb<u8>) -> Rgb<u8> {
         Rgb(array::from_fn(|channel| self.0[channel][usize::from(pixel[channel])]))
     }
+
+    /// A clipped level could have come from a range of levels. This picks the one nearest to `target`.
+    pub fn correct_pixel_toward(&self, pixel: Rgb<u8>, target: Rgb<u8>) -> Rgb<u8> {
+        Rgb(array::from_fn(|channel| match pixel[channel] {
+            0 => target[channel].min(self.0[channel][1]),
+            255 => target[channel].max(self.0[channel][254]),
+            level => self.0[channel][usize::from(level)],
+        }))
+    }
 }
 
 /// The offset measured in one band, located at the band's most frequent level.

@@ -39,13 +39,7 @@ pub fn is_changed_inside_mask(
             if compute_color_distance(original_pixel, result_pixel) <= VISIBLE_DIFFERENCE {
                 return false;
             }
-            let pixel_bounds = Rect {
-                left: x,
-                top: y,
-                right: x + 1,
-                bottom: y + 1,
-            };
-            let neighborhood = pixel_bounds.expand(1, original.dimensions().into());
+            let neighborhood = Rect::around_pixel(x, y, original.dimensions().into());
             is_outside_color_range(result_pixel, neighborhood.points().map(|point| original[point]))
                 || is_outside_color_range(
                     original_pixel,

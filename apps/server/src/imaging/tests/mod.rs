@@ -1,0 +1,6 @@
+mod alignment;
+mod corpus;
+mod frame;
+pub mod pictures;
+mod temp_file;
+mod upload;
