@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getCurrentRound, type DrawingSession } from '@/entities/drawing';
-import { sizes, type ColorToken } from '@/shared/config';
+import { sizes } from '@/shared/config';
 import { useLayoutSize } from '@/shared/lib';
 import { Pressable, Text } from '@/shared/ui';
 
@@ -15,11 +15,10 @@ import { RoundThumbnail } from '../RoundThumbnail';
 
 const ITEM_WIDTH = sizes.touchTarget;
 
-/** `matte` is the color behind the strip. */
-type Props = { session: DrawingSession; matte: ColorToken };
+type Props = { session: DrawingSession };
 
 /** A row of small thumbnails, followed by the current round's name or, when there are edits to keep, by Keep. */
-export function RoundStrip({ session, matte }: Props): ReactElement {
+export function RoundStrip({ session }: Props): ReactElement {
   const rounds = useStore(session.store, state => state.rounds);
   const currentRound = useStore(session.store, getCurrentRound);
   const canKeepEdits = useStore(session.store, state => state.canKeepEdits);
@@ -58,7 +57,7 @@ export function RoundStrip({ session, matte }: Props): ReactElement {
               uri={session.getThumbnailUri(round)}
               size={round === currentRound ? 'medium' : 'small'}
               isCurrent={round === currentRound}
-              matte={matte}
+              matte="background"
             />
           </Pressable>
         ))}

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { DrawingSession } from '@/entities/drawing';
 import { Sheet, Text } from '@/shared/ui';
 
+import { PANEL_SUBTITLE, PANEL_TITLE } from '../../config/panelText';
 import { RoundList } from '../RoundList';
 
 /** The list scrolls beyond this share of the window, so that the selected round stays visible above the sheet. */
@@ -21,7 +22,7 @@ export function RoundsSheet({ session, ...sheetProps }: Props): ReactElement {
   const tip = useStore(session.store, state => TIPS_BY_ROUND_COUNT[state.rounds.length]);
   const maxHeight = useWindowDimensions().height * MAX_LIST_HEIGHT_FRACTION;
   return (
-    <Sheet title="Rounds" subtitle="Go back to any round. Later ones are kept." backdrop="clear" {...sheetProps}>
+    <Sheet title={PANEL_TITLE} subtitle={PANEL_SUBTITLE} backdrop="clear" {...sheetProps}>
       <RoundList session={session} style={{ maxHeight }} />
       {tip && <Text variant="caption">{tip}</Text>}
     </Sheet>

@@ -47,11 +47,10 @@ function RoundsButtonWithPreview(): ReactElement {
 
 export function RoundsRow(): ReactElement {
   const { session } = useCanvasScreen();
-  const matte = useCanvasLayout() === 'landscape' ? 'surface' : 'background';
   return (
     <View sx={{ flex: 1, flexDirection: 'row', alignItems: 'center' }}>
       <RoundsButtonWithPreview />
-      <RoundStrip session={session} matte={matte} />
+      <RoundStrip session={session} />
     </View>
   );
 }
