@@ -1,0 +1,43 @@
+import { fillAiSheet, getKeepButton, getSendButton, keepResult, openAiSheet } from '../support/ai';
+import { createCircle, openBlankDrawing, selectColor, selectTool, tapPage, measurePage } from '../support/canvas';
+import { captureScreen } from '../support/captureScreen';
+import { drawSample, SAMPLE_DRAWINGS } from '../support/sampleDrawings';
+import { expect, test } from '../support/test';
+
+test('rounds', async ({ page }) => {
+  const roundsButton = page.getByRole('button', { name: 'Rounds' });
+  const firstRoundRadio = page.getByRole('radio', { name: /^Round 1/ });
+  await openBlankDrawing(page);
+  await drawSample(page, SAMPLE_DRAWINGS.house);
+  const { width, height } = await measurePage(page);
+  for (const [prompt, x, y] of [
+    ['a puppy', 0.78, 0.76],
+    ['a bird', 0.78, 0.42],
+  ]) {
+    await openAiSheet(page, createCircle({ x: x * width, y: y * height }, 0.16 * width));
+    await fillAiSheet(page, { mode: 'Add', prompt });
+    await getSendButton(page).click();
+    await keepResult(page);
+  }
+  await selectTool(page, 'Draw');
+  await captureScreen(page, 'rounds-strip');
+
+  await roundsButton.hover();
+  await page.mouse.down();
+  await page.getByText('Showing round 2').waitFor();
+  await captureScreen(page, 'rounds-hold');
+  await page.mouse.up();
+
+  await firstRoundRadio.click();
+  await expect(firstRoundRadio).toBeChecked();
+  await selectTool(page, 'Fill');
+  await selectColor(page, 'Blue');
+  await tapPage(page, { x: 0.5 * width, y: 0.03 * height });
+  await captureScreen(page, 'rounds-keep');
+
+  await getKeepButton(page).click();
+  await expect(page.getByText('Kept as round 4')).toBeVisible();
+  await expect(page.getByText('Kept as round 4')).toBeHidden();
+  await roundsButton.click();
+  await captureScreen(page, 'rounds-panel');
+});
