@@ -50,7 +50,7 @@ export function TextControls({ editor, pageSize, colorField }: Props): ReactElem
       <View sx={{ flexDirection: 'row', alignItems: 'center', gap: 'sm' }}>
         <IconButton icon="trash" label="Delete text" color="danger" onPress={editor.deleteItem} />
         <Button label="Edit" variant="secondary" size="small" onPress={editor.startTyping} sx={{ flex: 1 }} />
-        <Button label="Done" size="small" onPress={editor.clearSelection} sx={{ flex: 1 }} />
+        <Button label="Done" variant="success" size="small" onPress={editor.clearSelection} sx={{ flex: 1 }} />
       </View>
     </View>
   );

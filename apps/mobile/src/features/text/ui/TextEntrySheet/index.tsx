@@ -12,15 +12,16 @@ export function TextEntrySheet({ editor, onHeightChange }: Props): ReactElement 
   return (
     <Sheet
       isOpen={editor.isTyping}
-      title="Write"
+      title="Your text"
       backdrop="clear"
-      headerAccessory={<Button label="Done" size="small" onPress={editor.finishTyping} />}
+      headerAccessory={<Button label="Done" variant="success" size="small" onPress={editor.finishTyping} />}
       onClose={editor.finishTyping}
       onHeightChange={onHeightChange}
     >
       <TextField
         label="Your text"
         placeholder="What should it say?"
+        hint="You can move it afterwards"
         value={editor.typedText}
         maxLength={MAX_TEXT_LENGTH}
         multiline
