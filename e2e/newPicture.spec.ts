@@ -41,3 +41,18 @@ test('8. Circle a layout sends its named regions and gets one image', { tag: '@a
   await expect(page.getByRole('img', { name: 'Cloud, person, lake' })).toBeVisible();
   await expect(getKeepButton(page)).toBeVisible();
 });
+
+test("dragging a loop's name moves the loop", async ({ page }) => {
+  await page.goto('/new-picture?tab=layout');
+  await drawNamedLoop(page, 'cloud', createCircle(LOOP_CENTERS.cloud, 0.13));
+  const label = page.getByRole('button', { name: 'cloud' });
+  await label.hover();
+  const { x, y, width, height } = await label.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2 + 150, { steps: 10 });
+  await page.mouse.up();
+
+  await expect.poll(async () => (await label.boundingBox()).y).toBeGreaterThan(y + 100);
+  await expect(page.getByText('1 of 8 loops')).toBeVisible();
+});

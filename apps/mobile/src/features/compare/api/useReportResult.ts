@@ -27,6 +27,6 @@ export function useReportResult(request: AiRequest): () => void {
     showActionMenu({
       title: 'Report this result',
       message: "We get your reason and the words you typed. The picture isn't sent.",
-      items: REASONS.map(({ reason, label }) => ({ label, icon: 'flag', onPress: () => mutate(reason) })),
+      items: REASONS.map(({ reason, label }) => ({ label, onPress: () => mutate(reason) })),
     });
 }

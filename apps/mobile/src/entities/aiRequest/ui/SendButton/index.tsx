@@ -36,7 +36,7 @@ export function SendButton({ label, cost, errorMessage, onValidate, onSend }: Pr
 
   return (
     <View sx={{ gap: 'md' }}>
-      {!isOnline && <Notice tone="warning" icon="wifi" message={OFFLINE_MESSAGE} />}
+      {!isOnline && <Notice tone="warning" icon="wifi-off" message={OFFLINE_MESSAGE} />}
       {isServerUnreachable && (
         <Notice
           tone="warning"

@@ -43,11 +43,13 @@ export function ProgressPanel({ request }: Props): ReactElement {
           <Text role="heading" variant="title">
             {title}
           </Text>
-          <Text variant="bodyMuted" numberOfLines={2}>
-            {describeRequest(request)}
-          </Text>
+          <View sx={{ flexDirection: 'row', gap: 'sm' }}>
+            <Text variant="bodyMuted" numberOfLines={2} sx={{ flex: 1 }}>
+              {describeRequest(request)}
+            </Text>
+            <Text variant="bodyMuted">{`${elapsedSeconds} s`}</Text>
+          </View>
         </View>
-        <Text variant="bodyMuted" sx={{ minWidth: 32, textAlign: 'right' }}>{`${elapsedSeconds} s`}</Text>
       </View>
       <ProgressBar label={title} progress={estimateProgress(elapsedSeconds)} />
       <Text variant="caption" sx={{ textAlign: 'center' }}>

@@ -9,9 +9,9 @@ import { Text, TextField } from '@/shared/ui';
 import { GENERATE_COST, MAX_SENTENCE_LENGTH } from '../../config/limits';
 import { type NewPictureOptions, updateDraft, useDraftStore } from '../../model/draftStore';
 import { StylePicker } from '../StylePicker';
+import { ButtonArea } from './ButtonArea';
 
 const MAX_WIDTH = 820;
-const LANDSCAPE_BUTTON_COLUMN_WIDTH = 290;
 
 type Props = { errorMessage: string | null; onGenerate(options: NewPictureOptions): void };
 
@@ -49,7 +49,7 @@ export function DescribeForm({ errorMessage, onGenerate }: Props): ReactElement 
         onScrollBeginDrag={Keyboard.dismiss}
         style={layoutClass === 'tablet' ? { flexGrow: 0 } : { flex: 1 }}
       >
-        <View sx={{ gap: 'md', px: 'lg', pb: 'md' }}>
+        <View sx={{ gap: 'md', px: 'lg', pb: 'xl' }}>
           <TextField
             label="Describe your picture"
             value={sentence}
@@ -68,7 +68,7 @@ export function DescribeForm({ errorMessage, onGenerate }: Props): ReactElement 
           <StylePicker value={style} onChange={nextStyle => updateDraft({ style: nextStyle })} />
         </View>
       </ScrollView>
-      <View sx={isLandscape ? { width: LANDSCAPE_BUTTON_COLUMN_WIDTH, pr: 'lg' } : { px: 'lg', py: 'sm' }}>
+      <ButtonArea>
         <SendButton
           label="Generate"
           cost={GENERATE_COST}
@@ -76,7 +76,7 @@ export function DescribeForm({ errorMessage, onGenerate }: Props): ReactElement 
           onValidate={validateSentence}
           onSend={() => onGenerate({ mode: 'describe', prompt, regions: null, style })}
         />
-      </View>
+      </ButtonArea>
     </View>
   );
 }

@@ -20,6 +20,8 @@ const MOVE_ACTIONS = [
 ];
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }, ...MOVE_ACTIONS.map(({ name, label }) => ({ name, label }))];
 const MAX_WIDTH = 170;
+/** In points. On a narrower page, full-size labels would hide their loops. */
+const FULL_SIZE_MIN_PAGE_WIDTH = 300;
 
 type Props = {
   loop: Loop;
@@ -37,6 +39,7 @@ export function LoopLabel({ loop, center, pageSize, scale, onDragChange }: Props
   const [labelSize, handleLayout] = useLayoutSize();
   const [isPressed, setIsPressed] = useState(false);
   const text = loop.isClosed ? loop.name || 'Tap to name' : OPEN_LOOP_MESSAGE;
+  const isFullSize = pageSize.width * scale >= FULL_SIZE_MIN_PAGE_WIDTH;
   const { width, height } = labelSize ?? { width: 0, height: 0 };
   const position = {
     left: clampValue(center.x * scale - width / 2, 0, pageSize.width * scale - width),
@@ -77,8 +80,12 @@ export function LoopLabel({ loop, center, pageSize, scale, onDragChange }: Props
         onLayout={handleLayout}
         style={[styles.label, position, isPressed && styles.pressed]}
       >
-        <Frame fill={getLoopColor(loop).label} sx={{ px: 10, py: 6 }}>
-          <Text variant="bodyStrong" numberOfLines={1} sx={{ color: 'onLight' }}>
+        <Frame fill={getLoopColor(loop).label} sx={isFullSize ? { px: 10, py: 6 } : { px: 6, py: 3 }}>
+          <Text
+            variant={isFullSize ? 'bodyStrong' : 'captionStrong'}
+            numberOfLines={1}
+            sx={{ color: 'onLight', textAlign: 'center' }}
+          >
             {text}
           </Text>
         </Frame>

@@ -12,18 +12,23 @@ import { LoopOutlines } from '../LoopOutlines';
 import { LineInput } from './LineInput';
 import { LoopLabel } from './LoopLabel';
 
+/** In points. A narrower page has room for only one short text. */
+const FULL_HINT_MIN_PAGE_WIDTH = 220;
+
 type Props = { pageSize: Size };
 
-function EmptyPageHint(): ReactElement {
+function EmptyPageHint({ isCompact }: { isCompact: boolean }): ReactElement {
   return (
-    <View sx={{ flex: 1, alignItems: 'center', justifyContent: 'center', gap: 'sm', p: 'lg' }}>
-      <Icon name="lasso" color="primary" size={48} />
-      <Text variant="heading" sx={{ color: 'onLight', textAlign: 'center' }}>
+    <View sx={{ flex: 1, alignItems: 'center', justifyContent: 'center', gap: 'xs', p: 'sm' }}>
+      <Icon name="lasso" color="primary" size={isCompact ? 24 : 48} />
+      <Text variant={isCompact ? 'captionStrong' : 'heading'} sx={{ color: 'onLight', textAlign: 'center' }}>
         Draw a loop for each thing
       </Text>
-      <Text variant="caption" sx={{ color: 'border', textAlign: 'center' }}>
-        Name it, and AI draws it right there.
-      </Text>
+      {!isCompact && (
+        <Text variant="caption" sx={{ color: 'border', textAlign: 'center' }}>
+          Name it, and AI draws it right there.
+        </Text>
+      )}
     </View>
   );
 }
@@ -38,7 +43,7 @@ export function LayoutPage({ pageSize }: Props): ReactElement {
     <FittedPage pageSize={pageSize}>
       {scale => (
         <>
-          {loops.length === 0 && <EmptyPageHint />}
+          {loops.length === 0 && <EmptyPageHint isCompact={pageSize.width * scale < FULL_HINT_MIN_PAGE_WIDTH} />}
           <LoopOutlines loops={visibleLoops} pageSize={pageSize} />
           <LineInput pageSize={pageSize} scale={scale} />
           {loops.map(loop => (

@@ -2,8 +2,9 @@ import type { PictureStyle } from '@scribloop/api';
 import { View } from 'dripsy';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { space } from '@/shared/config';
 import { useLayoutClass } from '@/shared/lib';
 import { PictureFrame, Pressable, Text } from '@/shared/ui';
 
@@ -11,17 +12,25 @@ import { PICTURE_STYLE_OPTIONS } from '../../config/pictureStyles';
 
 const PREVIEW_ASPECT_RATIO = 6 / 7;
 const HALF_GAP = 6;
+/** A shorter phone would hide the second row, so it gets one row that scrolls. */
+const TWO_ROWS_MIN_WINDOW_HEIGHT = 720;
+/** Part of the fourth tile shows that the row scrolls. */
+const SCROLLING_COLUMN_COUNT = 3.7;
 
 type Props = { value: PictureStyle; onChange(style: PictureStyle): void };
 
 export function StylePicker({ value, onChange }: Props): ReactElement {
-  const columnCount = useLayoutClass() === 'phone' ? 3 : PICTURE_STYLE_OPTIONS.length;
+  const window = useWindowDimensions();
+  const isPhone = useLayoutClass() === 'phone';
+  const isScrolling = isPhone && window.height < TWO_ROWS_MIN_WINDOW_HEIGHT;
+  const gridTileWidth = isPhone ? '33.3%' : '19.99%';
+  const tileWidth = isScrolling ? Math.round(window.width / SCROLLING_COLUMN_COUNT) : gridTileWidth;
 
-  return (
+  const tiles = (
     <View
       role="radiogroup"
       aria-label="Style"
-      sx={{ flexDirection: 'row', flexWrap: 'wrap', rowGap: 'md', mx: -HALF_GAP }}
+      sx={{ flexDirection: 'row', flexWrap: isScrolling ? 'nowrap' : 'wrap', rowGap: 'md', mx: -HALF_GAP }}
     >
       {PICTURE_STYLE_OPTIONS.map(({ style, label, previewSource }) => (
         <Pressable
@@ -31,7 +40,7 @@ export function StylePicker({ value, onChange }: Props): ReactElement {
           aria-checked={style === value}
           haptic="select"
           onPress={() => onChange(style)}
-          sx={{ width: `${Math.floor(1000 / columnCount) / 10}%`, gap: 6, px: HALF_GAP }}
+          sx={{ width: tileWidth, gap: 6, px: HALF_GAP }}
         >
           <PictureFrame
             matte="background"
@@ -41,11 +50,29 @@ export function StylePicker({ value, onChange }: Props): ReactElement {
           >
             <Image source={previewSource} style={StyleSheet.absoluteFill} />
           </PictureFrame>
-          <Text variant={style === value ? 'captionStrong' : 'caption'} sx={{ textAlign: 'center' }}>
+          <Text variant={style === value ? 'captionStrong' : 'caption'} sx={{ mx: -HALF_GAP, textAlign: 'center' }}>
             {label}
           </Text>
         </Pressable>
       ))}
     </View>
   );
+
+  if (!isScrolling) return tiles;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {tiles}
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -space.lg },
+  rowContent: { paddingHorizontal: space.lg },
+});

@@ -31,9 +31,9 @@ export function PictureForm({ tab, pageSize, onTabChange, onBack, ...formProps }
 
   return (
     <KeyboardAvoidingView behavior="padding" enabled={tab === 'describe'} style={styles.root}>
-      <Screen hasBottomInset={tab === 'describe'}>
+      <Screen hasBottomInset={false}>
         <ScreenHeader title="New picture" onBack={onBack}>
-          {isLandscape && <View sx={{ width: '45%', mr: 'lg' }}>{tabs}</View>}
+          {isLandscape && <View sx={{ width: '45%', mt: 'sm', mr: 'lg' }}>{tabs}</View>}
           <BalanceChip />
         </ScreenHeader>
         <View sx={{ alignSelf: 'center', width: '100%', maxWidth: 'column', px: 'lg', pb: isLandscape ? 'sm' : 'md' }}>
