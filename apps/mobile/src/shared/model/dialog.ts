@@ -18,12 +18,7 @@ type MenuItem = {
   onPress(): void;
 };
 
-type DialogBase = {
-  title: string;
-  message?: string;
-  /** Called when the dialog closes without a choice: by the scrim, the back button or another dialog. */
-  onDismiss?(): void;
-};
+type DialogBase = { title: string; message?: string };
 
 export type MessageDialog = DialogBase & { kind: 'message'; buttons: DialogButton[] };
 export type MenuDialog = DialogBase & { kind: 'menu'; items: MenuItem[] };
@@ -45,26 +40,15 @@ export function closeDialog(): void {
   useDialogStore.setState({ dialog: null });
 }
 
-export function dismissDialog(): void {
-  const { dialog } = useDialogStore.getState();
-  closeDialog();
-  dialog?.onDismiss?.();
-}
-
-function openDialog(dialog: Dialog): void {
-  dismissDialog();
-  useDialogStore.setState({ dialog });
-}
-
 /** Each button closes the dialog before its `onPress` runs. */
 export function showDialog(options: Omit<MessageDialog, 'kind'>): void {
-  openDialog({ kind: 'message', ...options });
+  useDialogStore.setState({ dialog: { kind: 'message', ...options } });
 }
 
 export function showActionMenu(options: Omit<MenuDialog, 'kind'>): void {
-  openDialog({ kind: 'menu', ...options });
+  useDialogStore.setState({ dialog: { kind: 'menu', ...options } });
 }
 
 export function showPrompt(options: Omit<PromptDialog, 'kind'>): void {
-  openDialog({ kind: 'prompt', ...options });
+  useDialogStore.setState({ dialog: { kind: 'prompt', ...options } });
 }

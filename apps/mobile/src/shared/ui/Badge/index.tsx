@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 
-import type { ThemeColor } from '@/shared/config';
-
 import { Frame } from '../Frame';
 import { Text } from '../Text';
 
-type Props = { label: string; fill?: ThemeColor };
+type Props = { label: string };
 
-export function Badge({ label, fill = 'primary' }: Props): ReactElement {
+export function Badge({ label }: Props): ReactElement {
   return (
-    <Frame fill={fill} sx={{ px: 'sm', py: 2 }}>
-      <Text variant="captionStrong" sx={{ color: 'onLight' }}>
+    <Frame fill="primary" sx={{ px: 'sm', py: 2 }}>
+      <Text variant="captionStrong" sx={{ color: 'onPrimary' }}>
         {label}
       </Text>
     </Frame>

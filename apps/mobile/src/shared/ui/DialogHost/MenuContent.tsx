@@ -1,7 +1,7 @@
 import { View } from 'dripsy';
 import type { ReactElement } from 'react';
 
-import { closeDialog, dismissDialog, type MenuDialog } from '@/shared/model';
+import { closeDialog, type MenuDialog } from '@/shared/model';
 
 import { Button } from '../Button';
 import { ListRow } from '../ListRow';
@@ -21,7 +21,7 @@ export function MenuContent({ items }: MenuDialog): ReactElement {
           }}
         />
       ))}
-      <Button label="Cancel" variant="secondary" size="small" onPress={dismissDialog} sx={{ mt: 'md' }} />
+      <Button label="Cancel" variant="secondary" size="small" onPress={closeDialog} sx={{ mt: 'md' }} />
     </View>
   );
 }

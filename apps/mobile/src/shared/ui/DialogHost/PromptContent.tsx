@@ -1,7 +1,7 @@
 import { View } from 'dripsy';
 import { useState, type ReactElement } from 'react';
 
-import { closeDialog, dismissDialog, type PromptDialog } from '@/shared/model';
+import { closeDialog, type PromptDialog } from '@/shared/model';
 
 import { Button } from '../Button';
 import { TextField } from '../TextField';
@@ -31,7 +31,7 @@ export function PromptContent({ label, initialValue, maxLength, submitLabel, onS
         onSubmitEditing={handleSubmit}
       />
       <View sx={{ flexDirection: 'row', gap: 'sm' }}>
-        <Button label="Cancel" variant="secondary" onPress={dismissDialog} sx={{ flex: 1 }} />
+        <Button label="Cancel" variant="secondary" onPress={closeDialog} sx={{ flex: 1 }} />
         <Button label={submitLabel} disabled={trimmedText === ''} onPress={handleSubmit} sx={{ flex: 1 }} />
       </View>
     </View>

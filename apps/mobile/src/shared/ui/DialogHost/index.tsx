@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '@/shared/config';
 import { useHardwareBack, useLayoutClass } from '@/shared/lib';
-import { dismissDialog, useDialogStore } from '@/shared/model';
+import { closeDialog, useDialogStore } from '@/shared/model';
 
 import { FadeIn } from '../FadeIn';
 import { Frame } from '../Frame';
@@ -23,7 +23,7 @@ export function DialogHost(): ReactElement | null {
   const keyboardHeight = useKeyboardState(({ height }) => height);
   const isPhone = useLayoutClass() === 'phone';
 
-  useHardwareBack(dismissDialog, dialog !== null);
+  useHardwareBack(closeDialog, dialog !== null);
 
   if (dialog === null) {
     return null;
@@ -31,7 +31,7 @@ export function DialogHost(): ReactElement | null {
 
   return (
     <View
-      onAccessibilityEscape={dismissDialog}
+      onAccessibilityEscape={closeDialog}
       sx={{
         position: 'absolute',
         inset: 0,
@@ -46,7 +46,7 @@ export function DialogHost(): ReactElement | null {
         <Pressable
           aria-hidden
           // A stray tap must not discard typed text.
-          onPress={dialog.kind === 'prompt' ? undefined : dismissDialog}
+          onPress={dialog.kind === 'prompt' ? undefined : closeDialog}
           style={styles.scrim}
         />
       </FadeIn>
