@@ -2,7 +2,7 @@ import { MAX_TITLE_LENGTH, useDrawingLibrary, type Drawing } from '@/entities/dr
 import type { IconName } from '@/shared/config';
 import { runWithBusyOverlay, showDialog, showPrompt, showToast } from '@/shared/model';
 
-export type DrawingAction = { label: string; icon: IconName; isDestructive?: boolean; onPress(): void };
+type DrawingAction = { label: string; icon: IconName; isDestructive?: boolean; onPress(): void };
 
 type DrawingActions = {
   listActions(drawing: Drawing): DrawingAction[];

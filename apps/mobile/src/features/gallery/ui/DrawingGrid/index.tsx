@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,13 +15,21 @@ const RENDERED_SCREEN_COUNT = 5;
 type Props = { drawingIds: readonly string[]; onOpen(drawingId: string): void };
 
 export function DrawingGrid({ drawingIds, onOpen }: Props): ReactElement {
+  const listRef = useRef<FlatList<string>>(null);
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const now = useCurrentTime();
   const { columnCount, cardWidth } = getGridLayout({ width: width - insets.left - insets.right, height });
+  const [newestDrawingId] = drawingIds;
+
+  // A new, copied or edited drawing moves to the top, where the user should see it.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestDrawingId]);
 
   return (
     <FlatList
+      ref={listRef}
       // FlatList cannot change `numColumns` while it is mounted.
       key={columnCount}
       data={drawingIds}
