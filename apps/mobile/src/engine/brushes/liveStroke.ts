@@ -104,16 +104,20 @@ export function createLiveStroke({ style, pageSize, smoothing, viewScale, mask }
     return previewsByLayerImage.get(layerImage) ?? createPreview(layerImage);
   }
 
+  function drawLayer(canvas: SkCanvas, layerImage: SkImage | null): void {
+    // Erasing an empty layer would only add transparent tiles to every later frame.
+    if (layerImage === null && style.brush === 'eraser') return;
+    getPreview(layerImage).draw(canvas);
+  }
+
+  function writeChangedTiles(canvas: SkCanvas, layerImage: SkImage | null): void {
+    getPreview(layerImage).writeChangedTiles(canvas);
+  }
+
   function dispose(): void {
     completedMarks.dispose();
     previewsByLayerImage.forEach(preview => preview.dispose());
   }
 
-  return {
-    addSample,
-    drawLayer: (canvas, layerImage) => getPreview(layerImage).draw(canvas),
-    writeChangedTiles: (canvas, layerImage) => getPreview(layerImage).writeChangedTiles(canvas),
-    finish,
-    dispose,
-  };
+  return { addSample, drawLayer, writeChangedTiles, finish, dispose };
 }
