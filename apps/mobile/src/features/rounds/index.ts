@@ -2,6 +2,5 @@ export { useParentRoundPreview } from './model/useParentRoundPreview';
 export { KeepEditsButton } from './ui/KeepEditsButton';
 export { RoundList } from './ui/RoundList';
 export { RoundsButton } from './ui/RoundsButton';
-export { RoundsColumn } from './ui/RoundsColumn';
 export { RoundsSheet } from './ui/RoundsSheet';
 export { RoundStrip } from './ui/RoundStrip';

@@ -15,7 +15,7 @@ import type { Manifest, Round } from './records';
 /** Two frames, in which the screen mounts its progress indicator. That then animates on the UI thread. */
 const PROGRESS_MOUNT_DELAY_MS = 32;
 
-export type SessionState = Manifest & {
+type SessionState = Manifest & {
   /** Its images are disposed after the next change. Use `retainLayers` to keep them longer. */
   layers: Layers;
   /** Identifies the page within the current round. Undo returns it to its earlier value. */

@@ -51,7 +51,7 @@ export async function drawWithPauses(session, strokeCount, firstIndex = 0) {
 }
 
 /** Returns `layers` as comparable data, with a hash of its pixels in place of each image. */
-export function hashLayers({ images, ...properties }) {
+function hashLayers({ images, ...properties }) {
   const hashImage = image => image && createHash('sha1').update(readPixels(image)).digest('hex');
   return { ...properties, ...Object.fromEntries(RASTER_LAYER_KINDS.map(kind => [kind, hashImage(images[kind])])) };
 }

@@ -1,6 +1,6 @@
 import { View } from 'dripsy';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getCurrentRound, type DrawingSession } from '@/entities/drawing';
@@ -24,44 +24,49 @@ export function RoundStrip({ session }: Props): ReactElement {
   const canKeepEdits = useStore(session.store, state => state.canKeepEdits);
   const scrollViewRef = useRef<ScrollView>(null);
   const [size, handleLayout] = useLayoutSize();
+  const visibleItemCount = size === null ? 1 : Math.max(1, Math.floor(Math.round(size.width) / ITEM_WIDTH));
 
-  useEffect(() => {
-    if (size === null) return;
-    const centeredOffset = (currentRound.index - 0.5) * ITEM_WIDTH - size.width / 2;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, centeredOffset), animated: false });
-  }, [currentRound.index, size]);
+  const centerCurrentRound = useCallback(() => {
+    const hiddenItemCount = Math.max(0, currentRound.index - 1 - Math.floor(visibleItemCount / 2));
+    scrollViewRef.current?.scrollTo({ x: hiddenItemCount * ITEM_WIDTH, animated: false });
+  }, [currentRound.index, visibleItemCount]);
+
+  useEffect(centerCurrentRound, [centerCurrentRound]);
 
   return (
     <View sx={{ flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 }}>
-      <ScrollView
-        ref={scrollViewRef}
-        role="radiogroup"
-        aria-label="Round strip"
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        onLayout={handleLayout}
-        style={styles.scrollView}
-      >
-        {rounds.map(round => (
-          <Pressable
-            key={round.id}
-            role="radio"
-            aria-label={getRoundName(round)}
-            aria-checked={round === currentRound}
-            haptic="select"
-            onPress={() => void selectRound(session, round)}
-            sx={{ width: ITEM_WIDTH, alignItems: 'center', justifyContent: 'center' }}
-          >
-            <RoundThumbnail
-              uri={session.getThumbnailUri(round)}
-              size={round === currentRound ? 'medium' : 'small'}
-              isCurrent={round === currentRound}
-              matte="background"
-            />
-          </Pressable>
-        ))}
-      </ScrollView>
+      <View onLayout={handleLayout} sx={{ width: rounds.length * ITEM_WIDTH, minWidth: ITEM_WIDTH, flexShrink: 1 }}>
+        <ScrollView
+          ref={scrollViewRef}
+          role="radiogroup"
+          aria-label="Round strip"
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          onContentSizeChange={centerCurrentRound}
+          snapToInterval={ITEM_WIDTH}
+          style={{ width: visibleItemCount * ITEM_WIDTH, flexGrow: 0 }}
+        >
+          {rounds.map(round => (
+            <Pressable
+              key={round.id}
+              role="radio"
+              aria-label={getRoundName(round)}
+              aria-checked={round === currentRound}
+              haptic="select"
+              onPress={() => void selectRound(session, round)}
+              sx={{ width: ITEM_WIDTH, alignItems: 'center', justifyContent: 'center' }}
+            >
+              <RoundThumbnail
+                uri={session.getThumbnailUri(round)}
+                size={round === currentRound ? 'medium' : 'small'}
+                isCurrent={round === currentRound}
+                matte="background"
+              />
+            </Pressable>
+          ))}
+        </ScrollView>
+      </View>
       {canKeepEdits ? (
         <KeepEditsButton session={session} />
       ) : (
@@ -72,7 +77,3 @@ export function RoundStrip({ session }: Props): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 1 },
-});

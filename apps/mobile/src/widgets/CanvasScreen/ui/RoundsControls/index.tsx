@@ -5,14 +5,13 @@ import {
   KeepEditsButton,
   RoundList,
   RoundsButton,
-  RoundsColumn,
   RoundsSheet,
   RoundStrip,
   useParentRoundPreview,
 } from '@/features/rounds';
 import { Hint, Text } from '@/shared/ui';
 
-import { useCanvasLayout, useCanvasScreen, usePagePreview, useRevealRect, useScreenState } from '../../model';
+import { useCanvasScreen, usePagePreview, useRevealRect, useScreenState } from '../../model';
 import { Slot } from '../Slot';
 
 function ParentRoundPreview(): ReactElement {
@@ -71,21 +70,12 @@ export function RoundsSidebar(): ReactElement {
   );
 }
 
-export function RoundsFlow(): ReactElement | null {
+export function RoundsFlow(): ReactElement {
   const { session, setMode } = useCanvasScreen();
-  const isWide = ['landscape', 'wideTablet'].includes(useCanvasLayout());
   const isOpen = useScreenState(state => state.mode === 'rounds');
   const [sheetHeight, setSheetHeight] = useState(0);
-  const closePanel = (): void => setMode('draw');
-  useRevealRect(isOpen && !isWide ? 'page' : null, sheetHeight);
-
-  if (!isWide) {
-    return <RoundsSheet session={session} isOpen={isOpen} onClose={closePanel} onHeightChange={setSheetHeight} />;
-  }
-  if (!isOpen) return null;
+  useRevealRect(isOpen ? 'page' : null, sheetHeight);
   return (
-    <Slot name="tray">
-      <RoundsColumn session={session} onClose={closePanel} />
-    </Slot>
+    <RoundsSheet session={session} isOpen={isOpen} onClose={() => setMode('draw')} onHeightChange={setSheetHeight} />
   );
 }
