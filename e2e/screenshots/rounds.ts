@@ -10,12 +10,12 @@ test('rounds', async ({ page }) => {
   await openBlankDrawing(page);
   await drawSample(page, SAMPLE_DRAWINGS.house);
   const { width, height } = await measurePage(page);
-  for (const [prompt, x, y] of [
-    ['a puppy', 0.78, 0.76],
-    ['a bird', 0.78, 0.42],
+  for (const [mode, prompt, x, y] of [
+    ['Replace', 'a puppy', 0.78, 0.76],
+    ['Add', 'a bird', 0.78, 0.42],
   ]) {
     await openAiSheet(page, createCircle({ x: x * width, y: y * height }, 0.16 * width));
-    await fillAiSheet(page, { mode: 'Add', prompt });
+    await fillAiSheet(page, { mode, prompt });
     await getSendButton(page).click();
     await keepResult(page);
   }
