@@ -20,11 +20,12 @@ use crate::fakes::{ConsoleMailer, FakeReceiptVerifier};
 
 const UNLIMITED: &str = "1000000000";
 
-const DEFAULTS: [(&str, &str); 8] = [
+const DEFAULTS: [(&str, &str); 9] = [
     ("DATABASE_URL", "postgres://localhost/scribloop_dev"),
     ("IMAGE_MODEL_URL", "http://127.0.0.1:8788/v1"),
     ("IMAGE_MODEL_NAME", "stand-in"),
     ("IMAGE_MODEL_PROVIDER_NAME", "Local Test Model"),
+    ("MAX_REQUESTS_PER_INSTANCE", UNLIMITED),
     ("MAX_REQUESTS_PER_INSTALL", UNLIMITED),
     ("MAX_HOURLY_REFUNDS_PER_INSTALL", UNLIMITED),
     ("MAX_DAILY_INSTALLS_PER_ADDRESS", UNLIMITED),

@@ -66,7 +66,7 @@ pub struct Limits {
     pub max_sockets_per_instance: u32,
 
     /// New installs that receive free credits from one IPv4 address or IPv6 /64 in a UTC day
-    #[arg(long, env = "MAX_DAILY_INSTALLS_PER_ADDRESS", default_value_t = 20)]
+    #[arg(long, env = "MAX_DAILY_INSTALLS_PER_ADDRESS", default_value_t = 50)]
     pub max_daily_installs_per_address: u32,
 
     /// Credits given in a UTC day as grants or store test purchases

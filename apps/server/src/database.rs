@@ -4,7 +4,7 @@ use std::time::Duration;
 
 use anyhow::{Context, anyhow};
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
-use sqlx::{Connection, PgConnection, PgPool};
+use sqlx::{Connection, Executor, PgConnection, PgPool};
 use tokio::time::timeout;
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
@@ -32,6 +32,15 @@ pub async fn open_database(database_url: &str, pool_size: u32) -> anyhow::Result
     Ok(PgPoolOptions::new()
         .max_connections(pool_size)
         .acquire_timeout(CONNECT_TIMEOUT)
+        .after_connect(|connection, _metadata| {
+            // Releases the row locks of an instance that lost its network in the middle of a transaction.
+            Box::pin(async move {
+                connection
+                    .execute("SET idle_in_transaction_session_timeout = '30s'")
+                    .await?;
+                Ok(())
+            })
+        })
         .test_before_acquire(false)
         .before_acquire(|connection, metadata| {
             Box::pin(async move {
