@@ -202,9 +202,7 @@ async fn refunds_model_timeout() {
 async fn refunds_full_cost_when_result_is_partial() {
     let server = TestServer::start().await;
     server.client.post_redeem(json!({})).await;
-    server
-        .model
-        .queue_reply(ModelReply::from_png(&EditPictures::create_small().result));
+    server.model.queue_reply(ModelReply::create_small_result());
     server.model.queue_reply(ModelReply::create_failure());
 
     let response = server.client.post_edit(json!({ "versions": 3 })).await;

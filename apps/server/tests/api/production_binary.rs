@@ -10,29 +10,19 @@ use crate::credits::fetch_history_reasons;
 use crate::live_balance::{receive_message, subscribe_to_balance};
 use crate::support::client::{ApiClient, send_request, try_send_request};
 use crate::support::database::TestDatabase;
-use crate::support::model::{MockModel, ModelReply};
+use crate::support::model::ModelReply;
 use crate::support::pictures::EditPictures;
-use crate::support::process::{ServerProcess, build_server_command, build_settings};
+use crate::support::process::{Deployment, ServerProcess, build_server_command, build_settings};
 use crate::support::wait_until;
 use crate::test_server::start_mock_model;
 
-struct Deployment {
-    client: ApiClient,
-    process: ServerProcess,
-    model: MockModel,
-    database: TestDatabase,
-}
-
 async fn start_deployment() -> Deployment {
-    let database = TestDatabase::create().await;
-    let model = start_mock_model().await;
-    let process = ServerProcess::start(build_settings(&database, &model, &[("RUST_LOG", "debug")])).await;
-    Deployment {
-        client: ApiClient::new(&process.address),
-        process,
-        model,
-        database,
-    }
+    Deployment::start(
+        TestDatabase::create().await,
+        start_mock_model().await,
+        &[("RUST_LOG", "debug")],
+    )
+    .await
 }
 
 /// Kills the server while it waits for the model's reply to an edit.
@@ -49,7 +39,7 @@ async fn kill_during_edit(deployment: &mut Deployment, request_id: Uuid) {
 }
 
 async fn restart_server(deployment: &mut Deployment) {
-    deployment.process = ServerProcess::start(build_settings(&deployment.database, &deployment.model, &[])).await;
+    deployment.process = deployment.start_instance().await;
     deployment.client = deployment.client.with_address(&deployment.process.address);
 }
 
@@ -198,6 +188,7 @@ async fn requests_leave_no_content_on_disk_in_database_or_in_log() {
         process,
         model,
         database,
+        ..
     } = &start_deployment().await;
     let edit_fields = json!({ "mode": "add", "prompt": PRIVATE_TEXT });
     let request_id = Uuid::new_v4();

@@ -21,7 +21,6 @@ use uuid::Uuid;
 use crate::support::client::{ApiClient, ApiResponse, send_request};
 use crate::support::database::TestDatabase;
 use crate::support::model::{MockModel, ModelReply};
-use crate::support::pictures::EditPictures;
 use crate::support::process::{Settings, build_settings};
 
 pub struct TestServer {
@@ -73,7 +72,7 @@ impl TestServer {
 }
 
 pub async fn start_mock_model() -> MockModel {
-    MockModel::start(ModelReply::from_png(&EditPictures::create_small().result)).await
+    MockModel::start(ModelReply::create_small_result()).await
 }
 
 /// Passes the settings as flags, and ignores the test process's own environment.

@@ -17,6 +17,9 @@ use tokio::net::TcpListener;
 use tokio::sync::watch;
 use tokio_util::task::{AbortOnDropHandle, TaskTracker};
 
+use super::pictures::EditPictures;
+use super::wait_until;
+
 #[derive(Clone)]
 pub struct ModelReply {
     status: StatusCode,
@@ -43,11 +46,16 @@ impl ModelReply {
         }
     }
 
+    pub fn create_small_result() -> Self {
+        Self::from_png(&EditPictures::create_small().result)
+    }
+
     /// An error that the client does not retry.
     pub fn create_failure() -> Self {
         Self::from_error(400, "invalid_value", "failed")
     }
 
+    #[allow(dead_code, reason = "only the benchmarks use it")]
     pub fn with_delay(self, delay: Duration) -> Self {
         Self { delay, ..self }
     }
@@ -113,7 +121,7 @@ impl MockModel {
 
     pub async fn wait_for_open_calls(&self, expected_count: usize) {
         let description = format!("the model has {expected_count} open calls");
-        super::wait_until(&description, async || self.state.open_calls.len() == expected_count).await;
+        wait_until(&description, async || self.state.open_calls.len() == expected_count).await;
     }
 }
 

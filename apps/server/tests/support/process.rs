@@ -5,6 +5,7 @@ use std::process::{Child, Command, ExitStatus};
 
 use tempfile::{NamedTempFile, TempDir};
 
+use super::client::ApiClient;
 use super::database::{POOL_SIZE, TestDatabase};
 use super::model::MockModel;
 use super::wait_until;
@@ -35,6 +36,34 @@ pub fn build_server_command(settings: Settings) -> Command {
     command
 }
 
+/// One process with its database and model, and a client for a new install.
+pub struct Deployment {
+    pub client: ApiClient,
+    pub process: ServerProcess,
+    pub model: MockModel,
+    pub database: TestDatabase,
+    settings: Settings,
+}
+
+impl Deployment {
+    pub async fn start(database: TestDatabase, model: MockModel, overrides: &[(&'static str, &str)]) -> Self {
+        let settings = build_settings(&database, &model, overrides);
+        let process = ServerProcess::start(settings.clone()).await;
+        Self {
+            client: ApiClient::new(&process.address),
+            process,
+            model,
+            database,
+            settings,
+        }
+    }
+
+    /// Starts another process with the same settings.
+    pub async fn start_instance(&self) -> ServerProcess {
+        ServerProcess::start(self.settings.clone()).await
+    }
+}
+
 /// Dropping it sends SIGKILL.
 pub struct ServerProcess {
     pub address: String,
@@ -45,7 +74,7 @@ pub struct ServerProcess {
 }
 
 impl ServerProcess {
-    pub async fn start(settings: Settings) -> Self {
+    async fn start(settings: Settings) -> Self {
         let directory = TempDir::new().unwrap();
         let log_file = NamedTempFile::new().unwrap();
         let child = build_server_command(settings)
