@@ -4,6 +4,9 @@ import { limitSize } from '@/engine/geometry';
 import { openEncodedImage, withDisposables } from '@/engine/raster';
 import type { PhotoLibrary, PhotoPicker, Sharing } from '@/shared/services';
 
+/** Many encoders start a WebP file's EXIF chunk with this JPEG prefix, which Skia does not accept there. */
+const EXIF_PREFIX = 'Exif\0\0';
+
 function downloadFile(uri: string): void {
   Object.assign(document.createElement('a'), { href: uri, download: 'drawing.png' }).click();
 }
@@ -11,6 +14,11 @@ function downloadFile(uri: string): void {
 /** Chromium ignores a WebP file's EXIF orientation, so Skia decodes that format. */
 async function convertWebpToPng(file: Blob): Promise<Blob> {
   const bytes = new Uint8Array(await file.arrayBuffer());
+  const prefixOffset = new TextDecoder('latin1').decode(bytes).lastIndexOf(EXIF_PREFIX);
+  if (prefixOffset >= 0) {
+    const chunkLength = new DataView(bytes.buffer).getUint32(prefixOffset - 4, true);
+    bytes.copyWithin(prefixOffset, prefixOffset + EXIF_PREFIX.length, prefixOffset + chunkLength);
+  }
   return new Blob([withDisposables(track => track(openEncodedImage(bytes)).encodeToBytes()).slice()]);
 }
 
