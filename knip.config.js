@@ -20,8 +20,8 @@ module.exports = {
         'test/setup/*.js',
         '**/*.test.{ts,tsx}',
       ],
-      // Native modules that Expo links without an import.
-      ignoreDependencies: ['expo-asset', 'expo-dev-client'],
+      // A native module that expo-font needs.
+      ignoreDependencies: ['expo-asset'],
     },
     dev: {
       entry: ['imageModel/main.ts', '**/*.test.ts'],

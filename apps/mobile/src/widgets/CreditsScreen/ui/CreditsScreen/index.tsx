@@ -38,7 +38,7 @@ export function CreditsScreen(): ReactElement {
           {!isLandscape && <BalanceHero />}
           <View sx={{ alignSelf: 'center', width: '100%', maxWidth: 'column', gap: 'sm', p: 'lg', pt: 'sm' }}>
             <UnredeemedNotice />
-            {!isOnline && <Notice tone="warning" icon="wifi" message="You're offline. Connect to buy credits." />}
+            {!isOnline && <Notice tone="warning" icon="wifi-off" message="You're offline. Connect to buy credits." />}
             {isOnline && isError && (
               <Notice
                 tone="error"
