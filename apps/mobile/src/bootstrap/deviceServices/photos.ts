@@ -27,6 +27,11 @@ async function writeUprightPng(uri: string, maxSideLength: number): Promise<File
   }
 }
 
+/** Android finds no MIME type for a URI whose file name has one of these characters, and then refuses the photo. */
+function encodePunctuation(uri: string): string {
+  return uri.replace(/[!$&'+,;=@~]/g, character => `%${character.charCodeAt(0).toString(16)}`);
+}
+
 export const devicePhotoPicker: PhotoPicker = {
   async pickPhoto() {
     const permission = await requestMediaLibraryPermissionsAsync();
@@ -41,7 +46,8 @@ export const devicePhotoPicker: PhotoPicker = {
     return { status: 'picked', photo: { uri: asset.uri, fileName: asset.fileName ?? null } };
   },
   async convertToPng(photo, maxSideLength) {
-    const file = await writeUprightPng(photo.uri, maxSideLength);
+    // `photo.uri` is the picker's copy in the cache directory, which still holds the photo's location.
+    const file = await writeUprightPng(photo.uri, maxSideLength).finally(() => new File(photo.uri).delete());
     try {
       return await file.bytes();
     } finally {
@@ -57,7 +63,7 @@ export const devicePhotoLibrary: PhotoLibrary = {
     if (!permission.granted) {
       return 'denied';
     }
-    await Asset.create(uri);
+    await Asset.create(encodePunctuation(uri));
     return 'saved';
   },
 };
