@@ -8,7 +8,7 @@ use uuid::Uuid;
 use crate::cancellation::EXPIRE_RESERVATIONS;
 use crate::credits::fetch_history_reasons;
 use crate::live_balance::{receive_message, subscribe_to_balance};
-use crate::support::client::{ApiClient, send_request, try_send_request};
+use crate::support::client::{send_request, try_send_request};
 use crate::support::database::TestDatabase;
 use crate::support::model::ModelReply;
 use crate::support::pictures::EditPictures;

@@ -21,6 +21,7 @@ use uuid::Uuid;
 use crate::support::client::{ApiClient, ApiResponse, send_request};
 use crate::support::database::TestDatabase;
 use crate::support::model::{MockModel, ModelReply};
+use crate::support::pictures::EditPictures;
 use crate::support::process::{Settings, build_settings};
 
 pub struct TestServer {
