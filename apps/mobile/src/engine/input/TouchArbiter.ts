@@ -81,6 +81,7 @@ export class TouchArbiter {
 
   /** Call when the system takes the touches away, as it does for a palm or an edge swipe. */
   handleCancel(): void {
+    if (this.state.name === 'dragging' && this.state.drag.makesMarks) this.target.handleInterruption();
     this.pointers.clear();
     this.cancelGesture();
   }

@@ -1,2 +1,2 @@
 export { TouchArbiter } from './TouchArbiter';
-export type { Drag, GestureTarget, Pinch, PointerInput } from './types';
+export type { Drag, Pinch, PointerInput } from './types';

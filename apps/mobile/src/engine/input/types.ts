@@ -28,4 +28,6 @@ export type GestureTarget = {
   beginDrag(input: PointerInput): Drag;
   beginPinch(pair: PointPair): Pinch;
   handleMultiFingerTap(fingerCount: number): void;
+  /** The system took away a drag that `makesMarks`. */
+  handleInterruption(): void;
 };

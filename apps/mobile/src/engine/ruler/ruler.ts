@@ -7,7 +7,7 @@ export type Ruler = { center: Point; angle: number };
 /** Lengths in screen points. */
 export const RULER_THICKNESS = 72;
 export const ROTATION_HANDLE_OFFSET = 112;
-export const ROTATION_HANDLE_RADIUS = 22;
+const ROTATION_HANDLE_RADIUS = 22;
 /** A stroke follows an edge when it starts at most this far outside or inside it. */
 const OUTER_SNAP_DISTANCE = 28;
 const INNER_SNAP_DISTANCE = 10;

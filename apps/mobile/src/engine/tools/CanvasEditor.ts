@@ -50,6 +50,7 @@ export class CanvasEditor {
       beginDrag: start => this.ruler.beginDrag(start) ?? this.beginToolDrag(start),
       beginPinch: pair => this.ruler.beginPinch(pair) ?? this.viewport.beginPinch(pair),
       handleMultiFingerTap: fingerCount => this.requestHistoryStep(fingerCount),
+      handleInterruption: () => this.emitEvent({ type: 'strokeInterrupted' }),
     });
   }
 

@@ -34,6 +34,7 @@ export type EditorEvent =
   | { type: 'frameChanged' }
   | { type: 'toolStarted' }
   | { type: 'toolUsed'; tool: ToolId }
+  | { type: 'strokeInterrupted' }
   | { type: 'regionNotFound' }
   | { type: 'selectionChanged'; selection: Polygon | null }
   | { type: 'selectionTooSmall' }

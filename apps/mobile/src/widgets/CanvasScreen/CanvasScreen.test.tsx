@@ -54,6 +54,22 @@ function querySelectionBar() {
   return screen.queryByRole('button', { name: 'Copy' });
 }
 
+/** Returns a function that presses Android's back button and tells whether a handler added after this call took it. */
+function interceptBackButton() {
+  const handlers = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  });
+  return () => {
+    let isHandled = false;
+    act(() => {
+      isHandled = [...handlers].reverse().some(handler => handler());
+    });
+    return isHandled;
+  };
+}
+
 describe('drawing', () => {
   it('shows a stroke as it grows without a React render', async () => {
     await openCanvas();
@@ -210,11 +226,10 @@ describe('the lasso', () => {
 
   it("is cleared by Android's back button before the screen closes", async () => {
     await openCanvas();
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const pressBack = interceptBackButton();
     await drawLasso(LOOP);
-    const [, handleBackPress] = addListener.mock.lastCall;
 
-    act(() => expect(handleBackPress()).toBe(true));
+    expect(pressBack()).toBe(true);
 
     expect(querySelectionBar()).toBeNull();
   });
@@ -303,7 +318,19 @@ describe('the screen', () => {
     expect(screen.queryByRole('button', { name: 'Describe it' })).toBeNull();
   });
 
-  it('turns off the back swipe', async () => {
+  it('asks for a second back swipe when the first one interrupted a stroke', async () => {
+    await openCanvas();
+    const pressBack = interceptBackButton();
+
+    pressPage(CORNER).cancel();
+    expect(pressBack()).toBe(true);
+    expect(screen.getByText('Swipe back again to leave')).toBeOnTheScreen();
+
+    pressPage(CORNER).cancel();
+    expect(pressBack()).toBe(false);
+  });
+
+  it('turns off the iOS back swipe', async () => {
     await openCanvas();
 
     expect(screen.UNSAFE_getByType('RNSScreen').props.gestureEnabled).toBe(false);

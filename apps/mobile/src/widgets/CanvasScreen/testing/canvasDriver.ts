@@ -40,6 +40,10 @@ export function pressPage(start, { isStylus = false } = {}) {
       for (position of points) sendTouches('onTouchesMove', [position], pointerType);
       await advanceTime(FRAME_DELAY_MS);
     },
+    cancel() {
+      sendTouches('onTouchesCancelled', [position], pointerType);
+      sendGestureEvent('onFinalize');
+    },
     async release() {
       sendTouches('onTouchesUp', [position], pointerType);
       sendGestureEvent('onFinalize');

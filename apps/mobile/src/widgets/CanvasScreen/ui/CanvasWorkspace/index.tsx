@@ -3,11 +3,11 @@ import { useStore } from 'zustand';
 
 import type { DrawingSession } from '@/entities/drawing';
 import { selectTool, useToolStore } from '@/features/canvas';
-import { useHardwareBack } from '@/shared/lib';
 import { BusyOverlay } from '@/shared/ui';
 
 import { ScreenContext } from '../../model/screenContext';
 import { createScreenModel } from '../../model/screenModel';
+import { useCanvasBack } from '../../model/useCanvasBack';
 import { AiFlow } from '../AiFlow';
 import { CanvasLayout } from '../CanvasLayout';
 import { CanvasSheets } from '../CanvasSheets';
@@ -23,11 +23,7 @@ type Props = { session: DrawingSession };
 export function CanvasWorkspace({ session }: Props): ReactElement {
   const model = useMemo(() => createScreenModel(session), [session]);
   const isBusy = useStore(session.store, state => state.isBusy);
-  const canShowTools = useStore(model.store, state => state.mode === 'draw' && state.isTrayCollapsed);
-  const canClearSelection = useStore(model.store, state => state.mode === 'draw' && state.selection !== null);
-
-  useHardwareBack(() => model.store.setState({ isTrayCollapsed: false }), canShowTools);
-  useHardwareBack(() => model.setSelection(null), canClearSelection);
+  useCanvasBack(model);
 
   useEffect(() => {
     const unsubscribe = useToolStore.subscribe(({ activeTool }) => activeTool !== 'lasso' && model.setSelection(null));
