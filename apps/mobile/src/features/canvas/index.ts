@@ -1,5 +1,5 @@
 export { createEditor } from './model/createEditor';
-export { selectColor, selectTool, useToolStore } from './model/toolStore';
+export { selectTool, useToolStore } from './model/toolStore';
 export { useSettledViewport } from './model/useSettledViewport';
 export { BrushRack } from './ui/BrushRack';
 export { CanvasStage } from './ui/CanvasStage';

@@ -15,4 +15,7 @@ export const PALETTE = [
   { name: 'Brown', color: '#9A6238' },
 ] as const;
 
+/** Translucent white, which outlines a color that is as dark as the tray and only tints the others. */
+export const SWATCH_BORDER_COLOR = '#FFFFFF59';
+
 export const MAX_RECENT_COLOR_COUNT = 7;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Frame, IconButton, Text } from '@/shared/ui';
 
+import { SWATCH_BORDER_COLOR } from '../../config/palette';
 import { toSwatch } from '../../lib/swatches';
 import { addRecentColor, selectColor, selectTool, useToolStore } from '../../model/toolStore';
 import { ColorPalette } from '../ColorPalette';
@@ -33,7 +34,7 @@ export function ColorSheet({ onClose, ...sheetProps }: SettingsSheetProps): Reac
       headerAccessory={
         <>
           <Text variant="caption">{color}</Text>
-          <Frame fill={color} border="border" sx={{ width: 44, height: 28, mx: 'xs' }} />
+          <Frame fill={color} border={SWATCH_BORDER_COLOR} sx={{ width: 44, height: 28, mx: 'xs' }} />
           <IconButton icon="pipette" label="Eyedropper" onPress={startEyedropper} />
         </>
       }

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Frame, Pressable } from '@/shared/ui';
 
+import { SWATCH_BORDER_COLOR } from '../../config/palette';
+
 type Props = { name: string; color: string; isSelected: boolean; onSelect(color: string): void };
 
 export function Swatch({ name, color, isSelected, onSelect }: Props): ReactElement {
@@ -18,8 +20,7 @@ export function Swatch({ name, color, isSelected, onSelect }: Props): ReactEleme
       {isSelected && (
         <Frame fill="surfaceInset" border="text" borderWidth={3} sx={{ position: 'absolute', size: 36 }} />
       )}
-      {/* The translucent border outlines a color that is as dark as the tray. */}
-      <Frame fill={color} border="#FFFFFF2E" sx={{ size: chipSize }} />
+      <Frame fill={color} border={SWATCH_BORDER_COLOR} sx={{ size: chipSize }} />
     </Pressable>
   );
 }

@@ -4,9 +4,9 @@ import { View as NativeView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CanvasStage } from '@/features/canvas';
-import { colors } from '@/shared/config';
+import { colors, space } from '@/shared/config';
 import { usePreferences } from '@/shared/model';
-import { DottedBackdrop } from '@/shared/ui';
+import { DottedBackdrop, useDockedSheetWidth } from '@/shared/ui';
 
 import { useCanvasLayout, useCanvasScreen, useScreenState } from '../../model';
 import type { ScreenState } from '../../model/screenModel';
@@ -38,10 +38,11 @@ export function CanvasLayout(): ReactElement {
   const isCollapsed = useScreenState(state => state.isTrayCollapsed && state.mode === 'draw');
   const hasTallSheet = useScreenState(state => TALL_SHEET_MODES.includes(state.mode));
   const hasFlowTray = useIsSlotFilled('tray');
+  const dockedSheetWidth = useDockedSheetWidth();
 
   const isTablet = layout === 'tablet' || layout === 'wideTablet';
   const isWide = layout === 'landscape' || layout === 'wideTablet';
-  const hasTools = !isCollapsed && !hasFlowTray;
+  const hasTools = !isCollapsed && !hasFlowTray && dockedSheetWidth === 0;
   const hasBottomPanel = hasFlowTray ? !isWide : hasTools && layout !== 'landscape';
   const sideInsets = { pl: insets.left, pr: insets.right };
 
@@ -49,10 +50,10 @@ export function CanvasLayout(): ReactElement {
     <NativeView ref={containerRef} style={styles.container}>
       <DottedBackdrop />
       <PageView />
-      <View sx={{ bg: 'background', pt: insets.top, ...sideInsets }}>
+      <View sx={{ bg: 'background', pt: Math.max(insets.top, space.xs), ...sideInsets }}>
         {!isCollapsed && (
           <CanvasHeader>
-            {layout === 'landscape' && hasTools && <RoundsBar sx={{ flex: 2.5, px: 'sm' }} />}
+            {layout === 'landscape' && hasTools && <RoundsBar sx={{ flex: 2.5, px: 'sm', pb: 'xs' }} />}
             {layout === 'wideTablet' && hasTools && (
               <View sx={{ flexDirection: 'row', gap: 'sm', py: 6 }}>
                 <AiButton />
@@ -78,6 +79,7 @@ export function CanvasLayout(): ReactElement {
             <FlowTray />
           </SidePanel>
         )}
+        {!hasFlowTray && <View sx={{ width: dockedSheetWidth }} />}
       </View>
     </NativeView>
   );
