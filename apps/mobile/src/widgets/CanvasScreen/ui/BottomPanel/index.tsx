@@ -14,7 +14,7 @@ export function BottomPanel({ content, isTablet }: Props): ReactElement {
   return content === 'flow' ? (
     <Panel
       key="flow"
-      sx={{ alignSelf: 'center', width: '100%', maxWidth: 'column', maxHeight: '60%', px: 0, pt: 'lg' }}
+      sx={{ alignSelf: 'center', width: '100%', maxWidth: 'column', maxHeight: '70%', px: 0, pt: 'lg' }}
     >
       <FlowTray />
     </Panel>
