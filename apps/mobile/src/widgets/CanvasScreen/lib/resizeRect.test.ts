@@ -1,4 +1,4 @@
-import { resizeRect, scaleRect } from './resizeRect';
+import { growRect, resizeRect, scaleRect } from './resizeRect';
 
 const RECT = { x: 100, y: 100, width: 200, height: 100 };
 const PROPORTIONAL = { resizeMode: 'proportional', minWidth: 20 };
@@ -23,4 +23,8 @@ it('stops at minWidth when a corner is dragged past the opposite one', () => {
 
 it('scales about the center for a pinch', () => {
   expect(scaleRect(RECT, 2, { x: 0, y: 0 }, PROPORTIONAL)).toEqual({ x: 0, y: 50, width: 400, height: 200 });
+});
+
+it('grows only the side that is shorter than the minimum, about the center', () => {
+  expect(growRect(RECT, { width: 150, height: 150 })).toEqual({ x: 100, y: 75, width: 200, height: 150 });
 });

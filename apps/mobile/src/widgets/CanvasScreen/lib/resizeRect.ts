@@ -1,4 +1,4 @@
-import { getRectCenter, type Point, type Rect } from '@/engine/geometry';
+import { getRectCenter, uniteRects, type Point, type Rect, type Size } from '@/engine/geometry';
 
 export type ResizeMode = 'proportional' | 'width';
 export type ResizeRule = { resizeMode: ResizeMode; minWidth: number };
@@ -26,6 +26,12 @@ export function resizeRect(rect: Rect, direction: Point, offset: Point, rule: Re
   const axis = { x: direction.x * rect.width, y: direction.y * rect.height };
   const factor = 1 + (offset.x * axis.x + offset.y * axis.y) / (axis.x ** 2 + axis.y ** 2);
   return scaleRect(rect, factor, direction, rule);
+}
+
+/** Enlarges `rect` about its center until it is at least `minSize`. */
+export function growRect(rect: Rect, minSize: Size): Rect {
+  const center = getRectCenter(rect);
+  return uniteRects(rect, { x: center.x - minSize.width / 2, y: center.y - minSize.height / 2, ...minSize });
 }
 
 export function translateByOffset<Shape extends Point>(shape: Shape, offset: Point): Shape {

@@ -1,13 +1,14 @@
 import { useRef, type ReactElement } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
-import { getRectCenter, type Point, type Rect } from '@/engine/geometry';
+import { getRectCenter, type Point, type Rect, type Size } from '@/engine/geometry';
 import { toScreenPoint } from '@/engine/viewport';
 import { useSettledViewport } from '@/features/canvas';
-import { colors } from '@/shared/config';
+import { colors, sizes } from '@/shared/config';
 
 import {
   getHandlePoint,
+  growRect,
   resizeRect,
   scaleRect,
   translateByOffset,
@@ -30,6 +31,12 @@ const HANDLES: Record<ResizeMode, readonly { name: string; direction: Point }[]>
     { name: 'left', direction: { x: -1, y: 0 } },
     { name: 'right', direction: { x: 1, y: 0 } },
   ],
+};
+
+/** In screen points. The handles then leave a full touch target between them to drag by. */
+const MIN_OUTLINE_SIZES: Record<ResizeMode, Size> = {
+  proportional: { width: 2 * sizes.touchTarget, height: 2 * sizes.touchTarget },
+  width: { width: 2 * sizes.touchTarget, height: sizes.touchTarget },
 };
 
 type Props = ResizeRule & {
@@ -59,8 +66,10 @@ export function TransformBox({ label, rect, onChange, onChangeEnd, onPress, ...r
     .runOnJS(true)
     .onStart(() => onPress?.());
 
+  const minSize = MIN_OUTLINE_SIZES[rule.resizeMode];
+  const outline = growRect(rect, { width: minSize.width / viewport.scale, height: minSize.height / viewport.scale });
   const center = toScreenPoint(viewport, getRectCenter(rect));
-  const [width, height] = [rect.width * viewport.scale, rect.height * viewport.scale];
+  const [width, height] = [outline.width * viewport.scale, outline.height * viewport.scale];
   const changeProps = { value: rect, onChange, onChangeEnd };
   return (
     <>
@@ -84,7 +93,7 @@ export function TransformBox({ label, rect, onChange, onChangeEnd, onPress, ...r
           key={name}
           {...changeProps}
           label={`Resize ${label}, ${name}`}
-          pagePoint={getHandlePoint(rect, direction)}
+          pagePoint={getHandlePoint(outline, direction)}
           applyOffset={(startRect, offset) => resizeRect(startRect, direction, offset, rule)}
           fill="paper"
         />
