@@ -53,7 +53,9 @@ export function CanvasLayout(): ReactElement {
       <View sx={{ bg: 'background', pt: Math.max(insets.top, space.xs), ...sideInsets }}>
         {!isCollapsed && (
           <CanvasHeader>
-            {layout === 'landscape' && hasTools && <RoundsBar sx={{ flex: 2.5, px: 'sm', pb: 'xs' }} />}
+            {layout === 'landscape' && hasTools && !hasTallSheet && (
+              <RoundsBar sx={{ flex: 2.5, px: 'sm', pb: 'xs' }} />
+            )}
             {layout === 'wideTablet' && hasTools && (
               <View sx={{ flexDirection: 'row', gap: 'sm', py: 6 }}>
                 <AiButton />

@@ -15,7 +15,6 @@ export function TabletSidebar(): ReactElement {
   const { session, editor } = useCanvasScreen();
   return (
     <SidePanel width={WIDTH}>
-      {' '}
       <DrawModeOnly sx={{ flex: 1, gap: 'sm' }}>
         <RoundsSidebar />
         <View sx={{ px: 'lg' }}>
