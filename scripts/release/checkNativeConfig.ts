@@ -40,6 +40,8 @@ function checkAndroidProject(mainDirectory: string): void {
     .map(element => /android:name="([^"]+)"/.exec(element)?.[1]);
   assert.deepEqual(permissions?.sort(), EXPECTED_ANDROID_PERMISSIONS);
 
+  assert.match(manifest, /android:supportsRtl="false"/);
+  assert.match(manifest, /android:allowBackup="true"/);
   assert.match(manifest, /android:dataExtractionRules="@xml\/data_extraction_rules"/);
   assert(existsSync(path.join(mainDirectory, 'res/xml/data_extraction_rules.xml')), 'the backup rules are missing');
 }

@@ -55,6 +55,7 @@ function createExpoConfig(appDirectory) {
         { image: `${assetsDirectory}/splash-icon.png`, imageWidth: 192, backgroundColor: BACKGROUND_COLOR },
       ],
       `${appDirectory}/config/withAndroidBackupRules`,
+      `${appDirectory}/config/withLeftToRightLayout`,
     ],
   };
 }
