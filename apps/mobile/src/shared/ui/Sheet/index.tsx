@@ -6,7 +6,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { View } from 'dripsy';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Dimensions, Keyboard, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -111,6 +111,8 @@ function MountedSheet({
     >
       <BottomSheet
         ref={sheetRef}
+        // The library computes the keyboard's height from the screen height that it read on mount.
+        key={Dimensions.get('screen').height}
         // The library's default merges the whole sheet into one screen reader element.
         accessible={false}
         accessibilityRole={null}

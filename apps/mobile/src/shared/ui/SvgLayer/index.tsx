@@ -16,7 +16,12 @@ export function SvgLayer({ placeholderStyle, children }: Props): ReactElement {
 
   return (
     <View aria-hidden onLayout={handleLayout} style={[styles.layer, size === null && placeholderStyle]}>
-      {size && <Svg {...size}>{children(size)}</Svg>}
+      {/* The native `Svg` truncates a numeric size, which would cut the edge of a view of fractional size. */}
+      {size && (
+        <Svg width="100%" height="100%">
+          {children(size)}
+        </Svg>
+      )}
     </View>
   );
 }
