@@ -6,6 +6,7 @@ use reqwest::multipart::{Form, Part};
 use reqwest::redirect::Policy;
 use reqwest::{Body, Client, RequestBuilder};
 use serde_json::{Map, Value};
+use tokio::sync::Semaphore;
 use tokio::time::{Instant, sleep};
 
 use super::config::ImageModelConfig;
@@ -16,6 +17,8 @@ use crate::imaging::{Size, TempFile};
 
 /// Fits an incompressible 2048x2048 RGBA PNG in base64.
 const MAX_REPLY_BYTES: u64 = 24 * 1024 * 1024;
+/// A reply takes up to 1 MB of buffers while it is read. The others wait in their sockets.
+const MAX_CONCURRENT_DOWNLOADS: usize = 32;
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
 /// One delay per retry, used when the reply names none.
 const RETRY_DELAYS: [Duration; 2] = [Duration::from_millis(250), Duration::from_millis(500)];
@@ -23,6 +26,7 @@ const RETRY_DELAYS: [Duration; 2] = [Duration::from_millis(250), Duration::from_
 pub struct ImagesClient {
     http: Client,
     config: ImageModelConfig,
+    download_permits: Semaphore,
 }
 
 impl ImagesClient {
@@ -34,7 +38,11 @@ impl ImagesClient {
             // A handshake is negligible beside a model call, and an idle connection can be closed as it is reused.
             .pool_max_idle_per_host(0)
             .build()?;
-        Ok(Self { http, config })
+        Ok(Self {
+            http,
+            config,
+            download_permits: Semaphore::new(MAX_CONCURRENT_DOWNLOADS),
+        })
     }
 
     /// Requests one image and returns the body of the successful reply.
@@ -43,6 +51,7 @@ impl ImagesClient {
         loop {
             let response = self.build_request(job)?.send().await?;
             if response.status().is_success() {
+                let _permit = self.download_permits.acquire().await;
                 return Ok(TempFile::from_stream(response.bytes_stream(), MAX_REPLY_BYTES).await?);
             }
             let (error, retry_after) = match read_rejection(response).await {

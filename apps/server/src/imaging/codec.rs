@@ -29,13 +29,17 @@ pub fn flatten_image(image: DynamicImage) -> RgbImage {
     if !image.has_alpha() {
         return image.into_rgb8();
     }
-    let mut flattened = RgbImage::new(image.width(), image.height());
-    for (target, source) in flattened.pixels_mut().zip(image.into_rgba8().pixels()) {
-        let [red, green, blue, alpha] = source.0;
-        target.0 = match alpha {
+    let (width, height) = (image.width(), image.height());
+    // Compacting in place avoids a second page-sized allocation.
+    let mut levels = image.into_rgba8().into_raw();
+    let pixel_count = levels.len() / 4;
+    for index in 0..pixel_count {
+        let [red, green, blue, alpha] = levels.as_chunks().0[index];
+        levels.as_chunks_mut().0[index] = match alpha {
             u8::MAX => [red, green, blue],
             _ => [red, green, blue].map(|level| 255 - (u16::from(255 - level) * u16::from(alpha) / 255) as u8),
         };
     }
-    flattened
+    levels.truncate(3 * pixel_count);
+    RgbImage::from_raw(width, height, levels).expect("levels holds 3 bytes per pixel")
 }

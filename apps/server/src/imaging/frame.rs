@@ -1,7 +1,9 @@
 use std::io;
 
-use fast_image_resize::{IntoImageView, IntoImageViewMut, ResizeOptions, Resizer};
-use image::{GenericImage, ImageBuffer, Pixel, RgbImage};
+use fast_image_resize::images::{TypedImage, TypedImageRef};
+use fast_image_resize::pixels::{U8, U8x3};
+use fast_image_resize::{PixelTrait, ResizeOptions, Resizer};
+use image::{GenericImage, ImageBuffer, Luma, Pixel, Rgb, RgbImage};
 
 use super::geometry::Size;
 
@@ -64,18 +66,15 @@ impl Frame {
     }
 
     /// Converts an image of `picture_size` to `model_size`.
-    pub fn pad_image<P>(&self, picture: ImageBuffer<P, Vec<u8>>, padding: P) -> io::Result<ImageBuffer<P, Vec<u8>>>
-    where
-        P: Pixel<Subpixel = u8>,
-        ImageBuffer<P, Vec<u8>>: IntoImageView + IntoImageViewMut,
-    {
+    pub fn pad_image<P: ResizablePixel>(
+        &self,
+        picture: ImageBuffer<P, Vec<u8>>,
+        padding: P,
+    ) -> io::Result<ImageBuffer<P, Vec<u8>>> {
         if self.is_identity() {
             return Ok(picture);
         }
-        let mut content = ImageBuffer::<P, _>::new(self.content_size.width, self.content_size.height);
-        Resizer::new()
-            .resize(&picture, &mut content, None)
-            .map_err(io::Error::other)?;
+        let content = resize_image(&picture, self.content_size, &ResizeOptions::new())?;
         let mut padded = ImageBuffer::from_pixel(self.model_size.width, self.model_size.height, padding);
         padded.copy_from(&content, 0, 0).map_err(io::Error::other)?;
         Ok(padded)
@@ -89,12 +88,36 @@ impl Frame {
         let crop_width = f64::from(result.width() * self.content_size.width) / f64::from(self.model_size.width);
         let crop_height = f64::from(result.height() * self.content_size.height) / f64::from(self.model_size.height);
         let options = ResizeOptions::new().crop(0.0, 0.0, crop_width, crop_height);
-        let mut picture = RgbImage::new(self.picture_size.width, self.picture_size.height);
-        Resizer::new()
-            .resize(&result, &mut picture, &options)
-            .map_err(io::Error::other)?;
-        Ok(picture)
+        resize_image(&result, self.picture_size, &options)
     }
+}
+
+/// Names the resizer's type for a pixel. Its untyped API compiles code for every format, which slows the build.
+pub trait ResizablePixel: Pixel<Subpixel = u8> {
+    type ResizerPixel: PixelTrait;
+}
+
+impl ResizablePixel for Luma<u8> {
+    type ResizerPixel = U8;
+}
+
+impl ResizablePixel for Rgb<u8> {
+    type ResizerPixel = U8x3;
+}
+
+fn resize_image<P: ResizablePixel>(
+    image: &ImageBuffer<P, Vec<u8>>,
+    size: Size,
+    options: &ResizeOptions,
+) -> io::Result<ImageBuffer<P, Vec<u8>>> {
+    let mut resized = ImageBuffer::<P, _>::new(size.width, size.height);
+    let source = TypedImageRef::<P::ResizerPixel>::from_buffer(image.width(), image.height(), image.as_raw())
+        .map_err(io::Error::other)?;
+    let mut target = TypedImage::from_buffer(size.width, size.height, &mut resized).map_err(io::Error::other)?;
+    Resizer::new()
+        .resize_typed(&source, &mut target, options)
+        .map_err(io::Error::other)?;
+    Ok(resized)
 }
 
 fn pad_to_aspect_ratio(Size { width, height }: Size) -> Size {

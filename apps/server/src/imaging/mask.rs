@@ -8,6 +8,7 @@ use super::temp_file::TempFile;
 
 /// Levels from here up mean "edit".
 const EDIT_THRESHOLD: u8 = 128;
+const OPAQUE_BLACK: u32 = u32::from_ne_bytes([0, 0, 0, 255]);
 
 /// How the model expects the editable area to be marked.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, clap::ValueEnum)]
@@ -25,8 +26,8 @@ impl MaskFormat {
             Self::White => encode_png(levels),
             Self::Alpha => {
                 let mut mask = RgbaImage::new(levels.width(), levels.height());
-                for (pixel, &level) in mask.pixels_mut().zip(levels.as_raw()) {
-                    pixel.0 = [0, 0, 0, if level < EDIT_THRESHOLD { u8::MAX } else { 0 }];
+                for (pixel, &level) in mask.as_chunks_mut().0.iter_mut().zip(levels.as_raw()) {
+                    *pixel = if level < EDIT_THRESHOLD { OPAQUE_BLACK } else { 0 }.to_ne_bytes();
                 }
                 encode_png(&mask)
             }
@@ -40,8 +41,7 @@ pub fn extract_mask_levels(mask: DynamicImage) -> GrayImage {
         return levels;
     }
     let mut levels = GrayImage::new(mask.width(), mask.height());
-    for (level, pixel) in levels.iter_mut().zip(mask.into_rgba8().pixels()) {
-        let [_, green, _, alpha] = pixel.0;
+    for (level, &[_, green, _, alpha]) in levels.iter_mut().zip(mask.into_rgba8().as_chunks().0) {
         *level = green.min(alpha);
     }
     levels

@@ -59,14 +59,17 @@ pub fn finish_picture(encoded_result: &[u8], frame: &Frame) -> Result<ResultImag
 
 /// Validates an edited picture and makes it line up with the upload in position and color.
 pub fn finish_edit(encoded_result: &[u8], source: &EditSource) -> Result<ResultImage, ResultError> {
-    let result = decode_result(encoded_result, &source.frame)?;
-    let original = flatten_image(decode_image(
-        &source.original_png.read_all()?,
-        ImageFormat::Png,
-        MAX_IMAGE_EDGE,
-    )?);
-    let aligned = align_result(&original, &result, &source.mask.load()?).ok_or(ResultError::Unchanged)?;
+    let (result, original) = rayon::join(
+        || decode_result(encoded_result, &source.frame),
+        || decode_original(source),
+    );
+    let aligned = align_result(&original?, &result?, &source.mask.load()?).ok_or(ResultError::Unchanged)?;
     Ok(ResultImage::from_png(&encode_png(&aligned)?)?)
+}
+
+fn decode_original(source: &EditSource) -> Result<RgbImage, ResultError> {
+    let png = source.original_png.read_all()?;
+    Ok(flatten_image(decode_image(&png, ImageFormat::Png, MAX_IMAGE_EDGE)?))
 }
 
 fn decode_result(encoded_result: &[u8], frame: &Frame) -> Result<RgbImage, ResultError> {

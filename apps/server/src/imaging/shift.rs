@@ -33,6 +33,7 @@ pub struct Shift {
 
 impl Shift {
     /// Returns the result pixel that belongs at `(x, y)`. The border repeats where the shift leaves a gap.
+    #[inline]
     pub fn get_aligned_pixel(self, result: &RgbImage, x: u32, y: u32) -> Rgb<u8> {
         *result.get_pixel(
             x.saturating_add_signed(self.x).min(result.width() - 1),

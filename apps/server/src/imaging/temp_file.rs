@@ -71,15 +71,12 @@ impl TempFile {
         self.read_range(0, self.byte_count)
     }
 
+    /// Reads on the polling thread. The file was just written, and copying a chunk from the page cache takes less
+    /// time than handing it to another thread.
     pub(crate) fn into_stream(self) -> impl Stream<Item = io::Result<Bytes>> + Send + 'static {
-        stream::iter((0..self.byte_count).step_by(CHUNK_BYTES)).then(move |start| {
-            let file = self.clone();
-            let end = file.byte_count.min(start + CHUNK_BYTES as u64);
-            async move {
-                spawn_blocking(move || file.read_range(start, end))
-                    .await?
-                    .map(Bytes::from)
-            }
+        stream::iter((0..self.byte_count).step_by(CHUNK_BYTES)).map(move |start| {
+            let end = self.byte_count.min(start + CHUNK_BYTES as u64);
+            self.read_range(start, end).map(Bytes::from)
         })
     }
 

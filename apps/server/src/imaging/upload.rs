@@ -37,11 +37,13 @@ pub fn prepare_upload(
     mask_png: &TempFile,
     mask_format: MaskFormat,
 ) -> Result<EditSource, InputError> {
-    let image = decode_upload("image", &image_png)?;
-    let frame = Frame::new(image.dimensions().into());
-    let model_image_png = prepare_model_image(image, &image_png, &frame)?;
+    let (model_image, mask_levels) = rayon::join(
+        || prepare_model_image(&image_png),
+        || decode_upload("mask", mask_png).map(extract_mask_levels),
+    );
+    let (frame, model_image_png) = model_image?;
+    let mask_levels = mask_levels?;
 
-    let mask_levels = extract_mask_levels(decode_upload("mask", mask_png)?);
     let mask_size = Size::from(mask_levels.dimensions());
     if mask_size != frame.picture_size {
         return Err(InputError::Invalid(format!(
@@ -71,12 +73,15 @@ fn decode_upload(field_name: &str, png: &TempFile) -> Result<DynamicImage, Input
     })
 }
 
-fn prepare_model_image(image: DynamicImage, image_png: &TempFile, frame: &Frame) -> io::Result<TempFile> {
+fn prepare_model_image(image_png: &TempFile) -> Result<(Frame, TempFile), InputError> {
+    let image = decode_upload("image", image_png)?;
+    let frame = Frame::new(image.dimensions().into());
     if frame.is_identity() && is_opaque_rgb(&image) {
-        return Ok(image_png.clone());
+        return Ok((frame, image_png.clone()));
     }
     // Models read transparency as black or as a second mask.
-    TempFile::from_bytes(&encode_png(&frame.pad_image(flatten_image(image), PAPER)?)?)
+    let model_image = frame.pad_image(flatten_image(image), PAPER)?;
+    Ok((frame, TempFile::from_bytes(&encode_png(&model_image)?)?))
 }
 
 fn is_opaque_rgb(image: &DynamicImage) -> bool {
