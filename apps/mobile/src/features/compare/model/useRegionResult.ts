@@ -12,6 +12,8 @@ import { renderThumbnail } from '../lib/renderThumbnail';
 type RegionResult = {
   /** What Compare shows inside the lasso. Only the selected result is in memory. */
   composite: ImagePatch | null;
+  /** While it is true, `composite` is still null or that of the previous selection. */
+  isLoading: boolean;
   isUnreadable: boolean;
   createChanges(): Promise<LayerChanges>;
   loadThumbnailUri(path: string): Promise<string>;
@@ -45,5 +47,11 @@ export function useRegionResult(layers: Layers, { request, path }: AiResult<Regi
   );
   const { value, status } = useAsyncResource(loadComposite, disposeComposite);
 
-  return { composite: value, isUnreadable: status === 'failed', createChanges, loadThumbnailUri };
+  return {
+    composite: value,
+    isLoading: status === 'loading',
+    isUnreadable: status === 'failed',
+    createChanges,
+    loadThumbnailUri,
+  };
 }

@@ -224,6 +224,16 @@ describe('Compare', () => {
     expect(readPageColor(LASSO_CENTER)).toBe(VERSION_COLORS[1]);
   });
 
+  it('shows progress while a version loads', async () => {
+    await openCompare();
+    await press(/^Try again/);
+    jest.spyOn(device.services.backgroundWork, 'renderPicture').mockReturnValue(new Promise(() => {}));
+
+    await press('Version 1', 'radio');
+
+    expect(screen.getByRole('progressbar', { name: 'Loading the result' })).toBeOnTheScreen();
+  });
+
   it('stays open when Keep cannot write', async () => {
     await openCompare();
     jest.spyOn(device.services.fileStore, 'writeFile').mockImplementation(() => {

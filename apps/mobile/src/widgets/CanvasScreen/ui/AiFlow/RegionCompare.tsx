@@ -9,6 +9,7 @@ import {
   CompareHeader,
   ComparePanel,
   HoldHint,
+  ResultSpinner,
   useKeepResult,
   useRegionResult,
   useSelectedResult,
@@ -31,7 +32,7 @@ export function RegionCompare({ job, onDiscard, onTryAgain, onKept }: Props): Re
   const layers = useStore(session.store, state => state.layers);
   const [isOriginalShown, setIsOriginalShown] = useState(false);
   const [result, selectResult] = useSelectedResult(job.results);
-  const { composite, isUnreadable, createChanges, loadThumbnailUri } = useRegionResult(layers, result);
+  const { composite, isLoading, isUnreadable, createChanges, loadThumbnailUri } = useRegionResult(layers, result);
   const keepResult = useKeepResult(createChanges);
 
   const drawPreview = useCallback(
@@ -56,6 +57,7 @@ export function RegionCompare({ job, onDiscard, onTryAgain, onKept }: Props): Re
         <CompareHeader request={result.request} resultCount={job.results.length} onDiscard={onDiscard} />
       </Slot>
       <Slot name="stage">
+        {isLoading && <ResultSpinner />}
         <HoldHint isOriginalShown={isOriginalShown} onChange={setIsOriginalShown} />
       </Slot>
       <Slot name="tray">
