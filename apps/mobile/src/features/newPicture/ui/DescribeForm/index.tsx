@@ -1,6 +1,6 @@
 import { View } from 'dripsy';
 import { type ReactElement, useRef, useState } from 'react';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 
 import { SendButton } from '@/entities/aiRequest';
 import { triggerHaptic, useLayoutClass } from '@/shared/lib';
@@ -11,12 +11,13 @@ import { type NewPictureOptions, updateDraft, useDraftStore } from '../../model/
 import { StylePicker } from '../StylePicker';
 import { ButtonArea } from './ButtonArea';
 
-const MAX_WIDTH = 820;
+const WIDE_WINDOW_MAX_WIDTH = 820;
 
 type Props = { errorMessage: string | null; onGenerate(options: NewPictureOptions): void };
 
 export function DescribeForm({ errorMessage, onGenerate }: Props): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
+  const window = useWindowDimensions();
   const layoutClass = useLayoutClass();
   const sentence = useDraftStore(draft => draft.sentence);
   const style = useDraftStore(draft => draft.style);
@@ -40,7 +41,7 @@ export function DescribeForm({ errorMessage, onGenerate }: Props): ReactElement 
         flexDirection: isLandscape ? 'row' : 'column',
         alignSelf: 'center',
         width: '100%',
-        maxWidth: MAX_WIDTH,
+        maxWidth: window.width > window.height ? WIDE_WINDOW_MAX_WIDTH : 'column',
       }}
     >
       <ScrollView

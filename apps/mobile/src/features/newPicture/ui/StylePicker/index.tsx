@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { space } from '@/shared/config';
-import { useLayoutClass } from '@/shared/lib';
 import { PictureFrame, Pressable, Text } from '@/shared/ui';
 
 import { PICTURE_STYLE_OPTIONS } from '../../config/pictureStyles';
@@ -21,9 +20,9 @@ type Props = { value: PictureStyle; onChange(style: PictureStyle): void };
 
 export function StylePicker({ value, onChange }: Props): ReactElement {
   const window = useWindowDimensions();
-  const isPhone = useLayoutClass() === 'phone';
-  const isScrolling = isPhone && window.height < TWO_ROWS_MIN_WINDOW_HEIGHT;
-  const gridTileWidth = isPhone ? '33.3%' : '19.99%';
+  const isPortrait = window.height >= window.width;
+  const isScrolling = isPortrait && window.height < TWO_ROWS_MIN_WINDOW_HEIGHT;
+  const gridTileWidth = isPortrait ? '33.3%' : '19.99%';
   const tileWidth = isScrolling ? Math.round(window.width / SCROLLING_COLUMN_COUNT) : gridTileWidth;
 
   const tiles = (

@@ -1,11 +1,12 @@
 import type { EditMode } from '@scribloop/api';
+import { View } from 'dripsy';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SendButton } from '@/entities/aiRequest';
 import { BalanceChip } from '@/entities/credits';
-import { triggerHaptic } from '@/shared/lib';
+import { triggerHaptic, useLayoutClass } from '@/shared/lib';
 import { SegmentedControl, Sheet, Switch, Text, TextField } from '@/shared/ui';
 
 import { EDIT_MODE_OPTIONS, MAX_PROMPT_LENGTH, PROMPT_TEXTS } from '../../config/editModes';
@@ -27,6 +28,7 @@ type Props = {
 /** Keeps its values while it is closed, so they survive a failed request and a visit to Credits. */
 export function RegionEditSheet({ initialOptions, errorMessage, onSend, ...sheetProps }: Props): ReactElement {
   const window = useWindowDimensions();
+  const isLandscape = useLayoutClass() === 'landscape';
   const keyboardHeight = useKeyboardState(({ height }) => height);
   const [mode, setMode] = useState(initialOptions?.mode ?? 'fix');
   const [promptText, setPromptText] = useState(initialOptions?.prompt ?? '');
@@ -54,25 +56,29 @@ export function RegionEditSheet({ initialOptions, errorMessage, onSend, ...sheet
       {areOptionsShown && (
         <SegmentedControl label="Kind of change" options={EDIT_MODE_OPTIONS} value={mode} onChange={changeMode} />
       )}
-      <TextField
-        label="Describe the change"
-        value={promptText}
-        placeholder={`e.g. ${placeholder}`}
-        hint={hint}
-        error={isValidated ? promptError : null}
-        maxLength={MAX_PROMPT_LENGTH}
-        autoCapitalize="none"
-        returnKeyType="done"
-        onChangeText={setPromptText}
-      />
-      {areOptionsShown && (
-        <Switch
-          label="3 versions"
-          description="Pick the one you like best"
-          value={versions === 3}
-          onChange={isOn => setVersions(isOn ? 3 : 1)}
+      <View sx={{ flexDirection: isLandscape ? 'row' : 'column', gap: 'md' }}>
+        <TextField
+          label="Describe the change"
+          value={promptText}
+          placeholder={`e.g. ${placeholder}`}
+          hint={hint}
+          error={isValidated ? promptError : null}
+          maxLength={MAX_PROMPT_LENGTH}
+          autoCapitalize="none"
+          returnKeyType="done"
+          onChangeText={setPromptText}
+          sx={isLandscape ? { flex: 1 } : undefined}
         />
-      )}
+        {areOptionsShown && (
+          <Switch
+            label="3 versions"
+            description={isLandscape ? undefined : 'Pick the one you like best'}
+            value={versions === 3}
+            onChange={isOn => setVersions(isOn ? 3 : 1)}
+            sx={isLandscape ? { flexDirection: 'column-reverse', alignSelf: 'flex-start', gap: 15, pt: 9 } : undefined}
+          />
+        )}
+      </View>
       <SendButton
         label="Send"
         cost={versions}
