@@ -10,8 +10,6 @@ type CreditState = {
 };
 
 type CreditStore = CreditState & {
-  /** True while a refund may be outstanding. */
-  isBalanceUpdating: boolean;
   /** Counts `setBalance` calls, so that a slow reply can tell that a newer balance has arrived. */
   balanceRevision: number;
 };
@@ -22,7 +20,6 @@ export const useCreditStore = create<CreditStore>()(
       balance: null,
       updatedAt: null,
       modelProviderName: null,
-      isBalanceUpdating: false,
       balanceRevision: 0,
     }),
     {
@@ -38,6 +35,12 @@ export const useCreditStore = create<CreditStore>()(
   ),
 );
 
+/**
+ * True while a refund may be outstanding. It is set at launch, when a write to `useCreditStore` would replace the
+ * stored balance before it has been read.
+ */
+export const useIsBalanceUpdating = create<boolean>(() => false);
+
 export function setBalance(balance: number): void {
   useCreditStore.setState(({ balanceRevision }) => ({
     balance,
@@ -47,7 +50,7 @@ export function setBalance(balance: number): void {
 }
 
 export function setBalanceUpdating(isBalanceUpdating: boolean): void {
-  useCreditStore.setState({ isBalanceUpdating });
+  useIsBalanceUpdating.setState(isBalanceUpdating);
 }
 
 export function useBalance(): number | null {

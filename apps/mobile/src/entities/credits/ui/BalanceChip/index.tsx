@@ -4,13 +4,13 @@ import { useAppRouter } from '@/shared/lib';
 import { Frame, Icon, Pressable, Sprite, Text } from '@/shared/ui';
 
 import { describeBalance, formatBalance } from '../../lib/formatBalance';
-import { useBalance, useCreditStore } from '../../model/creditStore';
+import { useBalance, useIsBalanceUpdating } from '../../model/creditStore';
 
 /** Shows the balance and opens the Credits screen. */
 export function BalanceChip(): ReactElement {
   const router = useAppRouter();
   const balance = useBalance();
-  const isUpdating = useCreditStore(state => state.isBalanceUpdating);
+  const isUpdating = useIsBalanceUpdating();
 
   return (
     <Pressable
