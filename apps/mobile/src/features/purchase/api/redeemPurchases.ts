@@ -5,13 +5,13 @@ import type { Billing, StorePurchase } from '@/shared/services';
 import { deleteReceipt, listReceipts, saveReceipt } from '../lib/receiptStorage';
 import { clearRedeemFailure, setRedeemFailure } from '../model/redeemStore';
 
+const runningRedeemsByOrderId = new Map<string, Promise<boolean>>();
+
 /**
- * Has the server credit a paid order, then finishes it with the store. Returns whether it was credited.
- *
- * The device and the store each hold the order until then, and the server credits an order once. So a failed save,
+ * The device and the store each hold the order until it is credited, and the server credits it once. So a failed save,
  * finish or delete is ignored: it costs at most one repeated request.
  */
-export async function redeemPurchase(api: ApiClient, billing: Billing, purchase: StorePurchase): Promise<boolean> {
+async function creditAndFinishPurchase(api: ApiClient, billing: Billing, purchase: StorePurchase): Promise<boolean> {
   await Promise.allSettled([saveReceipt(purchase)]);
   try {
     const { balance } = await api.redeemPurchase(purchase);
@@ -28,6 +28,19 @@ export async function redeemPurchase(api: ApiClient, billing: Billing, purchase:
   clearRedeemFailure(purchase.orderId);
   await Promise.allSettled([billing.finishPurchase(purchase), deleteReceipt(purchase.orderId)]);
   return true;
+}
+
+/**
+ * Has the server credit a paid order, then finishes it with the store. Resolves to whether it was credited. The
+ * checkout, the store's listener and the return to the foreground all report the same order, and share one attempt.
+ */
+export function redeemPurchase(api: ApiClient, billing: Billing, purchase: StorePurchase): Promise<boolean> {
+  const { orderId } = purchase;
+  const redeem =
+    runningRedeemsByOrderId.get(orderId) ??
+    creditAndFinishPurchase(api, billing, purchase).finally(() => runningRedeemsByOrderId.delete(orderId));
+  runningRedeemsByOrderId.set(orderId, redeem);
+  return redeem;
 }
 
 /** Redeems every paid order that the device or the store still holds. */
