@@ -32,6 +32,8 @@ export class DrawingCatalog {
   private readonly summariesById = new Map<string, DrawingSummary>();
   /** Directories that are being created or deleted. They are not drawings, and a restart deletes them. */
   private readonly incompleteMarkers: MarkerFiles;
+  /** A second writer in one of these directories would delete the files of the first. */
+  private readonly idsBeingAdded = new Set<string>();
 
   constructor(private readonly services: StorageServices) {
     this.incompleteMarkers = new MarkerFiles(services.fileStore, INCOMPLETE_MARKERS_DIRECTORY);
@@ -61,9 +63,10 @@ export class DrawingCatalog {
 
   /** The drawing exists once `writeFiles` has succeeded, and not at all after a failure or a crash. */
   async addDrawing(id: string, writeFiles: () => Drawing | Promise<Drawing>): Promise<Drawing> {
-    if (!isValidDrawingId(id) || this.hasDrawing(id)) {
+    if (!isValidDrawingId(id) || this.hasDrawing(id) || this.idsBeingAdded.has(id)) {
       throw new Error(`id must be a valid and unused drawing id, got ${id}`);
     }
+    this.idsBeingAdded.add(id);
     try {
       this.incompleteMarkers.add(id);
       const drawing = await writeFiles();
@@ -73,6 +76,8 @@ export class DrawingCatalog {
     } catch (error) {
       attemptOperation(() => this.deleteDrawing(id));
       throw error;
+    } finally {
+      this.idsBeingAdded.delete(id);
     }
   }
 

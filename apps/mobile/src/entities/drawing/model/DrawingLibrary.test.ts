@@ -3,6 +3,7 @@ import { decodeImage, getImageSize } from '@/engine/raster';
 import { findChangedPixels, getPixel } from '@/engine/raster/testing';
 
 import {
+  createSolidImage,
   createStrokeEdit,
   hashPage,
   hashReopenedPage,
@@ -218,4 +219,19 @@ it('keeps the session of a drawing that is reopened while it closes', async () =
 
   expect(reopened).toBe(session);
   expect(await hashReopenedPage(app, id)).toEqual(hashPage(reopened));
+});
+
+it('creates one intact drawing when two calls with its id overlap', async () => {
+  const app = launchLibrary();
+  const createDrawing = () =>
+    app.library.createDrawing({
+      id: 'a',
+      size: TEST_PAGE_SIZE,
+      changes: { images: { fill: createSolidImage('teal') } },
+    });
+
+  const outcomes = await Promise.allSettled([createDrawing(), createDrawing()]);
+
+  expect((await app.relaunch().library.openDrawing('a')).status).toBe('ready');
+  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);
 });
