@@ -113,14 +113,14 @@ function clearBackground(layers: Layers): EditResult {
 
 function pasteImages(layers: Layers, edit: EditOfType<'paste'>, readImageFile: ImageFileReader): EditResult {
   const { bounds, imagePaths } = edit;
-  return withDisposables(track => {
-    let result = layers;
-    for (const kind of RASTER_LAYER_KINDS) {
-      const imagePath = imagePaths[kind];
-      if (imagePath === undefined) continue;
+  let result = layers;
+  for (const kind of RASTER_LAYER_KINDS) {
+    const imagePath = imagePaths[kind];
+    if (imagePath === undefined) continue;
+    result = withDisposables(track => {
       const image = track(openEncodedImage(readImageFile(imagePath)));
-      result = applyPatch(showLayer(result, kind), { bounds, images: { [kind]: image } });
-    }
-    return { layers: result, changedBounds: bounds };
-  });
+      return applyPatch(showLayer(result, kind), { bounds, images: { [kind]: image } });
+    });
+  }
+  return { layers: result, changedBounds: bounds };
 }

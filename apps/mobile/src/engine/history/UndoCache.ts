@@ -5,21 +5,22 @@ import {
   changeLayers,
   createReversePatch,
   disposePatch,
+  RASTER_LAYER_KINDS,
   type LayerPatch,
   type Layers,
 } from '@/engine/layers';
-import { BYTES_PER_PIXEL } from '@/engine/raster';
 
 import { MIN_UNDO_DEPTH } from './EditHistory';
+import { getImageByteCount, getUndoCacheCapacity } from './memoryBudget';
 
-const MIN_CAPACITY_BYTES = 32 * 1024 * 1024;
+type UndoStep = { properties: Omit<Layers, 'size' | 'images'>; patch: LayerPatch | null; byteCount: number };
 
-type UndoStep = { properties: Omit<Layers, 'size' | 'images'>; patch: LayerPatch | null };
-
-function getByteCount({ patch }: UndoStep): number {
-  if (patch === null) return 0;
-  const imageCount = Object.values(patch.images).filter(image => image !== null).length;
-  return imageCount * patch.bounds.width * patch.bounds.height * BYTES_PER_PIXEL;
+function countReplacedBytes({ images }: Layers, { layers, changedBounds }: EditResult): number {
+  if (changedBounds === null) return 0;
+  const replacedKinds = RASTER_LAYER_KINDS.filter(
+    kind => images[kind] !== null && images[kind] !== layers.images[kind],
+  );
+  return replacedKinds.length * getImageByteCount(changedBounds);
 }
 
 /** Holds the pixels that the latest edits replaced, within a fixed amount of memory, so that undo needs no replay. */
@@ -29,20 +30,24 @@ export class UndoCache {
   private byteCount = 0;
 
   constructor(pageSize: Size) {
-    this.capacityBytes = Math.max(MIN_CAPACITY_BYTES, pageSize.width * pageSize.height * BYTES_PER_PIXEL);
+    this.capacityBytes = getUndoCacheCapacity(pageSize);
   }
 
-  recordEdit(previous: Layers, { layers, changedBounds }: EditResult): void {
+  recordEdit(previous: Layers, result: EditResult): void {
+    // Eviction comes before the copy, so that the cache never exceeds its capacity.
+    const byteCount = countReplacedBytes(previous, result);
+    const isFull = (): boolean =>
+      this.byteCount + byteCount > this.capacityBytes || this.steps.length >= MIN_UNDO_DEPTH;
+    while (isFull() && this.steps.length > 0) this.disposeSteps(this.steps.splice(0, 1));
+    if (isFull()) return;
+
     const { textItems, visibility, backgroundOpacity, backgroundKind } = previous;
-    const step = {
+    this.steps.push({
       properties: { textItems, visibility, backgroundOpacity, backgroundKind },
-      patch: changedBounds && createReversePatch(previous, layers, changedBounds),
-    };
-    this.steps.push(step);
-    this.byteCount += getByteCount(step);
-    while (this.byteCount > this.capacityBytes || this.steps.length > MIN_UNDO_DEPTH) {
-      this.disposeSteps(this.steps.splice(0, 1));
-    }
+      patch: result.changedBounds && createReversePatch(previous, result.layers, result.changedBounds),
+      byteCount,
+    });
+    this.byteCount += byteCount;
   }
 
   /** Returns `layers` as they were before the last recorded edit, or null when that edit is no longer cached. */
@@ -60,7 +65,7 @@ export class UndoCache {
 
   private disposeSteps(steps: UndoStep[]): void {
     for (const step of steps) {
-      this.byteCount -= getByteCount(step);
+      this.byteCount -= step.byteCount;
       if (step.patch !== null) disposePatch(step.patch);
     }
   }

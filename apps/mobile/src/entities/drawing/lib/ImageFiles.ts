@@ -52,6 +52,11 @@ export class ImageFiles {
     };
   }
 
+  /** Whether `checkpoint` refers to the file that holds `image`. */
+  isImageInCheckpoint(image: SkImage, checkpoint: Checkpoint): boolean {
+    return checkpoint.layers.some(({ imagePath }) => imagePath === this.pathsByImage.get(image));
+  }
+
   /** Returns layers that the caller retains. They share each image of `loadedLayers` that came from the same file. */
   async readCheckpoint(checkpoint: Checkpoint, loadedLayers?: Layers): Promise<Layers> {
     const sharedImages: Partial<LayerImages> = {};

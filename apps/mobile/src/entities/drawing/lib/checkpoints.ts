@@ -11,11 +11,15 @@ function listReachableCheckpoints(checkpoints: Checkpoint[], history: EditHistor
     .sort((first, second) => first.position - second.position);
 }
 
-/** Returns the checkpoint from which the fewest edits lead to the page at `position`. */
+/** Returns the checkpoints from which edits lead to the page at `position`, the one with the fewest edits first. */
+export function listEarlierCheckpoints(round: Round, history: EditHistory, position = history.position): Checkpoint[] {
+  return listReachableCheckpoints(round.checkpoints, history)
+    .filter(checkpoint => checkpoint.position <= position)
+    .reverse();
+}
+
 export function findNearestCheckpoint(round: Round, history: EditHistory, position = history.position): Checkpoint {
-  const nearest = listReachableCheckpoints(round.checkpoints, history).findLast(
-    checkpoint => checkpoint.position <= position,
-  );
+  const [nearest] = listEarlierCheckpoints(round, history, position);
   if (nearest === undefined) {
     throw new Error(`Round ${round.id} has no checkpoint at or before position ${position}`);
   }

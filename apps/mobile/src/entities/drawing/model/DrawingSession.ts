@@ -91,7 +91,7 @@ export class DrawingSession {
       if (!editor.canUndo) return;
       if (editor.undoFromCache()) return this.saveChange();
       void this.taskQueue.enqueueBlocking(async () => {
-        await editor.undoFromCheckpoint(this.drawing.round);
+        await editor.undoFromCheckpoint(this.drawing.round, () => this.publishState());
         this.saveChange();
       });
     });
@@ -125,7 +125,7 @@ export class DrawingSession {
 
   /** Rejects, and stays on the current round, when that cannot be saved or the other cannot be read. */
   selectRound(roundId: string): Promise<void> {
-    return this.taskQueue.enqueueBlocking(() => this.drawing.selectRound(roundId));
+    return this.taskQueue.enqueueBlocking(() => this.drawing.selectRound(roundId, () => this.publishState()));
   }
 
   /** Returns the page of another round, which the caller passes to `releaseLayers`. */

@@ -6,7 +6,7 @@ import { ManifestFile } from '../lib/ManifestFile';
 import type { DrawingDirectory } from '../lib/paths';
 import { getCurrentRound, getRound, moveEditsToChildRound, setCurrentRound, writeRound } from '../lib/rounds';
 import type { Manifest, Round, RoundSource } from './records';
-import { RoundEditor, type RoundFiles } from './RoundEditor';
+import { RoundEditor, type LoadedLayersGetter, type RoundFiles } from './RoundEditor';
 
 export type NewRound = { source: RoundSource; prompt?: string | null; changes: LayerChanges };
 
@@ -61,6 +61,7 @@ export class OpenDrawing {
    */
   async saveRound(checkpointEditCount = 1): Promise<void> {
     this.editor.journal.flush();
+    if (this.editor.isUnloaded) return;
     if (!this.isThumbnailCurrent) await this.saveThumbnail();
     if (this.countEditsAfterCheckpoint() >= checkpointEditCount) await this.saveCheckpoint();
   }
@@ -77,11 +78,21 @@ export class OpenDrawing {
     this.replaceEditor(RoundEditor.create(this.files, child, layers));
   }
 
-  async selectRound(roundId: string): Promise<void> {
+  /** Calls `onUnload` when it releases images of the current page early. */
+  async selectRound(roundId: string, onUnload: () => void): Promise<void> {
     if (roundId === this.round.id) return;
     await this.saveRound();
     const manifest = setCurrentRound(this.manifest, getRound(this.manifest, roundId), new Date().toISOString());
-    this.replaceEditor(await openAsCurrentRound(this.files, this.manifestFile, manifest, this.editor.layers));
+    const getLoadedLayers: LoadedLayersGetter = checkpoint => {
+      this.editor.unloadLayers(checkpoint, onUnload);
+      return this.editor.layers;
+    };
+    try {
+      this.replaceEditor(await openAsCurrentRound(this.files, this.manifestFile, manifest, getLoadedLayers));
+    } catch (error) {
+      await this.editor.reloadLayers(this.round);
+      throw error;
+    }
   }
 
   async moveEditsToChildRound(): Promise<void> {
@@ -93,7 +104,7 @@ export class OpenDrawing {
   /** Returns the latest page of any round. The caller releases it. */
   async loadRoundLayers(roundId: string): Promise<Layers> {
     return withRetainedLayers(this.editor.layers, async currentLayers => {
-      const { editor } = await RoundEditor.open(this.files, getRound(this.manifest, roundId), currentLayers);
+      const { editor } = await RoundEditor.open(this.files, getRound(this.manifest, roundId), () => currentLayers);
       const layers = retainLayers(editor.layers);
       editor.dispose();
       return layers;
@@ -132,9 +143,9 @@ async function openAsCurrentRound(
   files: RoundFiles,
   manifestFile: ManifestFile,
   manifest: Manifest,
-  loadedLayers?: Layers,
+  getLoadedLayers?: LoadedLayersGetter,
 ): Promise<RoundEditor> {
-  const { round, editor } = await RoundEditor.open(files, getCurrentRound(manifest), loadedLayers);
+  const { round, editor } = await RoundEditor.open(files, getCurrentRound(manifest), getLoadedLayers);
   try {
     if (round !== getCurrentRound(manifestFile.manifest)) manifestFile.commit(setCurrentRound(manifest, round));
   } catch (error) {

@@ -1,18 +1,21 @@
 import type { LiveStroke } from '@/engine/brushes';
 import { editSchema, type Edit } from '@/engine/edits';
 import type { Point } from '@/engine/geometry';
-import { EditHistory, LayerEditor } from '@/engine/history';
-import { RASTER_LAYER_KINDS, type LayerPatch, type Layers, type RasterLayerKind } from '@/engine/layers';
+import { canLoadSecondPage, EditHistory, LayerEditor } from '@/engine/history';
+import { changeLayers, RASTER_LAYER_KINDS, type LayerPatch, type Layers, type RasterLayerKind } from '@/engine/layers';
 import type { ImagePatch } from '@/engine/raster';
 
-import { findNearestCheckpoint, removeCheckpoint } from '../lib/checkpoints';
+import { findNearestCheckpoint, listEarlierCheckpoints, removeCheckpoint } from '../lib/checkpoints';
 import type { ImageFiles } from '../lib/ImageFiles';
 import { Journal, type JournalRecord } from '../lib/Journal';
 import type { DrawingDirectory } from '../lib/paths';
 import { resetRound } from '../lib/rounds';
-import type { Round } from './records';
+import type { Checkpoint, Round } from './records';
 
 export type RoundFiles = { directory: DrawingDirectory; imageFiles: ImageFiles };
+
+/** Returns the layers that stay in memory while `checkpoint` is read. */
+export type LoadedLayersGetter = (checkpoint: Checkpoint) => Layers;
 
 /** `round` differs from the requested record when it had to be repaired, and must then be committed before editing. */
 type OpenedRound = { round: Round; editor: RoundEditor };
@@ -32,6 +35,8 @@ function restoreHistory(startPosition: number, records: JournalRecord[]): EditHi
 
 /** An open round. Each change is rendered first and queued in the journal second, so the journal can be replayed. */
 export class RoundEditor {
+  /** True while `layers` lacks the images that `unloadLayers` released. Such a page must not be saved. */
+  isUnloaded = false;
   /** The page that undo failed to go back from, because a file was unreadable. */
   private undoLimitPosition: number | null = null;
 
@@ -48,25 +53,25 @@ export class RoundEditor {
     return new RoundEditor(files, journal, new EditHistory(0), new LayerEditor(layers, journal.readImageFile));
   }
 
-  /** Loads the nearest checkpoint and replays the edits after it. Shares the unchanged images of `loadedLayers`. */
-  static async open(files: RoundFiles, round: Round, loadedLayers?: Layers): Promise<OpenedRound> {
+  /** Loads the nearest checkpoint and replays the edits after it. Shares the images of `getLoadedLayers` that it has. */
+  static async open(files: RoundFiles, round: Round, getLoadedLayers?: LoadedLayersGetter): Promise<OpenedRound> {
     const journal = new Journal(files.directory, round.strokesPath);
     const history = restoreHistory(round.historyStartPosition, journal.loadRecords(round.historyStartPosition));
 
     const checkpointAfterJournal = round.checkpoints.findLast(({ position }) => position > journal.lastPosition);
     if (checkpointAfterJournal !== undefined) {
       // The journal lost its tail, but this checkpoint still has those edits.
-      return RoundEditor.open(files, resetRound(round, checkpointAfterJournal), loadedLayers);
+      return RoundEditor.open(files, resetRound(round, checkpointAfterJournal), getLoadedLayers);
     }
 
     const checkpoint = findNearestCheckpoint(round, history);
     let layers: Layers;
     try {
-      layers = await files.imageFiles.readCheckpoint(checkpoint, loadedLayers);
+      layers = await files.imageFiles.readCheckpoint(checkpoint, getLoadedLayers?.(checkpoint));
     } catch (error) {
       // Every checkpoint but the base can be rebuilt from an earlier one.
       if (checkpoint.position === 0) throw error;
-      return RoundEditor.open(files, removeCheckpoint(round, checkpoint), loadedLayers);
+      return RoundEditor.open(files, removeCheckpoint(round, checkpoint), getLoadedLayers);
     }
     const edits = history.listEditsAfter(checkpoint.position);
     const layerEditor = await LayerEditor.replayEdits(layers, edits, journal.readImageFile);
@@ -115,17 +120,36 @@ export class RoundEditor {
   }
 
   /** Requires `canUndo`. The replay also refills the cache for the undos that follow. */
-  async undoFromCheckpoint(round: Round): Promise<void> {
+  async undoFromCheckpoint(round: Round, onUnload: () => void): Promise<void> {
     try {
       const checkpoint = findNearestCheckpoint(round, this.history, this.history.position - 1);
-      const layers = await this.files.imageFiles.readCheckpoint(checkpoint, this.layers);
-      const edits = this.history.listEditsAfter(checkpoint.position).slice(0, -1);
-      const layerEditor = await LayerEditor.replayEdits(layers, edits, this.journal.readImageFile);
-      this.layerEditor.dispose();
-      this.layerEditor = layerEditor;
+      this.unloadLayers(checkpoint, onUnload);
+      await this.loadLayers(checkpoint, this.history.listEditsAfter(checkpoint.position).slice(0, -1));
       this.recordUndo();
     } catch {
       this.undoLimitPosition = this.history.position;
+      await this.reloadLayers(round);
+    }
+  }
+
+  /** Releases the images that `checkpoint` lacks and calls `onUnload`, but only if both pages do not fit in memory. */
+  unloadLayers(checkpoint: Checkpoint, onUnload: () => void): void {
+    const replacedKinds = RASTER_LAYER_KINDS.filter(kind => {
+      const image = this.layers.images[kind];
+      return image !== null && !this.files.imageFiles.isImageInCheckpoint(image, checkpoint);
+    });
+    if (canLoadSecondPage(this.layers.size, replacedKinds.length)) return;
+    const images = Object.fromEntries(replacedKinds.map(kind => [kind, null]));
+    this.replaceLayerEditor(new LayerEditor(changeLayers(this.layers, { images }), this.journal.readImageFile));
+    this.isUnloaded = true;
+    onUnload();
+  }
+
+  /** Reverses `unloadLayers` after a failed load, from the nearest checkpoint that can be read. */
+  async reloadLayers(round: Round): Promise<void> {
+    for (const checkpoint of listEarlierCheckpoints(round, this.history)) {
+      if (!this.isUnloaded) return;
+      await this.loadLayers(checkpoint, this.history.listEditsAfter(checkpoint.position)).catch(() => undefined);
     }
   }
 
@@ -139,6 +163,17 @@ export class RoundEditor {
 
   dispose(): void {
     this.layerEditor.dispose();
+  }
+
+  private async loadLayers(checkpoint: Checkpoint, edits: Edit[]): Promise<void> {
+    const layers = await this.files.imageFiles.readCheckpoint(checkpoint, this.layers);
+    this.replaceLayerEditor(await LayerEditor.replayEdits(layers, edits, this.journal.readImageFile));
+    this.isUnloaded = false;
+  }
+
+  private replaceLayerEditor(layerEditor: LayerEditor): void {
+    this.layerEditor.dispose();
+    this.layerEditor = layerEditor;
   }
 
   private recordUndo(): void {
