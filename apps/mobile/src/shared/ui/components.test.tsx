@@ -53,6 +53,18 @@ describe('Button', () => {
     expect(screen.getByRole('button')).toHaveAccessibleName('Send, 3 credits');
   });
 
+  it('starts a busy task once for a double tap', async () => {
+    const keepResult = jest.fn();
+    await renderScreen(<Button label="Keep" onPress={() => void runWithBusyOverlay('Saving', keepResult)} />);
+    const button = screen.getByRole('button');
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime(500);
+
+    expect(keepResult).toHaveBeenCalledTimes(1);
+  });
+
   it('ignores a tap while loading', async () => {
     const onPress = jest.fn();
     await renderScreen(<Button label="Buy" isLoading onPress={onPress} />);

@@ -4,6 +4,7 @@ import { Pressable as NativePressable, type GestureResponderEvent, type Pressabl
 
 import { sizes } from '@/shared/config';
 import { triggerHaptic, type HapticEvent } from '@/shared/lib';
+import { useBusyStore } from '@/shared/model';
 
 export type Props = Omit<PressableProps, 'style'> & {
   /** Null when the action triggers its own haptic. */
@@ -19,6 +20,10 @@ export function Pressable({ haptic = 'tap', pressedOpacity = 0.6, sx, onPress, .
   const style = resolveSx({ minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, bg: 'touchBlocker', ...sx });
 
   function handlePress(event: GestureResponderEvent): void {
+    // The second tap of a double tap can arrive before the busy overlay of the first is on screen.
+    if (useBusyStore.getState().tasks.length > 0) {
+      return;
+    }
     if (haptic !== null) {
       triggerHaptic(haptic);
     }
