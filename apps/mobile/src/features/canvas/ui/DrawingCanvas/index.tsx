@@ -9,6 +9,7 @@ import type { CanvasEditor } from '@/engine/tools';
 import type { DrawingSession } from '@/entities/drawing';
 
 import { useRecordedPicture, type PictureSource } from '../../model/useRecordedPicture';
+import { useSceneCleanup } from '../../model/useSceneCleanup';
 import { useWindowViewport } from '../../model/useWindowViewport';
 import { SelectionOutline } from '../SelectionOutline';
 
@@ -54,6 +55,8 @@ export function DrawingCanvas({ editor, session, selection, dimsOutsideSelection
     const { x, y, scale, rotation } = viewport.get();
     return [{ translateX: x }, { translateY: y }, { rotate: rotation }, { scale }];
   });
+
+  useSceneCleanup();
 
   return (
     <View aria-hidden style={styles.container}>
