@@ -330,10 +330,13 @@ describe('the screen', () => {
     expect(pressBack()).toBe(false);
   });
 
-  it('turns off the iOS back swipe', async () => {
+  it('turns off the back swipe on iOS and suspends it on Android', async () => {
     await openCanvas();
 
-    expect(screen.UNSAFE_getByType('RNSScreen').props.gestureEnabled).toBe(false);
+    expect(screen.UNSAFE_getByType('RNSScreen').props).toMatchObject({
+      gestureEnabled: false,
+      navigationBarHidden: true,
+    });
   });
 
   it('leads from a missing drawing to the Gallery', async () => {
