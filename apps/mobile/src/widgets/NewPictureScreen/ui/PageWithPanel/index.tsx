@@ -26,7 +26,12 @@ export function PageWithPanel({ page, children }: Props): ReactElement {
           notch="card"
           sx={{ alignSelf: 'center', width: SIDE_PANEL_WIDTH, maxWidth: '55%', maxHeight: '100%' }}
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ padding: space.lg }}>
+          {/* With its default `flexGrow`, Yoga stretches the frame to `maxHeight`. */}
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={{ flexGrow: 0 }}
+            contentContainerStyle={{ padding: space.lg }}
+          >
             {children}
           </ScrollView>
         </Frame>
