@@ -65,7 +65,7 @@ it('dilates by a disc, in the given rows only', () => {
     fc.pre(rows.top < rows.bottom);
     const mask = new BitMask(size);
 
-    mask.addDilated(createMask(flags, size), radius, rows);
+    mask.setDilated(createMask(flags, size), radius, rows);
 
     const isInRows = index => index >= rows.top * size.width && index < rows.bottom * size.width;
     const expected = dilateFlags(flags, radius, size).map((isSet, index) => isSet && isInRows(index));

@@ -93,29 +93,35 @@ export class BitMask {
     this.markRowsUsed(rows.top, rows.bottom);
   }
 
-  /** Adds the pixels of `rows` whose distance to a pixel of `source` is at most `radius` (0..31). */
-  addDilated(source: BitMask, radius: number, rows: RowRange): void {
-    const { words, wordsPerRow } = this;
+  /** Replaces `rows` with the pixels whose distance to a pixel of `source` is at most `radius` (0..31). */
+  setDilated(source: BitMask, radius: number, rows: RowRange): void {
+    const { wordsPerRow } = this;
     const sourceWords = source.words;
+    this.words.set(sourceWords.subarray(rows.top * wordsPerRow, rows.bottom * wordsPerRow), rows.top * wordsPerRow);
+
     const halfWidths = getDiscHalfWidths(radius);
-    const sourceRows = inflateRows(rows, radius, this.height);
+    const nextRowByColumn = new Int32Array(wordsPerRow).fill(rows.top);
+    const dilateAround = (column: number, y: number): void => {
+      const bottom = Math.min(y + radius + 1, rows.bottom);
+      for (let targetY = Math.max(y - radius, nextRowByColumn[column]!); targetY < bottom; targetY++) {
+        this.dilateWord(sourceWords, column, targetY, halfWidths);
+      }
+      nextRowByColumn[column] = bottom;
+    };
+
+    // The copy is already right inside empty and full areas, so only the words near their edges need work.
+    const sourceRows = inflateRows(rows, radius + 1, this.height);
     for (let y = sourceRows.top; y < sourceRows.bottom; y++) {
-      const isRowWritable = y >= rows.top && y < rows.bottom;
-      for (let index = y * wordsPerRow, end = index + wordsPerRow; index < end; index++) {
+      const aboveOffset = y > 0 ? wordsPerRow : 0;
+      const rowStart = y * wordsPerRow;
+      let previousWord = sourceWords[rowStart]!;
+      for (let index = rowStart, end = rowStart + wordsPerRow; index < end; index++) {
         const word = sourceWords[index]!;
-        if (word === 0) continue;
-        // Only edge pixels reach outside the source. An index past the array reads as undefined, which `&` takes as 0.
-        const neighborhood =
-          word &
-          sourceWords[index - 1]! &
-          sourceWords[index + 1]! &
-          sourceWords[index - wordsPerRow]! &
-          sourceWords[index + wordsPerRow]!;
-        if (neighborhood !== FULL_WORD) {
-          this.addDilatedWord(word, index - y * wordsPerRow, y, halfWidths, rows);
-        } else if (isRowWritable) {
-          words[index] = FULL_WORD;
-        }
+        if (word === previousWord && word === sourceWords[index - aboveOffset] && (word === 0 || word === FULL_WORD))
+          continue;
+        if (previousWord === FULL_WORD && word !== FULL_WORD) dilateAround(index - rowStart - 1, y);
+        if (word !== 0 || sourceWords[index - aboveOffset] === FULL_WORD) dilateAround(index - rowStart, y);
+        previousWord = word;
       }
     }
     this.clearPadding(rows);
@@ -210,29 +216,30 @@ export class BitMask {
     }
   }
 
-  /** Stamps a disc on each pixel of `word`, from its narrowest row to its widest, so each row extends the previous. */
-  private addDilatedWord(word: number, column: number, y: number, halfWidths: number[], rows: RowRange): void {
+  /**
+   * Adds to row `y` the discs around the source pixels in one column of words. The rows are merged from the nearest,
+   * which reaches farthest to the sides, outward. A row off the page reads as undefined, which `|` takes as 0.
+   */
+  private dilateWord(sourceWords: Int32Array, column: number, y: number, halfWidths: number[]): void {
     const { words, wordsPerRow } = this;
-    const { top, bottom } = rows;
-    let shift = 0;
-    let centerBits = word;
+    const index = y * wordsPerRow + column;
+    let mergedRows = sourceWords[index]!;
+    let distance = 1;
+    let centerBits = 0;
     let leftBits = 0;
     let rightBits = 0;
-    for (let distance = halfWidths.length - 1; distance >= 0; distance--) {
-      while (shift < halfWidths[distance]!) {
-        shift++;
-        centerBits |= (word << shift) | (word >>> shift);
-        if (column > 0) leftBits |= word << (BITS_PER_WORD - shift);
-        if (column < wordsPerRow - 1) rightBits |= word >>> (BITS_PER_WORD - shift);
+    for (let shift = halfWidths[0]!; shift >= 0; shift--) {
+      for (; halfWidths[distance] === shift; distance++) {
+        mergedRows |= sourceWords[index - distance * wordsPerRow]! | sourceWords[index + distance * wordsPerRow]!;
       }
-      for (let targetY = y - distance; targetY <= y + distance; targetY += 2 * distance || 1) {
-        if (targetY < top || targetY >= bottom) continue;
-        const index = targetY * wordsPerRow + column;
-        words[index]! |= centerBits;
-        if (leftBits !== 0) words[index - 1]! |= leftBits;
-        if (rightBits !== 0) words[index + 1]! |= rightBits;
-      }
+      centerBits |= (mergedRows << shift) | (mergedRows >>> shift);
+      if (shift === 0) break;
+      leftBits |= mergedRows << (32 - shift);
+      rightBits |= mergedRows >>> (32 - shift);
     }
+    words[index]! |= centerBits;
+    if (leftBits !== 0 && column > 0) words[index - 1]! |= leftBits;
+    if (rightBits !== 0 && column < wordsPerRow - 1) words[index + 1]! |= rightBits;
   }
 
   /** Pushes one pixel, at least, of each run of `passable` that overlaps the given run and is not in this mask. */
@@ -245,6 +252,7 @@ export class BitMask {
     let previousBits = 0;
     for (let index = firstIndex; index <= lastIndex; index++) {
       let bits = passableWords[index]! & ~words[index]!;
+      if (bits === previousBits && (bits === 0 || bits === FULL_WORD)) continue;
       if (index === firstIndex) bits &= getBitsFrom(left);
       if (index === lastIndex) bits &= getBitsBefore(right);
       for (let starts = bits & ~((bits << 1) | (previousBits >>> 31)); starts !== 0; starts &= starts - 1) {

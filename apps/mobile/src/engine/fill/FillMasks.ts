@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Size } from '@/engine/geometry';
-import { BYTES_PER_PIXEL, readPixels } from '@/engine/raster';
+import { readPixels } from '@/engine/raster';
 
 import type { BitMask } from './BitMask';
 import { MIN_BOUNDARY_ALPHA } from './constants';
@@ -63,7 +63,7 @@ export class FillMasks {
     for (const { y, left, right } of findOpaqueRuns(rgba, width, MIN_BOUNDARY_ALPHA)) {
       mask.addRun(top + y, left, right);
       for (let index = y * width + left, end = y * width + right; index < end; index++) {
-        alphas[index] = rgba[index * BYTES_PER_PIXEL + 3]!;
+        alphas[index] = rgba[index * 4 + 3]!;
       }
     }
   }
@@ -76,7 +76,7 @@ export class FillMasks {
   /** Sets the pixels that are not boundary and are farther than `gapTolerance` from every pixel of `source`. */
   private computeOutOfReach(source: LazyMask, mask: BitMask, rows: RowRange): void {
     source.prepareRows(inflateRows(rows, this.gapTolerance, this.size.height));
-    mask.addDilated(source.mask, this.gapTolerance, rows);
+    mask.setDilated(source.mask, this.gapTolerance, rows);
     mask.invertUnion(this.boundary.mask, rows);
   }
 }

@@ -28,7 +28,7 @@ function findNearestOpenPixel({ open, gapTolerance, size }: FillMasks, point: Po
 function addOpenArea(region: BitMask, { open, gapTolerance, size }: FillMasks, center: Point): void {
   const centers = new BitMask(size);
   centers.addComponent(open.mask, center, { connectivity: 4, prepareRow: open.prepareRow });
-  region.addDilated(centers, gapTolerance, centers.getRowsWithin(gapTolerance));
+  region.setDilated(centers, gapTolerance, centers.getRowsWithin(gapTolerance));
 }
 
 /**

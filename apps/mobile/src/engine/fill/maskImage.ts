@@ -6,18 +6,19 @@ import type { Run } from './BitMask';
 /** Returns the runs of pixels whose alpha is at least `minAlpha`, from RGBA rows of `width` pixels. */
 export function findOpaqueRuns(rgba: Uint8Array, width: number, minAlpha: number): Run[] {
   // Alpha is the high byte of a little-endian pixel.
-  const pixels = new Uint32Array(rgba.buffer, rgba.byteOffset, rgba.length / BYTES_PER_PIXEL);
+  const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / BYTES_PER_PIXEL);
+  // Most of a page is empty. Views that are shifted by one pixel each let one index test 4 pixels at once.
+  const [second, third, fourth] = [pixels.subarray(1), pixels.subarray(2), pixels.subarray(3)];
   const runs: Run[] = [];
   for (let y = 0, rowStart = 0; rowStart < pixels.length; y++, rowStart += width) {
-    const row = pixels.subarray(rowStart, rowStart + width);
-    let x = 0;
-    while (x < width) {
-      // Most of a page is empty, so test 4 pixels at once. An index past the row reads as undefined, which is 0 here.
-      while (x < width && (row[x]! | row[x + 1]! | row[x + 2]! | row[x + 3]!) === 0) x += 4;
-      const left = x;
-      while (row[x]! >>> 24 >= minAlpha) x++;
-      if (x > left) runs.push({ y, left, right: x });
-      x++;
+    const rowEnd = rowStart + width;
+    const lastSkipIndex = rowEnd - 4;
+    for (let index = rowStart; index < rowEnd; index++) {
+      while (index < lastSkipIndex && !(pixels[index]! | second[index]! | third[index]! | fourth[index]!)) index += 4;
+      if (pixels[index]! >>> 24 < minAlpha) continue;
+      const left = index - rowStart;
+      while (index < rowEnd && pixels[index]! >>> 24 >= minAlpha) index++;
+      runs.push({ y, left, right: index - rowStart });
     }
   }
   return runs;

@@ -1,10 +1,10 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { scaleSize } from '@/engine/geometry';
-import { getImageSize, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
+import { getImageSize, readPixels, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
 
 import { closeImage } from '../closing';
-import { ENCODE_LINE_SKSL, type DetectionOptions } from './detection';
+import { THRESHOLD_RESPONSE, type DetectionOptions } from './detection';
 
 const NOISE_SIGMA = 1;
 const OUTLINE_SIGMA = 6;
@@ -15,7 +15,7 @@ const PAPER_CELL_SIZE = 5;
  * Ink is whatever is darker than the paper around it, in any channel. A shadow darkens the paper too, so it leaves no
  * mark. So does a large inked area, which gets an outline from its much sharper edge instead.
  */
-const LINES_SKSL = `${SKSL_PRELUDE}${ENCODE_LINE_SKSL}
+const LINES_SKSL = `${SKSL_PRELUDE}
   uniform shader denoised, paper, surroundings;
   uniform float thresholdScale;
 
@@ -33,7 +33,8 @@ const LINES_SKSL = `${SKSL_PRELUDE}${ENCODE_LINE_SKSL}
     float3 meanColor = unpremul(surroundings.eval(position)).rgb;
     float3 paperColor = paper.eval(position).rgb;
     float threshold = thresholdScale * INK_THRESHOLD + INK_INHIBITION * max(0, getContrast(meanColor, paperColor));
-    return encodeLine(max(getContrast(color, paperColor) / threshold, getContrast(color, meanColor) / OUTLINE_THRESHOLD));
+    float ratio = max(getContrast(color, paperColor) / threshold, getContrast(color, meanColor) / OUTLINE_THRESHOLD);
+    return half4(0, 0, 0, step(0.5, ratio) * saturate(ratio * ${THRESHOLD_RESPONSE} * LEVEL));
   }
 `;
 
@@ -41,7 +42,7 @@ export async function detectPenLines(
   pipeline: Pipeline,
   picture: SkImage,
   { lengthScale, thresholdScale }: DetectionOptions,
-): Promise<SkImage> {
+): Promise<Uint8Array> {
   const size = getImageSize(picture);
   const cells = await pipeline.resizeImage(picture, scaleSize(size, 1 / (PAPER_CELL_SIZE * lengthScale)));
   const inputs = [
@@ -49,5 +50,5 @@ export async function detectPenLines(
     await closeImage(pipeline, cells),
     await pipeline.blurImage(picture, OUTLINE_SIGMA * lengthScale),
   ];
-  return pipeline.renderShader(size, { source: LINES_SKSL, inputs, uniforms: [thresholdScale] });
+  return readPixels(await pipeline.renderShader(size, { source: LINES_SKSL, inputs, uniforms: [thresholdScale] }));
 }

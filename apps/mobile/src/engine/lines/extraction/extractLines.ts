@@ -13,15 +13,14 @@ export type ExtractionPreset = 'photo' | 'drawing';
 /** `detail` runs from 0, the main outlines only, to 1. */
 export type ExtractionSettings = { preset: ExtractionPreset; detail: number };
 
-/** `minStrength` is for `removeSpecks`, at the reference size and a detail of 0.5. */
+/** `minStrength` is for `removeSpecks`, at a long side of 1024 px and a detail of 0.5. */
 const PRESETS: Record<ExtractionPreset, { detectLines: LineDetector; minStrength: number }> = {
-  photo: { detectLines: detectPhotoLines, minStrength: 36 },
+  photo: { detectLines: detectPhotoLines, minStrength: 45 },
   drawing: { detectLines: detectPenLines, minStrength: 2 },
 };
 
 /** Lines are detected at this size at most and then enlarged, so the time does not grow with the photo. */
-const MAX_DETECTION_SIDE = 1280;
-const REFERENCE_SIDE = 1024;
+const MAX_DETECTION_SIDE = 1024;
 /** Blurs any smaller would no longer suppress pixel noise. */
 const MIN_LENGTH_SCALE = 0.6;
 /** From a detail of 0 to 1, the thresholds fall by these factors. */
@@ -50,12 +49,16 @@ export function extractLines(
   backgroundWork: BackgroundWork,
 ): Promise<SkImage | null> {
   const { detectLines, minStrength } = PRESETS[preset];
-  const lengthScale = Math.max(MIN_LENGTH_SCALE, Math.max(picture.width(), picture.height()) / REFERENCE_SIDE);
+  const lengthScale = Math.max(MIN_LENGTH_SCALE, Math.max(picture.width(), picture.height()) / MAX_DETECTION_SIDE);
   const thresholdScale = THRESHOLD_RANGE ** (0.5 - detail);
   return Pipeline.run(backgroundWork, async pipeline => {
     const pictureCopy = await pipeline.copyImage(picture);
-    const detection = await detectLines(pipeline, pictureCopy, { lengthScale, thresholdScale });
-    return removeSpecks(detection, minStrength * lengthScale ** 2 * MIN_STRENGTH_RANGE ** (0.5 - detail));
+    const responses = await detectLines(pipeline, pictureCopy, { lengthScale, thresholdScale });
+    return removeSpecks(
+      responses,
+      getImageSize(pictureCopy),
+      minStrength * lengthScale ** 2 * MIN_STRENGTH_RANGE ** (0.5 - detail),
+    );
   });
 }
 

@@ -1,47 +1,54 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { BitMask, findOpaqueRuns, type Run } from '@/engine/fill';
-import { BYTES_PER_PIXEL, createImageFromPixels, getImageSize, readPixels } from '@/engine/raster';
+import { findOpaqueRuns } from '@/engine/fill';
+import { clampValue, type Size } from '@/engine/geometry';
+import { createImageFromPixels } from '@/engine/raster';
 
-/** Fainter pixels would join specks to the lines near them. */
-const MIN_CONNECTED_ALPHA = 24;
+import { yieldToEventLoop } from './batching';
+import { THRESHOLD_RESPONSE } from './detection';
+import { labelComponents } from './labelComponents';
 
-function sumStrength(detected: Uint8Array, width: number, runs: Run[]): number {
-  let sum = 0;
-  for (const { y, left, right } of runs) {
-    const end = (y * width + right) * BYTES_PER_PIXEL;
-    for (let offset = (y * width + left) * BYTES_PER_PIXEL; offset < end; offset += BYTES_PER_PIXEL) {
-      sum += detected[offset]!;
-    }
-  }
-  return sum / 255;
+/** Maps each response to a byte that rises from 0 to 255 between two multiples of the threshold. */
+function createRamp(startRatio: number, endRatio: number): Uint8Array {
+  return Uint8Array.from({ length: 256 }, (_, response) =>
+    Math.round(255 * clampValue((response / THRESHOLD_RESPONSE - startRatio) / (endRatio - startRatio), 0, 1)),
+  );
 }
 
-/**
- * Returns, in black, the connected components of a detector's output whose strengths add up to `minStrength`, or null
- * when none does. A long faint outline and a small dark eye both pass; a speck of texture does not.
- */
-export function removeSpecks(detection: SkImage, minStrength: number): SkImage | null {
-  const size = getImageSize(detection);
-  const detected = readPixels(detection);
-  const runs = findOpaqueRuns(detected, size.width, MIN_CONNECTED_ALPHA);
-  const lineMask = new BitMask(size);
-  runs.forEach(({ y, left, right }) => lineMask.addRun(y, left, right));
+const ALPHA_BY_RESPONSE = createRamp(0.65, 1.35);
+/** How far a pixel exceeds its threshold, which tells a small but distinct mark from a smudge. */
+const STRENGTH_BY_RESPONSE = createRamp(0.9, 3.3);
+/** Fainter pixels would join specks to each other and to the lines near them. */
+const MIN_CONNECTED_RESPONSE = 0.75 * THRESHOLD_RESPONSE;
 
-  const visited = new BitMask(size);
-  const keptRuns = runs.flatMap(({ y, left }) => {
-    if (visited.hasPixel(left, y)) return [];
-    const component = visited.addComponent(lineMask, { x: left, y }, { connectivity: 8 });
-    return sumStrength(detected, size.width, component) >= minStrength ? component : [];
+/**
+ * Draws, in black, the connected components of a detector's `responses` whose strength adds up to that of
+ * `minStrength` full pixels. A long faint outline and a small dark eye both pass; a speck of texture does not.
+ * Returns null when no component passes.
+ */
+export async function removeSpecks(responses: Uint8Array, size: Size, minStrength: number): Promise<SkImage | null> {
+  const { width } = size;
+  const runs = findOpaqueRuns(responses, width, MIN_CONNECTED_RESPONSE);
+  await yieldToEventLoop();
+  const labels = labelComponents(runs);
+  await yieldToEventLoop();
+
+  const strengthsByLabel = new Int32Array(runs.length);
+  runs.forEach(({ y, left, right }, index) => {
+    let strength = 0;
+    for (let offset = (y * width + left) * 4 + 3, end = (y * width + right) * 4; offset < end; offset += 4) {
+      strength += STRENGTH_BY_RESPONSE[responses[offset]!]!;
+    }
+    strengthsByLabel[labels[index]!]! += strength;
   });
+  const keptRuns = runs.filter((_, index) => strengthsByLabel[labels[index]!]! >= 255 * minStrength);
   if (keptRuns.length === 0) return null;
 
-  const lines = new Uint8Array(detected.length);
-  for (const { y, left, right } of keptRuns) {
-    const end = (y * size.width + right) * BYTES_PER_PIXEL;
-    for (let offset = (y * size.width + left) * BYTES_PER_PIXEL + 3; offset < end; offset += BYTES_PER_PIXEL) {
-      lines[offset] = detected[offset]!;
+  const lines = new Uint8Array(responses.length);
+  keptRuns.forEach(({ y, left, right }) => {
+    for (let offset = (y * width + left) * 4 + 3, end = (y * width + right) * 4; offset < end; offset += 4) {
+      lines[offset] = ALPHA_BY_RESPONSE[responses[offset]!]!;
     }
-  }
+  });
   return createImageFromPixels(lines, size);
 }

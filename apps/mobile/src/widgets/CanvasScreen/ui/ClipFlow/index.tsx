@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { selectTool } from '@/features/canvas';
 import { MAX_CLIP_COUNT, useClipTray } from '@/features/clips';
 import { useHardwareBack } from '@/shared/lib';
-import { showDialog } from '@/shared/model';
+import { dismissToast, showDialog } from '@/shared/model';
 import { Button, EmptyState, IconButton, ScreenHeader } from '@/shared/ui';
 
 import { useCanvasScreen, useScreenState } from '../../model';
@@ -19,7 +19,10 @@ function PasteMode(): ReactElement {
   const closeMode = (): void => setMode('draw');
 
   useHardwareBack(closeMode);
-  useEffect(() => setSelection(null), [setSelection]);
+  useEffect(() => {
+    setSelection(null);
+    dismissToast();
+  }, [setSelection]);
 
   function startLasso(): void {
     selectTool('lasso');
