@@ -29,6 +29,9 @@ export type PaintOptions = {
 /** The color of the page under all layers. */
 export const PAPER_COLOR = '#FFFFFF';
 
+/** Just under one half, down to which linear sampling alone skips no pixel. */
+const MAX_MIPMAPPED_SCALE = 0.48;
+
 /** Creates an antialiased fill paint, which the caller disposes. */
 export function createPaint(options: PaintOptions = {}): SkPaint {
   const paint = Skia.Paint();
@@ -61,9 +64,17 @@ export function drawImageAt(canvas: SkCanvas, image: SkImage, origin: Point, opt
 
 /** Stretches `image` over `destination`. Below half size it samples mipmaps, so that thin lines do not break up. */
 export function drawImageScaled(canvas: SkCanvas, image: SkImage, destination: Rect, options?: PaintOptions): void {
-  const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-  const mipmapMode = destination.width < source.width / 2 ? MipmapMode.Linear : MipmapMode.None;
-  withDisposables(track =>
-    canvas.drawImageRectOptions(image, source, destination, FilterMode.Linear, mipmapMode, track(createPaint(options))),
-  );
+  const [scaleX, scaleY] = [destination.width / image.width(), destination.height / image.height()];
+  const mipmapMode = scaleX < MAX_MIPMAPPED_SCALE ? MipmapMode.Linear : MipmapMode.None;
+  withDisposables(track => {
+    const paint = track(createPaint(options));
+    // Rounding in the scale must not leave the last row or column translucent.
+    paint.setAntiAlias(false);
+    // The `drawImageRect` methods constrain sampling to their source rect, for which Skia turns mipmaps off.
+    canvas.save();
+    canvas.translate(destination.x, destination.y);
+    canvas.scale(scaleX, scaleY);
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, mipmapMode, paint);
+    canvas.restore();
+  });
 }
