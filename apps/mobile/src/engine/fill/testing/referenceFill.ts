@@ -10,7 +10,7 @@ export function getPoint(index: number, size: Size): Point {
 }
 
 /** Returns the indices of the pixels within `radius` of pixel `index`, in reading order. */
-export function getDiscIndices(index: number, radius: number, size: Size): number[] {
+function getDiscIndices(index: number, radius: number, size: Size): number[] {
   const center = getPoint(index, size);
   const reach = Math.floor(radius);
   const indices = [];

@@ -31,9 +31,10 @@ export async function detectPhotoLines(
   const surround = readPixels(
     await pipeline.blurImage(cells, (SURROUND_SIGMA * lengthScale) / CELL_SIDE, TileMode.Clamp),
   );
-  const thresholds = Uint8Array.from({ length: gridSize.width * gridSize.height }, (_, cellIndex) => {
-    const meanContrast = surround[cellIndex * BYTES_PER_PIXEL + 3]!;
-    return Math.round(thresholdScale * Math.min(MAX_THRESHOLD, MIN_THRESHOLD + INHIBITION * meanContrast));
+  // In 1/256ths, since an interpreter is much faster on integers.
+  const gainByMeanContrast = Uint16Array.from({ length: 256 }, (_, meanContrast) => {
+    const threshold = thresholdScale * Math.min(MAX_THRESHOLD, MIN_THRESHOLD + INHIBITION * meanContrast);
+    return (256 * THRESHOLD_RESPONSE) / threshold;
   });
 
   const responses = new Uint8ClampedArray(contrasts.length * BYTES_PER_PIXEL);
@@ -41,13 +42,14 @@ export async function detectPhotoLines(
     const { width } = size;
     const input = contrasts.subarray(y * width);
     const output = responses.subarray(y * width * BYTES_PER_PIXEL + 3);
-    const rowThresholds = thresholds.subarray(Math.floor(y / CELL_SIDE) * gridSize.width);
+    const meanContrasts = surround.subarray(Math.floor(y / CELL_SIDE) * gridSize.width * BYTES_PER_PIXEL + 3);
+    // No pixel below half of its threshold is drawn.
+    const minScaledResponse = 128 * THRESHOLD_RESPONSE;
     for (let x = 0, column = 0; x < width; column++) {
-      const threshold = rowThresholds[column]!;
-      // No pixel below half of its threshold is drawn.
-      const minContrast = threshold >> 1;
-      for (const cellEnd = Math.min(width, x + CELL_SIDE); x < cellEnd; x++) {
-        if (input[x]! > minContrast) output[x * 4] = (THRESHOLD_RESPONSE * input[x]!) / threshold;
+      const gain = gainByMeanContrast[meanContrasts[column * 4]!]!;
+      for (const cellEnd = x + CELL_SIDE < width ? x + CELL_SIDE : width; x < cellEnd; x++) {
+        const scaledResponse = input[x]! * gain;
+        if (scaledResponse > minScaledResponse) output[x * 4] = scaledResponse >> 8;
       }
     }
   });

@@ -22,8 +22,8 @@ const GRAYSCALE_MATRIX = [...LUMA_ROW, ...LUMA_ROW, ...LUMA_ROW, 0, 0, 0, 1, 0];
 const LUMA_BIAS = 90;
 /** Spreads the contrasts that matter over one byte. */
 const CONTRAST_GAIN = 600;
-/** Smaller differences are the rounding of a smooth gradient. */
-const MIN_LUMA_DIFFERENCE = 2;
+/** In 1/256ths, since an interpreter is much faster on integers. */
+const GAIN_BY_LUMA = Uint16Array.from({ length: 256 }, (_, luma) => (256 * CONTRAST_GAIN) / (luma + LUMA_BIAS));
 
 /** Returns `bounds` of the picture in blurred gray, as RGBA bytes. Its edge pixels repeat outside it. */
 async function readLuma(pipeline: Pipeline, picture: SkImage, bounds: Rect, sigma: number): Promise<Uint8Array> {
@@ -79,8 +79,8 @@ export async function measureContrast(pipeline: Pipeline, picture: SkImage, leng
       if (risingSum > pairSum) pairSum = risingSum;
       const centerLuma = center[offset]!;
       const difference = pairSum - centerLuma * 2;
-      if (difference >= MIN_LUMA_DIFFERENCE)
-        output[offset >> 2] = (CONTRAST_GAIN * difference) / (centerLuma + LUMA_BIAS);
+      // A difference of 1 is the rounding of a smooth gradient.
+      if (difference > 1) output[offset >> 2] = (difference * GAIN_BY_LUMA[centerLuma]!) >> 8;
     }
   });
   return new Uint8Array(contrasts.buffer);

@@ -24,7 +24,7 @@ export const PAGE_SIZE = { width: 200, height: 160 };
 export const LASSO = createCirclePolygon({ x: 100, y: 80 }, 70);
 export const HORIZON_Y = 125;
 export const INK_COLOR = '#202030';
-export const GRASS_COLOR = '#B8E688';
+const GRASS_COLOR = '#B8E688';
 export const HEAD = { center: { x: 108, y: 70 }, radius: 32, color: '#FFC89C' };
 export const EAR = { center: { x: 72, y: 58 }, radius: 17, color: '#B07848' };
 
