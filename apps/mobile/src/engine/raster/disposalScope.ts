@@ -1,7 +1,7 @@
 type SkiaObject = { dispose(): void };
 
 /** Registers `object` for disposal at the end of the scope and returns it. */
-export type TrackDisposable = <T extends SkiaObject>(object: T) => T;
+type TrackDisposable = <T extends SkiaObject>(object: T) => T;
 
 function createScope(): { track: TrackDisposable; disposeAll(): void } {
   const objects: SkiaObject[] = [];

@@ -1,4 +1,4 @@
-export { withDisposables, withDisposablesAsync, type TrackDisposable } from './disposalScope';
+export { withDisposables, withDisposablesAsync } from './disposalScope';
 export { createPaint, createPolygonPath, drawImageAt, drawImageScaled, drawPaper, PAPER_COLOR } from './draw';
 export {
   BYTES_PER_PIXEL,
