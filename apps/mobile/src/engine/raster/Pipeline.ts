@@ -49,6 +49,11 @@ export class Pipeline {
     return image;
   }
 
+  /** Frees `image` before the pipeline ends. */
+  disposeImage(image: SkImage): void {
+    this.detachImage(image).dispose();
+  }
+
   async renderImage(size: Size, draw: DrawCallback): Promise<SkImage> {
     return this.trackImage(await renderImageAsync(this.backgroundWork, size, draw));
   }

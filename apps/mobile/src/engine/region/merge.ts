@@ -1,4 +1,4 @@
-import { BlendMode, type SkImage } from '@shopify/react-native-skia';
+import { BlendMode } from '@shopify/react-native-skia';
 
 import { createRect, type Polygon, type Size } from '@/engine/geometry';
 import type { LayerChanges, Layers } from '@/engine/layers';
@@ -53,6 +53,8 @@ export function mergeResult(
       images[kind] = await pipeline.runStage(async stage => {
         const kept = await stage.renderRect(bounds, canvas => drawLayerImage(canvas, previous));
         const patch = await replaceInMask(stage, kept, content, { mask, minAlpha: 1 });
+        stage.disposeImage(kept);
+        if (content !== null) pipeline.disposeImage(content);
         return stage.renderImage(layers.size, canvas => {
           drawLayerImage(canvas, previous);
           drawImageAt(canvas, patch, bounds, { blendMode: BlendMode.Src });

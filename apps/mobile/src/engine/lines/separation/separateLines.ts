@@ -48,8 +48,8 @@ export async function separateLines(pipeline: Pipeline, picture: SkImage, analys
   const size = getImageSize(picture);
   const opaqueColors = await removeLines(pipeline, picture, analysisScale);
   const colorEdges = await findColorEdges(pipeline, opaqueColors, scaleSize(size, analysisScale));
-  return {
-    lines: await pipeline.renderShader(size, { source: LINES_SKSL, inputs: [picture, opaqueColors, colorEdges] }),
-    colors: await pipeline.renderShader(size, { source: COLORS_SKSL, inputs: [opaqueColors] }),
-  };
+  const lines = await pipeline.renderShader(size, { source: LINES_SKSL, inputs: [picture, opaqueColors, colorEdges] });
+  const colors = await pipeline.renderShader(size, { source: COLORS_SKSL, inputs: [opaqueColors] });
+  [opaqueColors, colorEdges].forEach(image => pipeline.disposeImage(image));
+  return { lines, colors };
 }
