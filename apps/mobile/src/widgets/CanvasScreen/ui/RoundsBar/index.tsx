@@ -1,7 +1,8 @@
-import { View, type Sx } from 'dripsy';
+import type { Sx } from 'dripsy';
 import type { ReactElement } from 'react';
 
 import { AiButton } from '../AiButton';
+import { DrawModeOnly } from '../DrawModeOnly';
 import { RoundsRow } from '../RoundsControls';
 import { TrayToggle } from '../TrayToggle';
 
@@ -9,10 +10,10 @@ type Props = { sx?: Sx };
 
 export function RoundsBar({ sx }: Props): ReactElement {
   return (
-    <View sx={{ flexDirection: 'row', alignItems: 'center', gap: 'xs', ...sx }}>
+    <DrawModeOnly sx={{ flexDirection: 'row', alignItems: 'center', gap: 'xs', ...sx }}>
       <RoundsRow />
       <TrayToggle />
       <AiButton />
-    </View>
+    </DrawModeOnly>
   );
 }
