@@ -1,11 +1,17 @@
 import { useEffect, useRef } from 'react';
 
+import type { Size } from '@/engine/geometry';
 import type { LayerChanges } from '@/engine/layers';
 import { triggerHaptic } from '@/shared/lib';
 import { runWithBusyOverlay, showToast } from '@/shared/model';
 
 /** Line separation waits this long, so that it does not delay the previews of a user who steps through versions. */
 const PRECOMPUTE_DELAY_MS = 800;
+/**
+ * On a larger page the computation takes hundreds of megabytes for each selected version. Compare reopens at launch,
+ * so running out of memory before the user has tapped anything would end every launch.
+ */
+const MAX_PRECOMPUTE_PIXEL_COUNT = 2048 * 2048;
 
 type CommitChanges = (changes: LayerChanges) => Promise<unknown>;
 
@@ -19,9 +25,11 @@ function disposeChanges({ images = {} }: LayerChanges): void {
  */
 export function useKeepResult(
   createChanges: () => Promise<LayerChanges>,
+  pageSize: Size,
 ): (commitChanges: CommitChanges) => Promise<boolean> {
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const precomputedRef = useRef<Promise<LayerChanges | null>>(null);
+  const isPrecomputed = pageSize.width * pageSize.height <= MAX_PRECOMPUTE_PIXEL_COUNT;
 
   function takePrecomputedChanges(): Promise<LayerChanges | null> {
     const precomputed = precomputedRef.current;
@@ -31,12 +39,13 @@ export function useKeepResult(
   }
 
   useEffect(() => {
+    if (!isPrecomputed) return undefined;
     timerRef.current = setTimeout(() => {
       // Keep repeats a failed computation and reports its error.
       precomputedRef.current = createChanges().catch(() => null);
     }, PRECOMPUTE_DELAY_MS);
     return () => void takePrecomputedChanges().then(changes => changes && disposeChanges(changes));
-  }, [createChanges]);
+  }, [createChanges, isPrecomputed]);
 
   return commitChanges =>
     runWithBusyOverlay('Making it yours', async () => {

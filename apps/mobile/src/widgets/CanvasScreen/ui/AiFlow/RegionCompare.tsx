@@ -33,7 +33,7 @@ export function RegionCompare({ job, onDiscard, onTryAgain, onKept }: Props): Re
   const [isOriginalShown, setIsOriginalShown] = useState(false);
   const [result, selectResult] = useSelectedResult(job.results);
   const { composite, isLoading, isUnreadable, createChanges, loadThumbnailUri } = useRegionResult(layers, result);
-  const keepResult = useKeepResult(createChanges);
+  const keepResult = useKeepResult(createChanges, layers.size);
 
   const drawPreview = useCallback(
     (canvas: SkCanvas) => {

@@ -34,7 +34,7 @@ export function PictureCompare({ job, onDiscard, onTryAgain, onKept }: Props): R
     async () => separatePicture(fileStore.readBytes(path), pageSize, backgroundWork),
     [backgroundWork, fileStore, pageSize, path],
   );
-  const keepResult = useKeepResult(createChanges);
+  const keepResult = useKeepResult(createChanges, pageSize);
 
   async function handleKeep(): Promise<void> {
     const isKept = await keepResult(changes =>

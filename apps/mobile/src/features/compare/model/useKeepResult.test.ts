@@ -1,0 +1,17 @@
+import { renderHook } from '@testing-library/react-native';
+
+import { useKeepResult } from './useKeepResult';
+
+jest.useFakeTimers();
+
+it.each([
+  [1536, 1],
+  [4096, 0],
+])('on a %i px page, computes the changes %i times before Keep', (side, expectedCallCount) => {
+  const createChanges = jest.fn(async () => ({}));
+  renderHook(() => useKeepResult(createChanges, { width: side, height: side }));
+
+  jest.runOnlyPendingTimers();
+
+  expect(createChanges).toHaveBeenCalledTimes(expectedCallCount);
+});
