@@ -15,8 +15,13 @@ export default defineConfig({
   testDir: 'e2e/screenshots',
   testMatch: '*.ts',
   timeout: 600_000,
-  projects: DEVICES.map(({ name, width, height, scale, insets }) => ({
-    name,
-    use: { viewport: { width, height }, deviceScaleFactor: scale, safeAreaInsets: insets },
-  })),
+  projects: [
+    { name: 'samples', testMatch: '*.setup.ts', use: { viewport: { width: 390, height: 844 } } },
+    ...DEVICES.map(({ name, width, height, scale, insets }) => ({
+      name,
+      dependencies: ['samples'],
+      testIgnore: '*.setup.ts',
+      use: { viewport: { width, height }, deviceScaleFactor: scale, safeAreaInsets: insets },
+    })),
+  ],
 });

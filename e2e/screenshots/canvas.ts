@@ -12,13 +12,30 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { forceOutcomes } from '../support/device';
 import { clickButton, importPhoto } from '../support/gallery';
-import { drawSample, SAMPLE_DRAWINGS } from '../support/sampleDrawings';
+import { createDogLasso, openSampleDrawing, SAMPLE_DRAWINGS } from '../support/sampleDrawings';
 import { test } from '../support/test';
 
-test('canvas', async ({ page }) => {
+const MIN_WINDOW_WIDTH = 320;
+
+test('blank canvas', async ({ page }) => {
   await openBlankDrawing(page);
   await captureScreen(page, 'canvas-blank');
-  await drawSample(page, SAMPLE_DRAWINGS.house);
+
+  await clickButton(page, 'Drawing options');
+  await captureScreen(page, 'canvas-options');
+  await clickButton(page, 'Cancel');
+
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Settings');
+  await page.getByRole('radio', { name: 'Left' }).click();
+  await clickButton(page, 'Back');
+  await clickButton(page, 'New blank');
+  await selectTool(page, 'In lines');
+  await captureScreen(page, 'canvas-left-handed');
+});
+
+test('canvas', async ({ page }) => {
+  await openSampleDrawing(page, SAMPLE_DRAWINGS.house);
   await captureScreen(page, 'canvas');
 
   await page.getByRole('radio', { name: 'Pen', exact: true }).click();
@@ -40,9 +57,13 @@ test('canvas', async ({ page }) => {
 
   await clickButton(page, 'AI');
   await captureScreen(page, 'canvas-lasso-hint');
-  const { width } = await measurePage(page);
-  await drawLasso(page, createCircle({ x: 0.81 * width, y: 0.2 * width }, 0.15 * width));
+  await drawLasso(page, await createDogLasso(page));
   await captureScreen(page, 'canvas-lasso');
+
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width: Math.max(MIN_WINDOW_WIDTH, width / 2), height });
+  await captureScreen(page, 'canvas-split-view');
+  await page.setViewportSize({ width, height });
 
   await selectTool(page, 'Draw');
   await forceOutcomes(page, { disk: 'full' });

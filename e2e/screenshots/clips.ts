@@ -1,20 +1,19 @@
-import { createCircle, measurePage, openBlankDrawing } from '../support/canvas';
+import { createCircle, measurePage } from '../support/canvas';
 import { captureScreen } from '../support/captureScreen';
 import { confirmPaste, copyPart, dragClipControl, openPaste, removeClipPaper } from '../support/clips';
 import { clickButton } from '../support/gallery';
-import { drawSample, SAMPLE_DRAWINGS } from '../support/sampleDrawings';
+import { openSampleDrawing, SAMPLE_DRAWINGS } from '../support/sampleDrawings';
 import { test } from '../support/test';
 
 test('copy and paste', async ({ page }) => {
-  await openBlankDrawing(page);
-  await drawSample(page, SAMPLE_DRAWINGS.house);
+  await openSampleDrawing(page, SAMPLE_DRAWINGS.house);
   await openPaste(page);
   await captureScreen(page, 'paste-empty');
   await clickButton(page, 'Circle a part');
 
   const { width } = await measurePage(page);
-  await copyPart(page, createCircle({ x: 0.81 * width, y: 0.2 * width }, 0.17 * width));
-  await copyPart(page, createCircle({ x: 0.3 * width, y: 0.22 * width }, 0.22 * width));
+  await copyPart(page, createCircle({ x: 0.8 * width, y: 0.2 * width }, 0.19 * width));
+  await copyPart(page, createCircle({ x: 0.23 * width, y: 0.21 * width }, 0.19 * width));
   await captureScreen(page, 'copied');
 
   await openPaste(page);

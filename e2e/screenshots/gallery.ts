@@ -2,7 +2,7 @@ import { openBlankDrawing } from '../support/canvas';
 import { captureScreen } from '../support/captureScreen';
 import { forceOutcomes } from '../support/device';
 import { clickButton, importPhoto, openDrawingMenu } from '../support/gallery';
-import { drawSample, SAMPLE_DRAWINGS } from '../support/sampleDrawings';
+import { openSampleGallery } from '../support/sampleDrawings';
 import { test } from '../support/test';
 
 test('empty gallery', async ({ page }) => {
@@ -33,18 +33,14 @@ test('empty gallery', async ({ page }) => {
 });
 
 test('gallery with drawings', async ({ page }) => {
-  await page.goto('/');
-  for (const sample of Object.values(SAMPLE_DRAWINGS)) {
-    await clickButton(page, 'New blank');
-    await drawSample(page, sample);
-    await clickButton(page, 'Back');
-    await openDrawingMenu(page, 'Untitled');
-    await clickButton(page, 'Rename');
-    await page.getByRole('textbox', { name: 'Title' }).fill(sample.title);
-    await captureScreen(page, 'gallery-rename');
-    await clickButton(page, 'Rename');
-  }
+  await openSampleGallery(page);
+  await page.getByRole('button', { name: 'Credits: 2' }).waitFor();
   await captureScreen(page, 'gallery');
+
+  await openDrawingMenu(page, 'Our house');
+  await clickButton(page, 'Rename');
+  await captureScreen(page, 'gallery-rename');
+  await clickButton(page, 'Cancel');
 
   await openDrawingMenu(page, 'Our house');
   await captureScreen(page, 'gallery-menu');

@@ -1,20 +1,19 @@
 import { fillAiSheet, getKeepButton, getSendButton, keepResult, openAiSheet } from '../support/ai';
-import { createCircle, openBlankDrawing, selectColor, selectTool, tapPage, measurePage } from '../support/canvas';
+import { createCircle, selectColor, selectTool, tapPage, measurePage } from '../support/canvas';
 import { captureScreen } from '../support/captureScreen';
-import { drawSample, SAMPLE_DRAWINGS } from '../support/sampleDrawings';
+import { createDogLasso, openSampleDrawing, SAMPLE_DRAWINGS } from '../support/sampleDrawings';
 import { expect, test } from '../support/test';
 
 test('rounds', async ({ page }) => {
   const roundsButton = page.getByRole('button', { name: 'Rounds' });
   const firstRoundRadio = page.getByRole('radio', { name: /^Round 1/ });
-  await openBlankDrawing(page);
-  await drawSample(page, SAMPLE_DRAWINGS.house);
+  await openSampleDrawing(page, SAMPLE_DRAWINGS.house);
   const { width, height } = await measurePage(page);
-  for (const [mode, prompt, x, y] of [
-    ['Replace', 'a puppy', 0.78, 0.76],
-    ['Add', 'a bird', 0.78, 0.42],
+  for (const [mode, prompt, lasso] of [
+    ['Replace', 'a puppy', await createDogLasso(page)],
+    ['Add', 'a bird', createCircle({ x: 0.76 * width, y: 0.4 * height }, 0.13 * width)],
   ]) {
-    await openAiSheet(page, createCircle({ x: x * width, y: y * height }, 0.16 * width));
+    await openAiSheet(page, lasso);
     await fillAiSheet(page, { mode, prompt });
     await getSendButton(page).click();
     await keepResult(page);

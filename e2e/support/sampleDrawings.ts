@@ -1,21 +1,27 @@
-import { drawStroke, measurePage, selectColor, selectTool, tapPage } from './canvas';
+import { createArc, drawStroke, getStage, measurePage, selectColor, selectTool, tapPage } from './canvas';
 
 /** A sample's coordinates span 100 x 133 units of a portrait page. */
 const SAMPLE_WIDTH = 100;
-const POINT_SPACING = 3;
+const POINT_SPACING = 2;
+
+/** The browser storage that holds the samples, which samples.setup.ts draws once for all scenarios. */
+export const SAMPLE_STATE_PATH = 'screenshots/samples.json';
 
 /** `outline` is an SVG path with one stroke per subpath. `fills` lists the points to tap with each palette color. */
 export const SAMPLE_DRAWINGS = {
-  cat: {
-    title: 'Marmalade',
-    outline: `M28 42L26 18L42 30Q50 27 58 30L74 18L72 42Q80 70 50 70Q20 70 28 42L27 38
-      M38 68Q22 92 28 114Q50 119 72 114Q78 92 62 68 M43 98L43 116 M57 98L57 116 M73 108Q94 106 88 84
-      M41 45L41 49 M59 45L59 49 M43 58Q47 63 50 55Q53 63 57 58 M16 52L32 55 M17 62L32 59 M84 52L68 55 M83 62L68 59`,
+  boat: {
+    title: 'Sunday sail',
+    outline: `M0 100Q8 94 16 100Q25 106 33 100Q42 94 50 100Q58 106 67 100Q75 94 83 100Q92 106 100 100
+      M28 103L16 84L84 84L72 97 M50 84L50 20 M50 24L82 76L50 76 M50 36L22 76L50 76
+      M14 20A9 9 0 1 1 32 20A9 9 0 1 1 14 20L15 16 M68 20Q72 16 75 21Q78 16 82 20`,
     fills: {
-      Orange: [
-        { x: 50, y: 38 },
-        { x: 50, y: 85 },
+      Blue: [{ x: 50, y: 120 }],
+      Red: [{ x: 50, y: 90 }],
+      Yellow: [
+        { x: 23, y: 20 },
+        { x: 42, y: 68 },
       ],
+      Pink: [{ x: 60, y: 64 }],
     },
   },
   cactus: {
@@ -34,35 +40,43 @@ export const SAMPLE_DRAWINGS = {
       Yellow: [{ x: 50, y: 99 }],
     },
   },
-  boat: {
-    title: 'Sunday sail',
-    outline: `M0 100Q8 94 16 100Q25 106 33 100Q42 94 50 100Q58 106 67 100Q75 94 83 100Q92 106 100 100
-      M28 103L16 84L84 84L72 97 M50 84L50 20 M50 24L82 76L50 76 M50 36L22 76L50 76
-      M14 20A9 9 0 1 1 32 20A9 9 0 1 1 14 20L15 16 M68 20Q72 16 75 21Q78 16 82 20`,
+  cat: {
+    title: 'Marmalade',
+    outline: `M28 42L26 18L42 30Q50 27 58 30L74 18L72 42Q80 70 50 70Q20 70 28 42L27 38
+      M38 68Q22 92 28 114Q50 119 72 114Q78 92 62 68 M43 98L43 116 M57 98L57 116 M73 108Q94 106 88 84
+      M41 45L41 49 M59 45L59 49 M43 58Q47 63 50 55Q53 63 57 58 M16 52L32 55 M17 62L32 59 M84 52L68 55 M83 62L68 59`,
     fills: {
-      Blue: [{ x: 50, y: 120 }],
-      Red: [{ x: 50, y: 90 }],
-      Yellow: [
-        { x: 23, y: 20 },
-        { x: 42, y: 68 },
+      Orange: [
+        { x: 50, y: 38 },
+        { x: 50, y: 85 },
       ],
-      Pink: [{ x: 60, y: 64 }],
     },
   },
   house: {
     title: 'Our house',
-    outline: `M8 66L32 40L56 66L8 66L11 63 M14 66L14 102L50 102L50 66 M20 102L20 84Q25 75 30 84L30 102
-      M36 74L46 74L46 84L36 84L36 74L39 74 M0 99Q8 96 14 97 M50 98Q76 103 100 96
-      M72 20A9 9 0 1 1 90 20A9 9 0 1 1 72 20L73 16 M12 28Q4 20 15 18Q22 6 30 18Q42 18 36 28L12 28L10 26`,
+    outline: `M8 66L31 42L55 66L8 66L10 64 M13 66L13 102L50 102L50 66 M40 51L40 40L46 40L46 57
+      M19 102L19 85Q24 75 29 85L29 102 M34 73L46 73L46 85L34 85L34 73L37 73 M40 73L40 85 M34 79L46 79
+      M0 100Q7 97 13 97 M50 99L68 99 M89 98L100 96
+      M72 20A8 8 0 1 1 88 20A8 8 0 1 1 72 20A8 8 0 0 1 74 15 M80 4L80 8 M80 32L80 36 M64 20L68 20 M92 20L96 20
+      M69 9L72 12 M91 9L88 12 M69 31L72 28 M91 31L88 28 M22 28L12 28Q4 20 15 19Q22 7 30 18Q43 18 37 28L19 28
+      M59 91A5 5 0 1 1 69 91A5 5 0 1 1 59 91L60 88 M61 87L60 83 M67 87L69 83 M62 91L62 91 M66 91L66 91
+      M68 94Q89 88 89 98Q89 105 77 104Q66 103 68 94 M87 94L92 89 M71 103L70 114 M76 104L76 113 M82 104L82 115
+      M86 103L90 111 M9 115A2.5 2.5 0 1 1 14 115A2.5 2.5 0 1 1 9 115L10 113 M11.5 118L11 125
+      M25 119A2.5 2.5 0 1 1 30 119A2.5 2.5 0 1 1 25 119L26 117 M27.5 122L28 128`,
     fills: {
       Green: [{ x: 50, y: 120 }],
-      Red: [{ x: 32, y: 56 }],
+      Red: [
+        { x: 31, y: 57 },
+        { x: 11.5, y: 115 },
+      ],
       Yellow: [
-        { x: 81, y: 20 },
+        { x: 80, y: 20 },
         { x: 40, y: 94 },
+        { x: 43, y: 45 },
+        { x: 27.5, y: 119 },
       ],
       Blue: [
-        { x: 25, y: 92 },
+        { x: 24, y: 92 },
         { x: 22, y: 22 },
       ],
     },
@@ -102,4 +116,23 @@ export async function drawSample(page, { outline, fills }) {
   }
   await selectColor(page, 'Black');
   await selectTool(page, 'Draw');
+}
+
+/** Opens the Gallery of a fresh install that holds the samples. */
+export async function openSampleGallery(page) {
+  await page.context().setStorageState(SAMPLE_STATE_PATH);
+  await page.goto('/');
+}
+
+export async function openSampleDrawing(page, { title }) {
+  await openSampleGallery(page);
+  await page.getByRole('button', { name: `${title},` }).click();
+  await getStage(page).waitFor();
+}
+
+/** Returns a lasso around the stick dog of the open house sample. */
+export async function createDogLasso(page) {
+  const scale = (await measurePage(page)).width / SAMPLE_WIDTH;
+  const ellipse = { radiusX: 21 * scale, radiusY: 24 * scale, startAngle: 0, endAngle: 2 * Math.PI };
+  return createArc({ x: 75 * scale, y: 97 * scale }, ellipse);
 }
