@@ -35,6 +35,14 @@ async function readSavedState({ device, drawingId }) {
   return session.store.getState();
 }
 
+it('opens from the suggestion on an unedited photo', async () => {
+  await openCanvas({ drawing: { changes: { images: { background: createBallPhoto() }, backgroundKind: 'photo' } } });
+
+  await pressControl('Make a coloring page');
+
+  expect(screen.getByRole('heading', { name: 'Extract lines' })).toBeOnTheScreen();
+});
+
 it('previews the lines of the background, and the photo while the page is held', async () => {
   await openExtractLines(createBallPhoto());
   expect([SKY_POINT, BALL_EDGE, BALL_CENTER].map(readPageColor)).toEqual([WHITE, BLACK, WHITE]);

@@ -8,8 +8,8 @@ import { Button, FadeIn, Frame, Notice } from '@/shared/ui';
 import { useAiAction, useCanvasScreen, useScreenState } from '../../model';
 import { useCopySelection } from '../ClipFlow';
 import { HistoryButtons } from '../HistoryButtons';
-import { NewPictureLinks } from '../NewPictureLinks';
 import { useSlotNodes } from '../Slot';
+import { StartSuggestions } from '../StartSuggestions';
 import { TrayToggle } from '../TrayToggle';
 
 const SAVE_ERROR_MESSAGE = "Couldn't save. Your work is still here and we keep trying. Free up some storage space.";
@@ -28,10 +28,15 @@ export function StageOverlay({ hasCompactControls }: Props): ReactElement {
   const isLassoHintForced = useScreenState(state => state.isLassoHintForced);
   const isFitted = useStore(viewport.store, state => state.isFitted);
   const hasSaveError = useStore(session.store, state => state.saveError !== null);
-  const isBlank = useStore(
+  const isUnedited = useStore(
     session.store,
     ({ layers, rounds, canUndo, canRedo }) =>
-      !canUndo && !canRedo && rounds.length === 1 && Object.values(layers.images).every(image => image === null),
+      !canUndo &&
+      !canRedo &&
+      rounds.length === 1 &&
+      Object.entries(layers.images).every(
+        ([kind, image]) => image === null || (kind === 'background' && layers.backgroundKind === 'photo'),
+      ),
   );
   const isDrawTool = useToolStore(state => state.activeTool === 'draw');
   const stageNodes = useSlotNodes('stage');
@@ -41,7 +46,7 @@ export function StageOverlay({ hasCompactControls }: Props): ReactElement {
   return (
     <>
       {stageNodes}
-      {isDrawMode && isDrawTool && isBlank && isFitted && <NewPictureLinks />}
+      {isDrawMode && isDrawTool && isUnedited && isFitted && !hasOpenSheet && <StartSuggestions />}
       <View
         sx={{ position: 'absolute', inset: 0, alignItems: 'center', gap: 'sm', p: 'sm', pointerEvents: 'box-none' }}
       >
