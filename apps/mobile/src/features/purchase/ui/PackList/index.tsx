@@ -4,7 +4,7 @@ import { type ComponentProps, type ReactElement, useEffect } from 'react';
 
 import { useIsOnline } from '@/shared/api';
 import { triggerHaptic } from '@/shared/lib';
-import { showToast } from '@/shared/model';
+import { dismissToast, showToast } from '@/shared/model';
 import { useServices } from '@/shared/services';
 import { Notice } from '@/shared/ui';
 
@@ -42,6 +42,7 @@ export function PackList({ packs }: Props): ReactElement {
   }, [billing, checkout.reset, isAwaitingApproval]);
 
   async function buyPack(pack: Pack): Promise<void> {
+    dismissToast();
     if ((await checkout.mutateAsync(pack)) === 'credited') {
       triggerHaptic('success');
       showToast(`${pack.credits} credits added. Thank you!`, { tone: 'success' });
