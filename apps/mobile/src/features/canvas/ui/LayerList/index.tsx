@@ -3,27 +3,32 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { changeLayers, drawLayers, type LayerKind } from '@/engine/layers';
-import type { CanvasEditor } from '@/engine/tools';
+import type { CanvasEditor, ToolId } from '@/engine/tools';
 import type { DrawingSession } from '@/entities/drawing';
-import { Icon, Pressable, Slider, Text } from '@/shared/ui';
+import { Frame, Icon, Pressable, Slider, Text } from '@/shared/ui';
 
 import { formatPercent } from '../../lib/formatPercent';
+import { useToolStore } from '../../model/toolStore';
 
 const OPACITY_STEP = 0.05;
 
+/** A row is highlighted while one of its `tools` is active. */
+type LayerRowConfig = { kind: LayerKind; label: string; tools: readonly ToolId[] };
+
 /** Top to bottom. */
-const LAYER_ROWS: readonly { kind: LayerKind; label: string }[] = [
-  { kind: 'text', label: 'Text' },
-  { kind: 'strokes', label: 'Lines' },
-  { kind: 'fill', label: 'Fill' },
-  { kind: 'background', label: 'Background' },
+const LAYER_ROWS: readonly LayerRowConfig[] = [
+  { kind: 'text', label: 'Text', tools: ['text'] },
+  { kind: 'strokes', label: 'Lines', tools: ['draw', 'erase'] },
+  { kind: 'fill', label: 'Fill', tools: ['fill', 'stayInLines', 'erase'] },
+  { kind: 'background', label: 'Background', tools: ['eraseBackground'] },
 ];
 
 type Props = { session: DrawingSession; editor: CanvasEditor };
-type RowProps = { session: DrawingSession; kind: LayerKind; label: string };
+type RowProps = LayerRowConfig & { session: DrawingSession };
 
-function LayerRow({ session, kind, label }: RowProps): ReactElement {
+function LayerRow({ session, kind, label, tools }: RowProps): ReactElement {
   const isVisible = useStore(session.store, state => state.layers.visibility[kind]);
+  const isToolTarget = useToolStore(state => tools.includes(state.activeTool));
   const color = isVisible ? 'text' : 'textMuted';
   return (
     <Pressable
@@ -34,6 +39,9 @@ function LayerRow({ session, kind, label }: RowProps): ReactElement {
       onPress={() => session.commitEdit({ type: 'setLayerVisibility', kind, visible: !isVisible })}
       sx={{ flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' }}
     >
+      {isToolTarget && (
+        <Frame fill="surfaceRaised" sx={{ position: 'absolute', top: 1, bottom: 1, left: -8, right: -8 }} />
+      )}
       <Text sx={{ color }}>{label}</Text>
       <Icon name={isVisible ? 'eye' : 'eye-off'} color={color} />
     </Pressable>
