@@ -10,7 +10,7 @@ export function describeRequest(request: AiRequest): string {
     case 'replace':
       return `Replacing with “${request.prompt}”`;
     case 'describe':
-      return `Picturing “${request.prompt}”`;
+      return `“${request.prompt}”`;
     case 'layout':
       return `Placing ${getTypedText(request)}`;
   }

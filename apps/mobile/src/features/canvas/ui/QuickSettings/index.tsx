@@ -19,7 +19,7 @@ function QuickSlider({ sx }: { sx: Sx }): ReactElement {
   return (
     <View sx={{ mr: 'sm', ...sx }}>
       {isFill ? <GapSlider isLabelHidden /> : <SizeSlider isLabelHidden />}
-      <Text aria-hidden variant="toolLabel" sx={{ position: 'absolute', right: 0, top: 34, pointerEvents: 'none' }}>
+      <Text aria-hidden variant="toolLabel" sx={{ position: 'absolute', right: 0, top: 36, pointerEvents: 'none' }}>
         {isFill ? 'Close gaps' : 'Size'} {value}
       </Text>
     </View>

@@ -26,7 +26,7 @@ export function HoldHint({ isOriginalShown, onChange }: Props): ReactElement {
   }, [isOriginalShown]);
 
   return (
-    <View sx={{ position: 'absolute', top: 'sm', left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' }}>
+    <View sx={{ position: 'absolute', top: 14, left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' }}>
       <Pressable
         role="switch"
         aria-label="Show before"

@@ -42,7 +42,7 @@ export function DrawingGrid({ drawingIds, onOpen }: Props): ReactElement {
       contentContainerStyle={styles.content}
       ListFooterComponent={
         <Text variant="caption" sx={{ py: 'lg', textAlign: 'center' }}>
-          Hold a drawing to rename, copy or delete it.
+          Hold a drawing to rename, duplicate or delete.
         </Text>
       }
       ListFooterComponentStyle={styles.footer}

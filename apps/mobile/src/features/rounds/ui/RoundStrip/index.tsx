@@ -25,6 +25,7 @@ export function RoundStrip({ session }: Props): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const [size, handleLayout] = useLayoutSize();
   const visibleItemCount = size === null ? 1 : Math.max(1, Math.floor(Math.round(size.width) / ITEM_WIDTH));
+  const unusedWidth = size === null ? 0 : size.width - visibleItemCount * ITEM_WIDTH;
 
   const centerCurrentRound = useCallback(() => {
     const hiddenItemCount = Math.max(0, currentRound.index - 1 - Math.floor(visibleItemCount / 2));
@@ -70,7 +71,7 @@ export function RoundStrip({ session }: Props): ReactElement {
       {canKeepEdits ? (
         <KeepEditsButton session={session} />
       ) : (
-        <Text variant="caption" numberOfLines={1} sx={{ flexShrink: 0 }}>
+        <Text variant="caption" numberOfLines={1} sx={{ flexShrink: 0 }} style={{ right: unusedWidth }}>
           {getRoundName(currentRound)}
         </Text>
       )}
