@@ -12,7 +12,7 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { forceOutcomes } from '../support/device';
 import { clickButton, importPhoto } from '../support/gallery';
-import { createDogLasso, openSampleDrawing, SAMPLE_DRAWINGS } from '../support/sampleDrawings';
+import { createDogLasso, openHouseSample } from '../support/sampleDrawings';
 import { test } from '../support/test';
 
 const MIN_WINDOW_WIDTH = 320;
@@ -34,8 +34,8 @@ test('blank canvas', async ({ page }) => {
   await captureScreen(page, 'canvas-left-handed');
 });
 
-test('canvas', async ({ page }) => {
-  await openSampleDrawing(page, SAMPLE_DRAWINGS.house);
+test('canvas', async ({ page, servers }) => {
+  await openHouseSample(page, servers);
   await captureScreen(page, 'canvas');
 
   await page.getByRole('radio', { name: 'Pen', exact: true }).click();

@@ -32,8 +32,8 @@ test('empty gallery', async ({ page }) => {
   await captureScreen(page, 'not-found');
 });
 
-test('gallery with drawings', async ({ page }) => {
-  await openSampleGallery(page);
+test('gallery with drawings', async ({ page, servers }) => {
+  await openSampleGallery(page, servers);
   await page.getByRole('button', { name: 'Credits: 2' }).waitFor();
   await captureScreen(page, 'gallery');
 

@@ -2,13 +2,13 @@ import { fillAiSheet, getKeepButton, getSendButton, keepResult, openAiSheet } fr
 import { captureScreen } from '../support/captureScreen';
 import { addCredits } from '../support/device';
 import { clickButton } from '../support/gallery';
-import { createDogLasso, openSampleDrawing, SAMPLE_DRAWINGS } from '../support/sampleDrawings';
+import { createDogLasso, openHouseSample } from '../support/sampleDrawings';
 import { setModelOutcome } from '../support/servers';
 import { test } from '../support/test';
 
 test('region edit', async ({ page, context, servers }) => {
   await addCredits(page, servers);
-  await openSampleDrawing(page, SAMPLE_DRAWINGS.house);
+  await openHouseSample(page, servers);
   await openAiSheet(page, await createDogLasso(page));
   await captureScreen(page, 'ai-sheet-consent');
 

@@ -1,13 +1,13 @@
 import { fillAiSheet, getKeepButton, getSendButton, keepResult, openAiSheet } from '../support/ai';
 import { createCircle, selectColor, selectTool, tapPage, measurePage } from '../support/canvas';
 import { captureScreen } from '../support/captureScreen';
-import { createDogLasso, openSampleDrawing, SAMPLE_DRAWINGS } from '../support/sampleDrawings';
+import { createDogLasso, openHouseSample } from '../support/sampleDrawings';
 import { expect, test } from '../support/test';
 
-test('rounds', async ({ page }) => {
+test('rounds', async ({ page, servers }) => {
   const roundsButton = page.getByRole('button', { name: 'Rounds' });
   const firstRoundRadio = page.getByRole('radio', { name: /^Round 1/ });
-  await openSampleDrawing(page, SAMPLE_DRAWINGS.house);
+  await openHouseSample(page, servers);
   const { width, height } = await measurePage(page);
   for (const [mode, prompt, lasso] of [
     ['Replace', 'a puppy', await createDogLasso(page)],

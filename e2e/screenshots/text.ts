@@ -1,12 +1,12 @@
 import { measurePage, selectTool, tapPage } from '../support/canvas';
 import { captureScreen } from '../support/captureScreen';
-import { openSampleDrawing, SAMPLE_DRAWINGS } from '../support/sampleDrawings';
+import { openHouseSample } from '../support/sampleDrawings';
 import { test } from '../support/test';
 
-test('text', async ({ page }) => {
+test('text', async ({ page, servers }) => {
   const field = page.getByRole('textbox', { name: 'Your text' });
   const doneButton = page.getByRole('button', { name: 'Done' });
-  await openSampleDrawing(page, SAMPLE_DRAWINGS.house);
+  await openHouseSample(page, servers);
   await selectTool(page, 'Text');
 
   const { width } = await measurePage(page);

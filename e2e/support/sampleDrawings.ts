@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { createArc, drawStroke, getStage, measurePage, selectColor, selectTool, tapPage } from './canvas';
 
 /** A sample's coordinates span 100 x 133 units of a portrait page. */
@@ -119,14 +121,16 @@ export async function drawSample(page, { outline, fills }) {
 }
 
 /** Opens the Gallery of a fresh install that holds the samples. */
-export async function openSampleGallery(page) {
-  await page.context().setStorageState(SAMPLE_STATE_PATH);
+export async function openSampleGallery(page, servers) {
+  const { origins } = JSON.parse(await readFile(SAMPLE_STATE_PATH, 'utf8'));
+  // Each worker serves the preview on its own port.
+  await page.context().setStorageState({ cookies: [], origins: [{ ...origins[0], origin: servers.previewUrl }] });
   await page.goto('/');
 }
 
-export async function openSampleDrawing(page, { title }) {
-  await openSampleGallery(page);
-  await page.getByRole('button', { name: `${title},` }).click();
+export async function openHouseSample(page, servers) {
+  await openSampleGallery(page, servers);
+  await page.getByRole('button', { name: `${SAMPLE_DRAWINGS.house.title},` }).click();
   await getStage(page).waitFor();
 }
 
