@@ -6,9 +6,7 @@ use axum::Json;
 use axum::extract::State;
 use axum::http::header::CACHE_CONTROL;
 use axum::response::IntoResponse;
-use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
-use serde_json::value::RawValue;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -16,7 +14,7 @@ use super::client_address::ClientAddress;
 use super::error::ApiError;
 use super::extractors::{InstallQuery, JsonBody, check_length};
 use crate::jobs::{JobKind, spawn_job};
-use crate::ledger::{self, LedgerReason};
+use crate::ledger::{self, LedgerEntry};
 use crate::packs::{Pack, PackId};
 use crate::receipts::ReceiptClaim;
 use crate::state::AppState;
@@ -32,23 +30,9 @@ pub struct CreditsResponse {
     balance: i32,
     packs: Vec<Pack>,
     /// Newest first: the latest 50 charges and refunds, and the latest 100 other entries.
-    #[schema(value_type = Vec<LedgerEntry>)]
-    history: Box<RawValue>,
+    history: Vec<LedgerEntry>,
     /// Who runs the image model, for the consent notice.
     model_provider_name: String,
-}
-
-#[derive(ToSchema)]
-#[expect(dead_code, reason = "describes the JSON that ledger/statement.sql builds")]
-struct LedgerEntry {
-    id: Uuid,
-    /// Negative for a charge and for a transfer to another install.
-    delta: i32,
-    reason: LedgerReason,
-    /// The `requestId` of a charge or refund, the `orderId` of a purchase, and otherwise empty.
-    #[schema(rename = "ref")]
-    reference: String,
-    at: DateTime<Utc>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -104,8 +88,7 @@ pub async fn get_credits(
     let response = CreditsResponse {
         balance: statement.balance,
         packs: state.config.prices.list_packs().into(),
-        history: RawValue::from_string(statement.history_json)
-            .map_err(|error| ApiError::unavailable("the database", error))?,
+        history: statement.history,
         model_provider_name: state.config.image_model.provider_name.clone(),
     };
     Ok(([(CACHE_CONTROL, "no-store")], Json(response)))

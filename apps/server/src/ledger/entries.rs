@@ -1,6 +1,7 @@
 //! Writing and reading ledger entries.
 
-use serde::Deserialize;
+use chrono::{DateTime, Utc};
+use serde::{Deserialize, Serialize};
 use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -8,7 +9,7 @@ use uuid::Uuid;
 /// The NOTIFY channel on which each entry is published as a JSON [`BalanceChange`].
 pub const BALANCE_CHANNEL: &str = "balance_changes";
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Deserialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
 #[sqlx(type_name = "ledger_reason", rename_all = "lowercase")]
 pub enum LedgerReason {
@@ -17,6 +18,18 @@ pub enum LedgerReason {
     Charge,
     Refund,
     Transfer,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct LedgerEntry {
+    pub id: Uuid,
+    /// Negative for a charge and for a transfer to another install.
+    pub delta: i32,
+    pub reason: LedgerReason,
+    /// The `requestId` of a charge or refund, the `orderId` of a purchase, and otherwise empty.
+    #[serde(rename = "ref")]
+    pub reference: String,
+    pub at: DateTime<Utc>,
 }
 
 #[derive(Clone, Deserialize)]
@@ -28,23 +41,35 @@ pub struct BalanceChange {
     pub reference: String,
 }
 
+#[derive(Default)]
 pub struct Statement {
     pub balance: i32,
     pub is_granted: bool,
-    /// Built by PostgreSQL, so that the server decodes one row and serializes no entry.
-    pub history_json: String,
+    pub history: Vec<LedgerEntry>,
 }
 
-/// Reads the balance and the recent history in one query. An unknown install has an empty statement.
+/// Reads the balance and the recent history in one query. An install with no entries has an empty statement.
 pub async fn fetch_statement(pool: &PgPool, install_id: Uuid) -> sqlx::Result<Statement> {
-    let statement = sqlx::query_file_as!(Statement, "src/ledger/statement.sql", install_id)
-        .fetch_optional(pool)
+    let rows = sqlx::query_file!("src/ledger/statement.sql", install_id)
+        .fetch_all(pool)
         .await?;
-    Ok(statement.unwrap_or_else(|| Statement {
-        balance: 0,
-        is_granted: false,
-        history_json: "[]".into(),
-    }))
+    let Some(first_row) = rows.first() else {
+        return Ok(Statement::default());
+    };
+    Ok(Statement {
+        balance: first_row.balance,
+        is_granted: first_row.is_granted,
+        history: rows
+            .into_iter()
+            .map(|row| LedgerEntry {
+                id: row.id,
+                delta: row.delta,
+                reason: row.reason,
+                reference: row.reference,
+                at: row.created_at,
+            })
+            .collect(),
+    })
 }
 
 /// Adds `delta` to the balance, appends the entry and publishes the change on commit. Returns the new balance.

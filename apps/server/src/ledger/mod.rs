@@ -13,7 +13,7 @@ mod reports;
 mod reservations;
 mod transfers;
 
-pub use entries::{BALANCE_CHANNEL, BalanceChange, LedgerReason, Statement, fetch_statement};
+pub use entries::{BALANCE_CHANNEL, BalanceChange, LedgerEntry, LedgerReason, Statement, fetch_statement};
 pub use free_credits::grant_free_credits;
 pub use installs::{Balance, fetch_balance};
 pub use pruning::prune_old_records;

@@ -1,6 +1,15 @@
--- The balance, with the history as a JSON array of LedgerEntry. Charges and refunds have their own limit, so that
--- they cannot displace purchases.
-WITH recent AS (
+-- One row per history entry, newest first. Charges and refunds have their own limit, so that they cannot
+-- displace purchases.
+SELECT
+    installs.balance,
+    installs.is_granted,
+    entries.id AS "id!",
+    entries.delta AS "delta!",
+    entries.reason AS "reason!: LedgerReason",
+    entries.reference AS "reference!",
+    entries.created_at AS "created_at!"
+FROM installs
+CROSS JOIN (
     (
         SELECT * FROM ledger_entries
         WHERE install_id = $1 AND reason NOT IN ('charge', 'refund')
@@ -12,16 +21,6 @@ WITH recent AS (
         WHERE install_id = $1 AND reason IN ('charge', 'refund')
         ORDER BY revision DESC LIMIT 50
     )
-), history AS (
-    SELECT
-        id,
-        delta,
-        reason,
-        reference AS ref,
-        to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS at
-    FROM recent
-    ORDER BY revision DESC
-)
-SELECT balance, is_granted, (SELECT coalesce(json_agg(history)::text, '[]') FROM history) AS "history_json!"
-FROM installs
-WHERE install_id = $1
+) AS entries
+WHERE installs.install_id = $1
+ORDER BY entries.revision DESC
