@@ -5,7 +5,9 @@
 use std::borrow::Cow;
 use std::time::Duration;
 
-use base64::prelude::{BASE64_STANDARD, Engine};
+use base64::Engine;
+use base64::engine::Simd;
+use base64::engine::general_purpose::PAD;
 use chrono::{DateTime, Utc};
 use reqwest::header::HeaderMap;
 use reqwest::{Response, StatusCode};
@@ -40,7 +42,7 @@ pub enum Rejection {
 pub fn parse_image(body: &[u8]) -> Result<Vec<u8>, ModelError> {
     serde_json::from_slice::<ImagesReply>(body)
         .ok()
-        .and_then(|reply| BASE64_STANDARD.decode(reply.data.first()?.b64_json.as_bytes()).ok())
+        .and_then(|reply| Simd::standard(PAD).decode(reply.data.first()?.b64_json.as_bytes()).ok())
         .ok_or_else(|| ModelError::Failed("the reply has no base64 image in data[0].b64_json".into()))
 }
 

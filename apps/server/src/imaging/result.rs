@@ -1,6 +1,8 @@
 use std::io;
 
-use base64::prelude::{BASE64_STANDARD, Engine};
+use base64::Engine;
+use base64::engine::Simd;
+use base64::engine::general_purpose::PAD;
 use bytes::Bytes;
 use futures_util::Stream;
 use image::{ImageError, ImageFormat, RgbImage};
@@ -36,7 +38,7 @@ pub struct ResultImage(TempFile);
 
 impl ResultImage {
     fn from_png(png: &[u8]) -> io::Result<Self> {
-        TempFile::from_bytes(BASE64_STANDARD.encode(png).as_bytes()).map(Self)
+        TempFile::from_bytes(Simd::standard(PAD).encode(png).as_bytes()).map(Self)
     }
 
     pub fn base64_length(&self) -> u64 {

@@ -6,8 +6,6 @@ use std::sync::Arc;
 
 use bytes::Bytes;
 use futures_util::{Stream, StreamExt, stream};
-use tokio::io::AsyncWriteExt;
-use tokio::task::spawn_blocking;
 
 const CHUNK_BYTES: usize = 64 * 1024;
 
@@ -24,6 +22,9 @@ pub enum SpoolError<E> {
 /// An immutable file with no directory entry, so neither a drop nor a crash leaves it on disk.
 ///
 /// Reads are positional: clones share one descriptor and can be streamed concurrently.
+///
+/// Streams read and write on the polling thread. The file is never synced, and copying a chunk to or from the page
+/// cache takes less time than handing it to another thread.
 #[derive(Clone, Debug)]
 pub struct TempFile {
     file: Arc<File>,
@@ -35,7 +36,7 @@ impl TempFile {
         chunks: impl Stream<Item = Result<Bytes, E>>,
         max_bytes: u64,
     ) -> Result<Self, SpoolError<E>> {
-        let mut file = tokio::fs::File::from_std(spawn_blocking(tempfile::tempfile).await.map_err(io::Error::from)??);
+        let mut file = tempfile::tempfile()?;
         let mut byte_count = 0;
         let mut chunks = pin!(chunks);
         while let Some(chunk) = chunks.next().await.transpose().map_err(SpoolError::Source)? {
@@ -43,11 +44,10 @@ impl TempFile {
             if byte_count > max_bytes {
                 return Err(SpoolError::TooLarge);
             }
-            file.write_all(&chunk).await?;
+            file.write_all(&chunk)?;
         }
-        file.flush().await?;
         Ok(Self {
-            file: Arc::new(file.into_std().await),
+            file: Arc::new(file),
             byte_count,
         })
     }
@@ -71,8 +71,6 @@ impl TempFile {
         self.read_range(0, self.byte_count)
     }
 
-    /// Reads on the polling thread. The file was just written, and copying a chunk from the page cache takes less
-    /// time than handing it to another thread.
     pub(crate) fn into_stream(self) -> impl Stream<Item = io::Result<Bytes>> + Send + 'static {
         stream::iter((0..self.byte_count).step_by(CHUNK_BYTES)).map(move |start| {
             let end = self.byte_count.min(start + CHUNK_BYTES as u64);

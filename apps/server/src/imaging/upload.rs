@@ -1,6 +1,6 @@
 use std::io;
 
-use image::{DynamicImage, GenericImageView, ImageError, ImageFormat, Luma};
+use image::{DynamicImage, GenericImageView, GrayImage, ImageError, ImageFormat, Luma};
 
 use super::codec::{PAPER, decode_image, encode_png, flatten_image};
 use super::frame::Frame;
@@ -37,12 +37,12 @@ pub fn prepare_upload(
     mask_png: &TempFile,
     mask_format: MaskFormat,
 ) -> Result<EditSource, InputError> {
-    let (model_image, mask_levels) = rayon::join(
+    let (model_image, model_mask) = rayon::join(
         || prepare_model_image(&image_png),
-        || decode_upload("mask", mask_png).map(extract_mask_levels),
+        || prepare_model_mask(mask_png, mask_format),
     );
     let (frame, model_image_png) = model_image?;
-    let mask_levels = mask_levels?;
+    let (mask_levels, model_mask_png) = model_mask?;
 
     let mask_size = Size::from(mask_levels.dimensions());
     if mask_size != frame.picture_size {
@@ -53,14 +53,13 @@ pub fn prepare_upload(
     }
     let mask = Mask::from_levels(&mask_levels)
         .ok_or_else(|| InputError::Invalid("mask must have at least one white pixel".into()))?;
-    let model_mask = mask_format.encode_mask(&frame.pad_image(mask_levels, Luma([0]))?)?;
 
     Ok(EditSource {
         frame,
         original_png: image_png,
         mask: mask.store()?,
         model_image_png,
-        model_mask_png: TempFile::from_bytes(&model_mask)?,
+        model_mask_png,
     })
 }
 
@@ -82,6 +81,12 @@ fn prepare_model_image(image_png: &TempFile) -> Result<(Frame, TempFile), InputE
     // Models read transparency as black or as a second mask.
     let model_image = frame.pad_image(flatten_image(image), PAPER)?;
     Ok((frame, TempFile::from_bytes(&encode_png(&model_image)?)?))
+}
+
+fn prepare_model_mask(mask_png: &TempFile, mask_format: MaskFormat) -> Result<(GrayImage, TempFile), InputError> {
+    let levels = extract_mask_levels(decode_upload("mask", mask_png)?);
+    let model_levels = Frame::new(levels.dimensions().into()).pad_image(levels.clone(), Luma([0]))?;
+    Ok((levels, TempFile::from_bytes(&mask_format.encode_mask(&model_levels)?)?))
 }
 
 fn is_opaque_rgb(image: &DynamicImage) -> bool {
