@@ -8,45 +8,84 @@ use std::ops::RangeInclusive;
 
 use image::{Rgb, RgbImage};
 
+use super::codec::PAPER;
 use super::mask::Mask;
 use super::shift::Shift;
+use super::validation::compute_color_distance;
 
-/// Levels 0 and 255 may be clipped, which hides the offset, so they belong to no band.
-const LEVEL_BANDS: [RangeInclusive<usize>; 4] = [1..=79, 80..=159, 160..=231, 232..=254];
+/// Bands of the original's levels. Pure black and bare paper are separate, because a tint often clips them.
+const LEVEL_BANDS: [RangeInclusive<usize>; 6] = [0..=0, 1..=79, 80..=159, 160..=231, 232..=254, 255..=255];
 /// A larger difference is new content, not a tint.
 const MAX_OFFSET: i32 = 32;
 /// Differences beyond `MAX_OFFSET` share the first and the last bin.
 const BIN_COUNT: usize = 2 * MAX_OFFSET as usize + 3;
 /// Differences whose interquartile range exceeds this have no common offset.
 const MAX_SPREAD: i32 = 16;
+/// Blur and resampling also move the levels at an edge, so samples there must agree closely.
+const MAX_EDGE_SPREAD: i32 = 4;
+/// A pixel is at an edge when an adjacent pixel's color is further away than this.
+const EDGE_DISTANCE: u8 = 8;
 const MIN_SAMPLE_COUNT: u32 = 8;
 const SAMPLE_STEP: u32 = 11;
 
 /// Counts of `original - result` differences.
 type Histogram = [u32; BIN_COUNT];
 
+/// One channel's differences. `smooth` and `edge` are indexed by the original's level.
+struct ChannelSamples {
+    smooth: Vec<Histogram>,
+    edge: Vec<Histogram>,
+    /// Where the result's level is 0.
+    clipped_low: Histogram,
+    /// Where the result's level is 255.
+    clipped_high: Histogram,
+}
+
+impl ChannelSamples {
+    fn new() -> Self {
+        Self {
+            smooth: vec![[0; BIN_COUNT]; 256],
+            edge: vec![[0; BIN_COUNT]; 256],
+            clipped_low: [0; BIN_COUNT],
+            clipped_high: [0; BIN_COUNT],
+        }
+    }
+
+    fn add_sample(&mut self, original_level: u8, result_level: u8, is_edge: bool) {
+        let difference = i32::from(original_level) - i32::from(result_level);
+        let bin_index = (difference + MAX_OFFSET + 1).clamp(0, BIN_COUNT as i32 - 1) as usize;
+        let histograms_by_level = if is_edge { &mut self.edge } else { &mut self.smooth };
+        histograms_by_level[usize::from(original_level)][bin_index] += 1;
+        match result_level {
+            0 => self.clipped_low[bin_index] += 1,
+            255 => self.clipped_high[bin_index] += 1,
+            _ => {}
+        }
+    }
+}
+
 /// For each channel, a table from the result's level to the corrected level.
 pub struct TintCorrection([[u8; 256]; 3]);
 
 impl TintCorrection {
     pub fn estimate(original: &RgbImage, result: &RgbImage, mask: &Mask, shift: Shift) -> Self {
-        let mut histograms: [Vec<Histogram>; 3] = array::from_fn(|_| vec![[0; BIN_COUNT]; 256]);
-        for y in 0..original.height() {
+        let get_original_pixel = |x, y| original[(x, y)];
+        let get_result_pixel = |x, y| shift.get_aligned_pixel(result, x, y);
+        let mut channels: [ChannelSamples; 3] = array::from_fn(|_| ChannelSamples::new());
+        for y in 1..original.height() - 1 {
             // Staggered rows sample every thin horizontal, vertical or diagonal line.
-            let columns = (3 * y % SAMPLE_STEP..original.width()).step_by(SAMPLE_STEP as usize);
+            let columns = (1 + 3 * y % SAMPLE_STEP..original.width() - 1).step_by(SAMPLE_STEP as usize);
             for x in columns.filter(|&x| !mask.contains(x, y)) {
-                let levels = original[(x, y)]
-                    .0
-                    .into_iter()
-                    .zip(shift.get_aligned_pixel(result, x, y).0);
-                for (histograms_by_level, (original_level, result_level)) in histograms.iter_mut().zip(levels) {
-                    let difference = i32::from(original_level) - i32::from(result_level);
-                    let bin_index = (difference + MAX_OFFSET + 1).clamp(0, BIN_COUNT as i32 - 1);
-                    histograms_by_level[usize::from(result_level)][bin_index as usize] += 1;
+                let (original_pixel, result_pixel) = (get_original_pixel(x, y), get_result_pixel(x, y));
+                // Most bare paper is far from any line, so its median needs no edge test.
+                let is_edge = original_pixel != PAPER
+                    && (is_at_edge(get_original_pixel, x, y) || is_at_edge(get_result_pixel, x, y));
+                for (channel, samples) in channels.iter_mut().enumerate() {
+                    samples.add_sample(original_pixel[channel], result_pixel[channel], is_edge);
                 }
             }
         }
-        Self(histograms.map(|histograms_by_level| build_level_table(&histograms_by_level)))
+        Self(channels.each_ref().map(build_level_table))
     }
 
     pub fn correct_pixel(&self, pixel: Rgb<u8>) -> Rgb<u8> {
@@ -63,39 +102,72 @@ impl TintCorrection {
     }
 }
 
-/// The offset measured in one band, located at the band's most frequent level.
+fn is_at_edge(get_pixel: impl Fn(u32, u32) -> Rgb<u8>, x: u32, y: u32) -> bool {
+    let pixel = get_pixel(x, y);
+    [(x - 1, y), (x + 1, y), (x, y - 1), (x, y + 1)]
+        .into_iter()
+        .any(|(x, y)| compute_color_distance(get_pixel(x, y), pixel) > EDGE_DISTANCE)
+}
+
+/// The offset measured in one band, located at what the band's most frequent level became in the result.
 #[derive(Clone, Copy)]
 struct BandOffset {
     level: i32,
     offset: i32,
+    sample_count: u32,
 }
 
-fn build_level_table(histograms_by_level: &[Histogram]) -> [u8; 256] {
-    let band_offsets: Vec<BandOffset> = LEVEL_BANDS
-        .into_iter()
-        .filter_map(|band| measure_band_offset(histograms_by_level, band))
-        .collect();
+fn build_level_table(samples: &ChannelSamples) -> [u8; 256] {
+    let band_offsets = measure_band_offsets(samples);
     let mut table: [i32; 256] =
         array::from_fn(|level| (level as i32 + interpolate_offset(&band_offsets, level as i32)).clamp(0, 255));
     // A clipped level maps to what the original has at the same pixels, so white paper stays white under a light tint.
-    let measure_clipped_offset = |level: usize| find_common_offset(&histograms_by_level[level]).unwrap_or(0);
-    table[0] = measure_clipped_offset(0).min(table[1]);
-    table[255] = (255 + measure_clipped_offset(255)).max(table[254]);
+    let measure_clipped_offset = |histogram: &Histogram| find_common_offset(histogram, MAX_SPREAD).unwrap_or(0);
+    table[0] = measure_clipped_offset(&samples.clipped_low).min(table[1]);
+    table[255] = (255 + measure_clipped_offset(&samples.clipped_high)).max(table[254]);
     table.map(|level| level as u8)
 }
 
-fn measure_band_offset(histograms_by_level: &[Histogram], band: RangeInclusive<usize>) -> Option<BandOffset> {
+/// Returns the offsets in ascending order of level.
+fn measure_band_offsets(samples: &ChannelSamples) -> Vec<BandOffset> {
+    // Thin lines have only edge pixels. They count if the result reproduces most edges sharply.
+    let edge_offsets = LEVEL_BANDS.map(|band| measure_band_offset(&samples.edge, &band, MAX_EDGE_SPREAD));
+    let sharp_count: u32 = edge_offsets.iter().flatten().map(|band| band.sample_count).sum();
+    let is_sharp = 2 * sharp_count > samples.edge.as_flattened().iter().sum();
+
+    let mut band_offsets: Vec<BandOffset> = LEVEL_BANDS
+        .iter()
+        .zip(edge_offsets)
+        .filter_map(|(band, edge_offset)| {
+            measure_band_offset(&samples.smooth, band, MAX_SPREAD).or(edge_offset.filter(|_| is_sharp))
+        })
+        // A band that is clipped in the result hides its offset.
+        .filter(|band| (1..255).contains(&band.level))
+        .collect();
+    band_offsets.sort_by_key(|band| band.level);
+    band_offsets
+}
+
+fn measure_band_offset(
+    histograms_by_level: &[Histogram],
+    band: &RangeInclusive<usize>,
+    max_spread: i32,
+) -> Option<BandOffset> {
     let histograms = &histograms_by_level[band.clone()];
     let band_histogram = array::from_fn(|bin_index| histograms.iter().map(|histogram| histogram[bin_index]).sum());
-    let level = band.max_by_key(|&level| histograms_by_level[level].iter().sum::<u32>())?;
+    let offset = find_common_offset(&band_histogram, max_spread)?;
+    let original_level = band
+        .clone()
+        .max_by_key(|&level| histograms_by_level[level].iter().sum::<u32>())?;
     Some(BandOffset {
-        level: level as i32,
-        offset: find_common_offset(&band_histogram)?,
+        level: original_level as i32 - offset,
+        offset,
+        sample_count: band_histogram.iter().sum(),
     })
 }
 
 /// Returns the median difference, if enough samples agree on one within `MAX_OFFSET`.
-fn find_common_offset(histogram: &Histogram) -> Option<i32> {
+fn find_common_offset(histogram: &Histogram, max_spread: i32) -> Option<i32> {
     let sample_count: u32 = histogram.iter().sum();
     let find_quartile = |quartile: u32| {
         let mut cumulative_count = 0;
@@ -107,7 +179,7 @@ fn find_common_offset(histogram: &Histogram) -> Option<i32> {
     };
     let median = find_quartile(2)?;
     let spread = find_quartile(3)? - find_quartile(1)?;
-    (sample_count >= MIN_SAMPLE_COUNT && spread <= MAX_SPREAD && median.abs() <= MAX_OFFSET).then_some(median)
+    (sample_count >= MIN_SAMPLE_COUNT && spread <= max_spread && median.abs() <= MAX_OFFSET).then_some(median)
 }
 
 fn interpolate_offset(band_offsets: &[BandOffset], level: i32) -> i32 {

@@ -1,4 +1,4 @@
-use image::imageops::invert;
+use image::imageops::{blur, invert};
 use image::{Pixel, Rgb, RgbImage, RgbaImage};
 
 use super::pictures::{INK, PAPER, RED, add_noise, add_red_square, distort_picture, draw_mask, draw_sketch};
@@ -136,6 +136,17 @@ fn leaves_no_trace_of_erased_lines_when_tint_clips_at_paper() {
 fn keeps_new_color_in_black_and_white_sketch() {
     let original = draw_sketch(EDGE, EDGE, Rgb([0; 3]), PAPER);
     let result = distort_picture(&add_red_square(&original), (0, 0), [-6; 3]);
+
+    assert_eq!(
+        align_result(&original, &result, &create_mask()).unwrap()[CENTER],
+        RED.to_rgba()
+    );
+}
+
+#[test]
+fn does_not_treat_blurred_lines_as_tinted() {
+    let original = draw_sketch(EDGE, EDGE, INK, PAPER);
+    let result = add_red_square(&blur(&original, 0.6));
 
     assert_eq!(
         align_result(&original, &result, &create_mask()).unwrap()[CENTER],
