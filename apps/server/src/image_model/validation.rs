@@ -97,7 +97,10 @@ pub fn validate_description(prompt: &str) -> Result<UserText, InputError> {
 }
 
 pub fn validate_layout(input: &LayoutInput) -> Result<Layout, InputError> {
-    let page_size = validate_page_size(input.width, input.height)?;
+    let page_size = match (input.width, input.height) {
+        (None, None) => fit_default_page(&input.regions),
+        (width, height) => validate_page_size(width, height)?,
+    };
     let region_count = input.regions.len();
     if !(1..=MAX_REGION_COUNT).contains(&region_count) {
         return Err(InputError::Invalid(format!(
@@ -127,6 +130,18 @@ pub fn validate_page_size(width: Option<u32>, height: Option<u32>) -> Result<Siz
         }
     }
     Ok(Size { width, height })
+}
+
+/// Enlarges the default page until it holds every box, for a client that does not send its page size.
+fn fit_default_page(regions: &[Region]) -> Size {
+    let scale = regions.iter().fold(1.0, |scale: f64, Region { bounds, .. }| {
+        scale
+            .max((bounds.x + bounds.w) / f64::from(DEFAULT_PAGE_SIZE.width))
+            .max((bounds.y + bounds.h) / f64::from(DEFAULT_PAGE_SIZE.height))
+    });
+    let Size { width, height } = DEFAULT_PAGE_SIZE.scale(scale);
+    let max_edge = *PAGE_EDGE_RANGE.end();
+    Size::from((width.min(max_edge), height.min(max_edge)))
 }
 
 /// Rounds the box to whole pixels and clips it to the page, since a loop can be drawn over the page's border.

@@ -1,5 +1,5 @@
 use super::{create_describe_input, create_edit_input, create_idle_model, create_layout_input};
-use crate::image_model::{DescribeInput, EditInput, EditMode, Style};
+use crate::image_model::{DescribeInput, EditInput, EditMode, LayoutInput, Style};
 
 #[track_caller]
 fn assert_contains(prompt: &str, expected_text: &str) {
@@ -85,12 +85,26 @@ async fn lists_layout_regions_with_page_size_and_position_words() {
 
 #[tokio::test]
 async fn clips_layout_box_to_the_page() {
-    let input = create_layout_input(&[("sea", [-50.0, 1400.0, 2000.0, 500.0])]);
+    let input = LayoutInput {
+        width: Some(1152),
+        height: Some(1536),
+        ..create_layout_input(&[("sea", [-50.0, 1400.0, 2000.0, 500.0])])
+    };
 
     assert_contains(
         &create_idle_model().await.prepare_layout(input).unwrap().prompt,
         "sea inside box (0,1400,1152,136)",
     );
+}
+
+#[tokio::test]
+async fn enlarges_default_page_to_hold_layout_boxes() {
+    let input = create_layout_input(&[("lake", [1236.0, 1600.0, 300.0, 300.0])]);
+
+    let prompt = create_idle_model().await.prepare_layout(input).unwrap().prompt;
+
+    assert_contains(&prompt, "page of 1536x2048 px");
+    assert_contains(&prompt, "lake inside box (1236,1600,300,300)");
 }
 
 #[tokio::test]

@@ -80,7 +80,7 @@ async fn names_the_invalid_layout_field() {
             "regions[0].name must have at most 40 characters, got 41",
         ),
         (
-            create_layout_input(&[("tree", [2000.0, 0.0, 9.0, 9.0])]),
+            create_layout_input(&[("tree", [-20.0, 0.0, 9.0, 9.0])]),
             "regions[0].box must cover part of the 1152x1536 page",
         ),
     ];
