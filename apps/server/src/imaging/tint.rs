@@ -109,7 +109,7 @@ fn is_at_edge(get_pixel: impl Fn(u32, u32) -> Rgb<u8>, x: u32, y: u32) -> bool {
         .any(|(x, y)| compute_color_distance(get_pixel(x, y), pixel) > EDGE_DISTANCE)
 }
 
-/// The offset measured in one band, located at what the band's most frequent level became in the result.
+/// The offset measured in one band, located at what the band's median level became in the result.
 #[derive(Clone, Copy)]
 struct BandOffset {
     level: i32,
@@ -156,9 +156,8 @@ fn measure_band_offset(
     let histograms = &histograms_by_level[band.clone()];
     let band_histogram = array::from_fn(|bin_index| histograms.iter().map(|histogram| histogram[bin_index]).sum());
     let offset = find_common_offset(&band_histogram, max_spread)?;
-    let original_level = band
-        .clone()
-        .max_by_key(|&level| histograms_by_level[level].iter().sum::<u32>())?;
+    let level_counts: Vec<u32> = histograms.iter().map(|histogram| histogram.iter().sum()).collect();
+    let original_level = band.start() + find_quartile_index(&level_counts, 2)?;
     Some(BandOffset {
         level: original_level as i32 - offset,
         offset,
@@ -169,17 +168,19 @@ fn measure_band_offset(
 /// Returns the median difference, if enough samples agree on one within `MAX_OFFSET`.
 fn find_common_offset(histogram: &Histogram, max_spread: i32) -> Option<i32> {
     let sample_count: u32 = histogram.iter().sum();
-    let find_quartile = |quartile: u32| {
-        let mut cumulative_count = 0;
-        let bin_index = histogram.iter().position(|count| {
-            cumulative_count += count;
-            4 * cumulative_count > quartile * sample_count
-        })?;
-        Some(bin_index as i32 - MAX_OFFSET - 1)
-    };
-    let median = find_quartile(2)?;
-    let spread = find_quartile(3)? - find_quartile(1)?;
+    let median = find_quartile_index(histogram, 2)? as i32 - MAX_OFFSET - 1;
+    let spread = (find_quartile_index(histogram, 3)? - find_quartile_index(histogram, 1)?) as i32;
     (sample_count >= MIN_SAMPLE_COUNT && spread <= max_spread && median.abs() <= MAX_OFFSET).then_some(median)
+}
+
+/// Returns the index of the bin that holds quartile 1, 2 or 3, or `None` if there are no samples.
+fn find_quartile_index(counts: &[u32], quartile: u32) -> Option<usize> {
+    let sample_count: u32 = counts.iter().sum();
+    let mut cumulative_count = 0;
+    counts.iter().position(|count| {
+        cumulative_count += count;
+        4 * cumulative_count > quartile * sample_count
+    })
 }
 
 fn interpolate_offset(band_offsets: &[BandOffset], level: i32) -> i32 {
