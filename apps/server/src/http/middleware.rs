@@ -1,14 +1,13 @@
 //! Middleware around every route.
 
-use std::sync::Arc;
+use std::mem;
 use std::time::{Duration, Instant};
 
-use axum::body::{Body, HttpBody};
+use axum::body::{Body, BodyDataStream, HttpBody};
 use axum::extract::{MatchedPath, Request};
 use axum::middleware::Next;
 use axum::response::Response;
 use futures_util::{StreamExt, stream};
-use tokio::sync::Mutex;
 use tokio::time::timeout;
 use tracing::Instrument;
 
@@ -31,28 +30,30 @@ pub async fn log_request(route: MatchedPath, request: Request, next: Next) -> Re
     response
 }
 
-/// Discards the rest of a refused request's body, in the background.
+/// Discards, in the background, the part of a request's body that its handler does not read.
 ///
-/// Closing a socket with unread data resets it, and a client that is still uploading would then see a network error
-/// in place of the refusal.
-pub async fn drain_refused_body(request: Request, next: Next) -> Response {
+/// Closing a socket with unread data resets it, so a client that is still uploading would see a network error in place
+/// of a refusal. Unread data, such as the line break after the last multipart boundary, also hides a disconnect.
+pub async fn drain_unread_body(request: Request) -> Request {
     if request.body().is_end_stream() {
-        return next.run(request).await;
+        return request;
     }
-    let (parts, body) = request.into_parts();
-    let chunks = Arc::new(Mutex::new(body.into_data_stream()));
-    let handler_chunks = stream::unfold(chunks.clone(), async |chunks| {
-        let chunk = chunks.lock().await.next().await?;
-        Some((chunk, chunks))
-    });
+    request.map(|body| {
+        let chunks = stream::unfold(DrainOnDrop(body.into_data_stream()), async |mut body| {
+            let chunk = body.0.next().await?;
+            Some((chunk, body))
+        });
+        Body::from_stream(chunks.fuse())
+    })
+}
 
-    let response = next
-        .run(Request::from_parts(parts, Body::from_stream(handler_chunks.fuse())))
-        .await;
-    if !response.status().is_success() {
+struct DrainOnDrop(BodyDataStream);
+
+impl Drop for DrainOnDrop {
+    fn drop(&mut self) {
+        let mut chunks = mem::replace(&mut self.0, Body::empty().into_data_stream());
         tokio::spawn(timeout(DRAIN_TIMEOUT, async move {
-            while let Some(Ok(_)) = chunks.lock().await.next().await {}
+            while let Some(Ok(_)) = chunks.next().await {}
         }));
     }
-    response
 }

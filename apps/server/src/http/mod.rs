@@ -14,7 +14,7 @@ use std::sync::Arc;
 use axum::Router;
 use axum::extract::DefaultBodyLimit;
 use axum::http::StatusCode;
-use axum::middleware::from_fn;
+use axum::middleware::{from_fn, map_request};
 use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -37,7 +37,7 @@ pub(crate) fn build_router(state: Arc<AppState>) -> Router {
     Router::from(collect_routes())
         .route_layer((
             from_fn(middleware::log_request),
-            from_fn(middleware::drain_refused_body),
+            map_request(middleware::drain_unread_body),
         ))
         .fallback(async || {
             (

@@ -2,16 +2,19 @@
 
 use bytes::Bytes;
 use futures_util::future::join_all;
-use futures_util::stream;
+use futures_util::{TryStreamExt, stream};
 use reqwest::Body;
 use reqwest::multipart::Part;
 use scribloop_server::ledger::refund_expired_reservations;
 use serde_json::json;
+use tokio::io::AsyncWriteExt;
+use tokio::net::TcpStream;
 use uuid::Uuid;
 
 use crate::credits::fetch_history_reasons;
-use crate::support::client::{ApiClient, try_send_request};
+use crate::support::client::{ApiClient, build_png_part, try_send_request};
 use crate::support::model::ModelReply;
+use crate::support::pictures::EditPictures;
 use crate::support::wait_until;
 use crate::test_server::TestServer;
 
@@ -27,6 +30,10 @@ async fn exhaust_late_refunds(client: &ApiClient) {
     for _ in 0..3 {
         assert!(try_late_refund(client).await);
     }
+}
+
+fn encode_chunk(data: &[u8]) -> Vec<u8> {
+    [format!("{:x}\r\n", data.len()).as_bytes(), data, b"\r\n"].concat()
 }
 
 #[tokio::test]
@@ -75,6 +82,31 @@ async fn disconnect_during_model_call_stops_call_and_refunds() {
         fetch_history_reasons(&server.client).await,
         ["refund", "charge", "grant"]
     );
+}
+
+#[tokio::test]
+async fn disconnect_after_late_end_of_chunked_body_stops_model_call() {
+    let server = TestServer::start().await;
+    let pictures = EditPictures::create_small();
+    let form = server
+        .client
+        .build_edit_fields(json!({}))
+        .part("image", build_png_part(&pictures.image))
+        .part("mask", build_png_part(&pictures.mask));
+    let content_type = format!("multipart/form-data; boundary={}", form.boundary());
+    let body = form.into_stream().try_collect::<Vec<_>>().await.unwrap().concat();
+    let head = format!("POST /ai/edit HTTP/1.1\r\ntransfer-encoding: chunked\r\ncontent-type: {content_type}\r\n\r\n");
+    let mut socket = TcpStream::connect(&server.client.address).await.unwrap();
+    server.model.pause_replies();
+    socket.write_all(head.as_bytes()).await.unwrap();
+    socket.write_all(&encode_chunk(&body)).await.unwrap();
+    server.model.wait_for_open_calls(1).await;
+
+    socket.write_all(&encode_chunk(b"\r\n")).await.unwrap();
+    socket.write_all(&encode_chunk(b"")).await.unwrap();
+    drop(socket);
+
+    server.model.wait_for_open_calls(0).await;
 }
 
 #[tokio::test]
