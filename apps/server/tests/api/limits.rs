@@ -87,6 +87,20 @@ async fn refund_limit_ends_after_an_hour() {
 }
 
 #[tokio::test]
+async fn refuses_oversized_upload_before_its_body_arrives() {
+    let server = TestServer::start().await;
+    let request = server
+        .client
+        .build_post("/ai/edit")
+        .header("content-type", "multipart/form-data; boundary=boundary")
+        .header("content-length", 100_000_000);
+
+    let response = send_request(request.body(create_stalled_body())).await;
+
+    response.assert_error(413, "payload_too_large");
+}
+
+#[tokio::test]
 async fn times_out_stalled_upload() {
     let server = TestServer::start_with(&[("UPLOAD_TIMEOUT_SECONDS", "2")]).await;
     let form = server

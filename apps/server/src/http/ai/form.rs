@@ -7,6 +7,7 @@ use std::str::FromStr;
 use axum::extract::multipart::{Field, MultipartError};
 use axum::extract::{FromRequest, Multipart, Request};
 use axum::http::StatusCode;
+use axum::http::header::CONTENT_LENGTH;
 
 use crate::http::error::{ApiError, ErrorCode};
 use crate::imaging::{MAX_UPLOAD_BYTES, SpoolError, TempFile};
@@ -25,6 +26,7 @@ pub struct Form {
 impl Form {
     /// Reads the fields named in `file_names` as files, and all others as text.
     pub async fn read_request(request: Request, file_names: &[&str]) -> Result<Self, ApiError> {
+        check_declared_length(&request, file_names)?;
         let mut multipart = Multipart::from_request(request, &())
             .await
             .map_err(|_| ApiError::invalid_request("Content-Type must be multipart/form-data with a boundary"))?;
@@ -71,6 +73,24 @@ impl Form {
         }
         Ok(())
     }
+}
+
+/// Refuses an oversized body before the client spends time uploading it.
+fn check_declared_length(request: &Request, file_names: &[&str]) -> Result<(), ApiError> {
+    let declared_length: Option<usize> = request
+        .headers()
+        .get(CONTENT_LENGTH)
+        .and_then(|value| value.to_str().ok()?.parse().ok());
+    if declared_length.is_some_and(|length| length > MAX_FORM_BYTES) {
+        return Err(ApiError::new(
+            ErrorCode::PayloadTooLarge,
+            format!(
+                "{} must each be at most {MAX_UPLOAD_BYTES} bytes",
+                file_names.join(" and ")
+            ),
+        ));
+    }
+    Ok(())
 }
 
 fn require_field<T>(name: &str, value: Option<T>) -> Result<T, ApiError> {
