@@ -1,7 +1,7 @@
 use futures_util::future::join_all;
 use serde_json::{Value, json};
 
-use crate::support::client::{ApiClient, send_request};
+use crate::support::client::ApiClient;
 use crate::test_server::TestServer;
 
 pub async fn fetch_history_reasons(client: &ApiClient) -> Vec<Value> {
@@ -96,11 +96,4 @@ async fn bounds_charges_without_displacing_purchases() {
 
     assert_eq!(reasons[..50], ["charge"; 50]);
     assert_eq!(reasons[50..], ["purchase", "grant"]);
-}
-
-#[tokio::test]
-async fn reports_healthy_when_database_answers() {
-    let server = TestServer::start().await;
-
-    assert_eq!(send_request(server.client.build_get("/health")).await.status, 200);
 }

@@ -10,6 +10,7 @@ mod charging;
 mod constraints;
 mod credits;
 mod free_credits;
+mod health;
 mod interleaving;
 mod limits;
 mod live_balance;

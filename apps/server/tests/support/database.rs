@@ -25,11 +25,9 @@ impl TestDatabase {
         Self::create_in("scribloop_test").await
     }
 
-    /// Uses the PostgreSQL server at `DATABASE_URL` or on localhost, but never the database that the URL names.
     pub async fn create_in(database_name: &str) -> Self {
         let permit = SCHEMA_PERMITS.acquire().await.unwrap();
-        let mut url = Url::parse(&std::env::var("DATABASE_URL").unwrap_or("postgres://localhost".into())).unwrap();
-        url.set_path(database_name);
+        let mut url = build_database_url(database_name);
         create_database_if_missing(url.as_str()).await.unwrap();
 
         let schema_name = format!("run_{}", Uuid::new_v4().simple());
@@ -82,6 +80,13 @@ impl Drop for TestDatabase {
             });
         });
     }
+}
+
+/// Uses the PostgreSQL server at `DATABASE_URL` or on localhost, but never the database that the URL names.
+pub fn build_database_url(database_name: &str) -> Url {
+    let mut url = Url::parse(&std::env::var("DATABASE_URL").unwrap_or("postgres://localhost".into())).unwrap();
+    url.set_path(database_name);
+    url
 }
 
 async fn execute_on_new_connection(url: &str, sql: String) {
