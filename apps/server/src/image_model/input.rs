@@ -5,7 +5,7 @@ use std::str::FromStr;
 use serde::Deserialize;
 use utoipa::ToSchema;
 
-use crate::imaging::{InputError, TempFile};
+use crate::imaging::TempFile;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Deserialize, ToSchema)]
 #[serde(rename_all = "lowercase")]
@@ -16,10 +16,10 @@ pub enum EditMode {
 }
 
 impl FromStr for EditMode {
-    type Err = InputError;
+    type Err = &'static str;
 
-    fn from_str(text: &str) -> Result<Self, InputError> {
-        serde_json::from_value(text.into()).map_err(|_| InputError::Invalid("mode must be fix, add or replace".into()))
+    fn from_str(text: &str) -> Result<Self, Self::Err> {
+        serde_json::from_value(text.into()).map_err(|_| "expected fix, add or replace")
     }
 }
 
@@ -34,11 +34,10 @@ pub enum Style {
 }
 
 impl FromStr for Style {
-    type Err = InputError;
+    type Err = &'static str;
 
-    fn from_str(text: &str) -> Result<Self, InputError> {
-        serde_json::from_value(text.into())
-            .map_err(|_| InputError::Invalid("style must be simple, pencil, watercolor, crayon or manga".into()))
+    fn from_str(text: &str) -> Result<Self, Self::Err> {
+        serde_json::from_value(text.into()).map_err(|_| "expected simple, pencil, watercolor, crayon or manga")
     }
 }
 
