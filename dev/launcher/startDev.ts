@@ -28,6 +28,8 @@ const commands: ConcurrentlyCommandInput[] = [
       EXPO_OFFLINE: '1',
       EXPO_PUBLIC_API_URL: apiUrl,
       EXPO_PUBLIC_IMAGE_MODEL_URL: standInUrl,
+      // Without a phone there is no use for Bonjour or the native DevTools download.
+      EXPO_UNSTABLE_HEADLESS: host === LOOPBACK_HOST ? '1' : '0',
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
     },
   },
