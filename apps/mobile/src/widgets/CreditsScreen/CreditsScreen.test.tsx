@@ -131,6 +131,18 @@ describe('an unpaid order', () => {
     expect(device.getServerBalance()).toBe(2);
   });
 
+  it.each([
+    ['cancelled', 'Not charged'],
+    ['storeUnreachable', 'Not charged'],
+    ['pending', 'Not paid yet'],
+  ])('is in the history after a restart when it ends as %s', async (purchaseOutcome, expectedLabel) => {
+    const device = await buySmallPack(Object.assign(createTestDevice(), { purchaseOutcome }));
+
+    await restartApp({ url: '/credits', device });
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
+
   it('is credited once it is approved', async () => {
     const device = await buySmallPack(Object.assign(createTestDevice(), { purchaseOutcome: 'pending' }));
 
@@ -138,7 +150,7 @@ describe('an unpaid order', () => {
     await advanceTime(100);
 
     expect(await screen.findByLabelText('Credits: 12')).toBeOnTheScreen();
-    expect(screen.queryByText(/Waiting for approval/)).toBeNull();
+    expect(screen.queryByText(/Waiting for approval|Not paid yet/)).toBeNull();
   });
 });
 
