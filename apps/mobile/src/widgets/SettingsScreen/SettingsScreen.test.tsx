@@ -8,7 +8,7 @@ jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), select
 const url = '/settings';
 
 it.each([
-  { role: 'switch', name: 'Draw with pen only' },
+  { role: 'switch', name: 'Pen-only drawing' },
   { role: 'radio', name: 'Left' },
 ])('keeps "$name" after a restart', async ({ role, name }) => {
   const device = await renderApp({ url });

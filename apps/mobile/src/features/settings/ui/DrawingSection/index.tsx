@@ -17,7 +17,7 @@ export function DrawingSection(): ReactElement {
   return (
     <SettingsSection title="Drawing">
       <Switch
-        label="Draw with pen only"
+        label="Pen-only drawing"
         description="Fingers move the page, so your palm never leaves a mark."
         value={isPenOnly}
         onChange={value => updatePreferences({ isPenOnly: value })}
