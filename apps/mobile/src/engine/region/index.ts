@@ -1,5 +1,6 @@
 export { copyClip, mergeClip } from './clip';
 export { compositeResult, drawComposite } from './composite';
+export { isLassoBlank } from './isLassoBlank';
 export { isLassoLargeEnough } from './lasso';
 export { mergeResult, separatePicture } from './merge';
 export { prepareUpload, type Upload } from './upload';

@@ -1,7 +1,7 @@
+import { interceptBackButton } from '@test/interceptBackButton';
 import { advanceTime, renderApp, resizeWindow, restartApp } from '@test/renderApp';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { BackHandler } from 'react-native';
 
 import { createCirclePolygon } from '@/engine/raster/testing';
 import { createSolidImage } from '@/entities/drawing/testing';
@@ -52,22 +52,6 @@ async function stepSlider(name, actionName) {
 
 function querySelectionBar() {
   return screen.queryByRole('button', { name: 'Copy' });
-}
-
-/** Returns a function that presses Android's back button and tells whether a handler added after this call took it. */
-function interceptBackButton() {
-  const handlers = new Set();
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
-    handlers.add(handler);
-    return { remove: () => handlers.delete(handler) };
-  });
-  return () => {
-    let isHandled = false;
-    act(() => {
-      isHandled = [...handlers].reverse().some(handler => handler());
-    });
-    return isHandled;
-  };
 }
 
 describe('drawing', () => {

@@ -1,7 +1,8 @@
 import type { Polygon } from '@/engine/geometry';
-import { prepareUpload } from '@/engine/region';
+import { isLassoBlank, prepareUpload } from '@/engine/region';
 import { type RegionEditInput, useAiRequestManager } from '@/entities/aiRequest';
 import type { DrawingSession } from '@/entities/drawing';
+import { runWithBusyOverlay, showToast } from '@/shared/model';
 import { useServices } from '@/shared/services';
 
 export type RegionEditOptions = Pick<RegionEditInput, 'mode' | 'prompt' | 'versions'>;
@@ -13,7 +14,7 @@ export function useSendRegionEdit(session: DrawingSession): (lasso: Polygon, opt
   const manager = useAiRequestManager();
   const { backgroundWork } = useServices();
 
-  return (lasso, { mode, prompt, versions }) => {
+  function sendRequest(lasso: Polygon, { mode, prompt, versions }: RegionEditOptions): void {
     for (const kind of EDITED_LAYER_KINDS) {
       if (!session.store.getState().layers.visibility[kind]) {
         session.commitEdit({ type: 'setLayerVisibility', kind, visible: true });
@@ -31,5 +32,17 @@ export function useSendRegionEdit(session: DrawingSession): (lasso: Polygon, opt
       versions,
     };
     void manager.sendRegionEdit(input, () => prepareUpload(layers, lasso, backgroundWork));
-  };
+  }
+
+  async function sendFixRequest(lasso: Polygon, options: RegionEditOptions): Promise<void> {
+    // A rendering error also fails the upload, which reports it.
+    const isBlank = await runWithBusyOverlay('One moment', () =>
+      isLassoBlank(session.store.getState().layers, lasso, backgroundWork),
+    ).catch(() => false);
+    if (isBlank) showToast('Nothing to fix here. Circle some lines, or choose Add.', { tone: 'warning' });
+    else sendRequest(lasso, options);
+  }
+
+  return (lasso, options) =>
+    options.mode === 'fix' ? void sendFixRequest(lasso, options) : sendRequest(lasso, options);
 }

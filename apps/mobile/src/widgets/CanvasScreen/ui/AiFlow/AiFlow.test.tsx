@@ -1,12 +1,14 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { renderImage } from '@/engine/raster';
 import { createTestDevice } from '@test/createTestDevice';
+import { interceptBackButton } from '@test/interceptBackButton';
 import { advanceTime, restartApp } from '@test/renderApp';
 import { useKeepAwake } from 'expo-keep-awake';
 
-import { createCirclePolygon } from '@/engine/raster/testing';
+import { createCirclePolygon, drawPolygon } from '@/engine/raster/testing';
 import { launchLibrary, openSession, trackSkiaMemory } from '@/entities/drawing/testing';
 
-import { drawLasso, openCanvas, pressPage, readPageColor } from '../../testing';
+import { drawLasso, openCanvas, PAGE_SIZE, pressPage, readPageColor } from '../../testing';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
@@ -34,7 +36,15 @@ const pressSend = () => press(/send, \d credit/i);
 const findKeepButton = () => screen.findByRole('button', { name: 'Keep' });
 const listRequestFiles = () => device.services.fileStore.listDirectory('ai-requests');
 
-async function openSheet({ balance = 5, ...drawing } = {}) {
+/** A ring inside the lasso, which leaves `LASSO_CENTER` blank. */
+function renderRing() {
+  return renderImage(PAGE_SIZE, canvas =>
+    drawPolygon(canvas, createCirclePolygon(LASSO_CENTER, 20), { strokeWidth: 2 }),
+  );
+}
+
+async function openSheet({ balance = 5, strokes = renderRing(), changes, ...fields } = {}) {
+  const drawing = { ...fields, changes: { images: { strokes }, ...changes } };
   ({ device, drawingId, url } = await openCanvas({ device: createTestDevice({ balance }), drawing }));
   await drawLasso(createCirclePolygon(LASSO_CENTER, 30));
   await press('AI on the circled part');
@@ -70,6 +80,15 @@ describe('the AI Region sheet', () => {
     await pressSend();
 
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
+    expect(device.getRequests('/ai/edit')).toEqual([]);
+  });
+
+  it('sends no Fix for a blank lasso', async () => {
+    await openSheet({ strokes: null });
+
+    await pressSend();
+
+    expect(screen.getByText(/^Nothing to fix here/)).toBeOnTheScreen();
     expect(device.getRequests('/ai/edit')).toEqual([]);
   });
 
@@ -336,5 +355,38 @@ describe('Compare', () => {
 
     const [{ requestId }] = device.getRequests('/ai/edit');
     expect(device.getRequests('/ai/report')).toMatchObject([{ requestId, reason: 'violent' }]);
+  });
+});
+
+describe("Android's back button", () => {
+  let pressBack;
+
+  beforeEach(() => {
+    pressBack = interceptBackButton();
+  });
+
+  it('closes the sheet and keeps the lasso', async () => {
+    await openSheet();
+
+    pressBack();
+
+    expect(await screen.findByRole('button', { name: 'AI on the circled part' })).toBeOnTheScreen();
+  });
+
+  it('does not cancel a running request', async () => {
+    const resumeModel = await openProgress();
+
+    pressBack();
+    resumeModel();
+
+    expect(await findKeepButton()).toBeOnTheScreen();
+  });
+
+  it('asks before it discards a result', async () => {
+    await openCompare();
+
+    pressBack();
+
+    expect(screen.getByText('Discard this result?')).toBeOnTheScreen();
   });
 });
