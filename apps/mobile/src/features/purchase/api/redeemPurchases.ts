@@ -3,6 +3,7 @@ import { type ApiClient, ApiError } from '@/shared/api';
 import type { Billing, StorePurchase } from '@/shared/services';
 
 import { deleteReceipt, listReceipts, saveReceipt } from '../lib/receiptStorage';
+import { markPurchasePaid } from '../model/purchaseStore';
 import { clearRedeemFailure, setRedeemFailure } from '../model/redeemStore';
 
 const runningRedeemsByOrderId = new Map<string, Promise<boolean>>();
@@ -13,6 +14,7 @@ const runningRedeemsByOrderId = new Map<string, Promise<boolean>>();
  */
 async function creditAndFinishPurchase(api: ApiClient, billing: Billing, purchase: StorePurchase): Promise<boolean> {
   await Promise.allSettled([saveReceipt(purchase)]);
+  markPurchasePaid(purchase);
   try {
     const { balance } = await api.redeemPurchase(purchase);
     setBalance(balance);
