@@ -22,7 +22,7 @@ const AI_TIMEOUT_MS = 90_000;
 /** A request body without the `installId`, which the client adds. */
 type Input<Body> = Omit<Body, 'installId'>;
 
-export type EditInput = Omit<Input<EditRequest>, 'image' | 'mask'> & { image: UploadPart; mask: UploadPart };
+type EditInput = Omit<Input<EditRequest>, 'image' | 'mask'> & { image: UploadPart; mask: UploadPart };
 
 export type ApiClient = {
   getInstallId(): Promise<string>;

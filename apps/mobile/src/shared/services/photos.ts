@@ -1,6 +1,6 @@
 export type PickedPhoto = { uri: string; fileName: string | null };
 
-export type PhotoPickOutcome = { status: 'picked'; photo: PickedPhoto } | { status: 'cancelled' | 'denied' };
+type PhotoPickOutcome = { status: 'picked'; photo: PickedPhoto } | { status: 'cancelled' | 'denied' };
 
 export type PhotoPicker = {
   /** Requests permission where the system has one, then opens the picker. */

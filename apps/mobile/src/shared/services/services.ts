@@ -15,7 +15,7 @@ export type Network = {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 };
 
-export type SocketListeners = { onMessage(data: string): void; onClose(): void };
+type SocketListeners = { onMessage(data: string): void; onClose(): void };
 
 /** How the app reaches its server. */
 export type ServerConnection = {
