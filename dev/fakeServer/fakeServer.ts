@@ -21,7 +21,7 @@ const ERROR_CODE_BY_OUTCOME: Partial<Record<FakeModelOutcome, ErrorCode>> = {
   timeOut: 'model_timeout',
 };
 
-/** The HTTP API in memory, for screen tests. `e2e/contract.spec.ts` holds it to the real server's behavior. */
+/** The HTTP API in memory, for screen tests. `e2e/contract.spec.ts` verifies that it matches the real server. */
 export class FakeServer {
   modelOutcome: FakeModelOutcome = 'succeed';
   modelProviderName = 'Example AI';
@@ -52,7 +52,7 @@ export class FakeServer {
     return () => resumeModel();
   }
 
-  /** Returns the response body or throws an `HttpError`. `disconnection` rejects when the client goes away. */
+  /** Returns the response body or throws an `HttpError`. `disconnection` rejects when the client disconnects. */
   async handleRequest(request: FakeRequest, disconnection: Promise<never>): Promise<unknown> {
     this.requests.push(request);
     const { path, fields } = request;

@@ -43,7 +43,7 @@ function wrapFileStore(fileStore: FileStore): FileStore {
   };
 }
 
-/** Makes `services` obey the outcome panel. */
+/** Wraps `services` so that they return the outcomes in `useOutcomeStore`. */
 export function applyForcedOutcomes(services: Services): Services {
   const { fileStore, network, photoLibrary, photoPicker } = services;
   return {

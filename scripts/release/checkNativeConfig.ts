@@ -1,4 +1,4 @@
-// Generates the native projects in a temporary directory and checks what they ask of the user.
+// Generates the native projects in a temporary directory and checks the permissions that they declare.
 import assert from 'node:assert/strict';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';

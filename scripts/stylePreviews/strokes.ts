@@ -17,7 +17,7 @@ function parsePath(svgPath: string): SkPath {
   return path;
 }
 
-/** The pressure swells and fades along the line, as a hand's does. */
+/** The pressure varies sinusoidally along `positions`. */
 function drawLine(canvas: SkCanvas, positions: { x: number; y: number }[], pen: Pen): void {
   const { pressure = DEFAULT_PRESSURE, opacity = 1, ...style } = pen;
   const seed = Math.round(positions.reduce((sum, { x, y }) => sum + x + y, 0));

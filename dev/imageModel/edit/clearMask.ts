@@ -41,7 +41,7 @@ function findCrossings({ image, mask, lines, ink }: EditArea): Crossing[] {
     const position = findCenter(innerEdge);
     return {
       position,
-      direction: getDirection(findCenter(outerEdge), position),
+      direction: getUnitVector(findCenter(outerEdge), position),
       color: findInkColor(image, component) ?? ink,
     };
   });
@@ -64,11 +64,11 @@ function pairCrossings(crossings: Crossing[]): [Crossing, Crossing][] {
 }
 
 function measureAlignment(start: Crossing, end: Crossing): number {
-  const { x, y } = getDirection(start.position, end.position);
+  const { x, y } = getUnitVector(start.position, end.position);
   return Math.min(start.direction.x * x + start.direction.y * y, -end.direction.x * x - end.direction.y * y);
 }
 
-function getDirection(from: Point, to: Point): Point {
+function getUnitVector(from: Point, to: Point): Point {
   const distance = getDistance(from, to);
   return { x: (to.x - from.x) / distance, y: (to.y - from.y) / distance };
 }

@@ -34,7 +34,7 @@ export async function drawEdit(
   } else {
     const subject = findSubject(userText);
     const drawSubject = verb === 'Replace' ? replaceWithSprite : addSprite;
-    await drawSubject(area, await loadSprite(subject, versionIndex), await chooseStyle(page, subject, styleName));
+    await drawSubject(area, await loadSprite(subject, versionIndex), await selectStyle(page, subject, styleName));
   }
 
   const { x: left, y: top, width, height } = area.pageBounds;
@@ -45,7 +45,7 @@ export async function drawEdit(
 }
 
 /** A drawing made of lines alone gets lines alone, unless the prompt names a color. */
-async function chooseStyle(page: Raster, subject: Subject, styleName: StyleName = 'simple'): Promise<Style> {
+async function selectStyle(page: Raster, subject: Subject, styleName: StyleName = 'simple'): Promise<Style> {
   const usesFlatColor = styleName === 'simple' && (subject.color !== undefined || (await hasFilledShapes(page)));
   return STYLES[usesFlatColor ? 'flat' : styleName];
 }

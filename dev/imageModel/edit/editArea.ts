@@ -12,7 +12,7 @@ const MIN_LINE_CONTRAST = 30;
 /** Merges the grain of a pencil or crayon line. */
 const GRAIN_BLUR_SIGMA = 1.2;
 const THUMBNAIL_WIDTH = 192;
-const MIN_FILLED_SHARE = 0.004;
+const MIN_FILLED_FRACTION = 0.004;
 
 /** The part of the page around the mask. Every pixel array has the size of `image`. */
 export type EditArea = {
@@ -58,7 +58,7 @@ export async function hasFilledShapes(page: Raster): Promise<boolean> {
     shapes,
     index => getColorDistance(readColor(shapes, index), PAPER) > MIN_LINE_CONTRAST,
   );
-  return listPixels(filledPixels).length > MIN_FILLED_SHARE * filledPixels.length;
+  return listPixels(filledPixels).length > MIN_FILLED_FRACTION * filledPixels.length;
 }
 
 /** Accepts both mask formats, and returns one in which white means "edit". */
@@ -80,13 +80,13 @@ function cropRaster(raster: Raster, { x, y, width, height }: Rect): Promise<Rast
 async function findLines(image: Raster, lineWidth: number): Promise<PixelSet> {
   const { data, width, height } = await readRaster(openRaster(image).blur(GRAIN_BLUR_SIGMA));
   const getLevel = (index: number): number => data[4 * index + 1] ?? 0;
-  const reach = Math.round(lineWidth + 6);
-  const offsets = [1, width, width + 1, width - 1].map(step => step * reach);
+  const sampleDistance = Math.round(lineWidth + 6);
+  const offsets = [1, width, width + 1, width - 1].map(step => step * sampleDistance);
   return selectPixels({ width, height }, index => {
     const minSideLevel = getLevel(index) + MIN_LINE_CONTRAST;
     if (minSideLevel > 255) return false;
     const x = index % width;
-    const usableOffsets = x < reach || x >= width - reach ? [width * reach] : offsets;
+    const usableOffsets = x < sampleDistance || x >= width - sampleDistance ? [width * sampleDistance] : offsets;
     return usableOffsets.some(offset => Math.min(getLevel(index - offset), getLevel(index + offset)) >= minSideLevel);
   });
 }

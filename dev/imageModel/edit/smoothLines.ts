@@ -9,8 +9,8 @@ import { thinLines } from './thinLines';
 
 /** Each version smooths over a different distance along the line, in pixels. */
 const SMOOTHING_SIGMAS = [22, 14, 32];
-/** A short line is smoothed over at most this share of its length, so that an eye stays round. */
-const MAX_SIGMA_SHARE = 1 / 16;
+/** A short line is smoothed over at most this fraction of its length, so that an eye stays round. */
+const MAX_SIGMA_FRACTION = 1 / 16;
 /** Bounds the time spent on a photo, which has far more line pixels than a sketch. */
 const MAX_NODE_UPDATE_COUNT = 2e7;
 const VISIBLE_DISPLACEMENT = 3;
@@ -33,7 +33,7 @@ export async function smoothLines(area: EditArea, versionIndex: number): Promise
   const centerlines = tracedLines.map(nodes => removeSpurs(nodes, MAX_SPUR_IN_LINE_WIDTHS * area.lineWidth));
   const allNodes = centerlines.flat();
   for (const nodes of centerlines) {
-    const sigma = Math.min(SMOOTHING_SIGMAS[variantIndex]!, MAX_SIGMA_SHARE * nodes.length);
+    const sigma = Math.min(SMOOTHING_SIGMAS[variantIndex]!, MAX_SIGMA_FRACTION * nodes.length);
     smoothNodes(nodes, Math.min(2 * sigma ** 2, MAX_NODE_UPDATE_COUNT / allNodes.length));
   }
 
@@ -92,7 +92,7 @@ function closeGaps(nodes: LineNode[], maxGap: number): void {
     getDistance(end, target) < getDistance(end.neighbors[0]!, target);
   const ends = nodes.filter(isEnd);
   for (const end of ends) {
-    const partner = ends.find(
+    const matchingEnd = ends.find(
       other =>
         other !== end &&
         isEnd(other) &&
@@ -100,9 +100,9 @@ function closeGaps(nodes: LineNode[], maxGap: number): void {
         pointsAt(end, other) &&
         pointsAt(other, end),
     );
-    if (!partner || !isEnd(end)) continue;
-    end.neighbors.push(partner);
-    partner.neighbors.push(end);
+    if (!matchingEnd || !isEnd(end)) continue;
+    end.neighbors.push(matchingEnd);
+    matchingEnd.neighbors.push(end);
   }
 }
 

@@ -5,8 +5,8 @@ import type { Setting } from './settings';
 /** Bands extend this far beyond the page, which hides their side and bottom outlines. */
 const BLEED = 32;
 const CURVE_STEP = 8;
-/** The share of the ground that lies between the horizon and the next band. */
-const FAR_GROUND_SHARE = 0.42;
+/** The fraction of the ground that lies between the horizon and the next band. */
+const FAR_GROUND_FRACTION = 0.42;
 /** Each ripple's x as a fraction of the page, and its y as a fraction of a band. */
 const RIPPLE_POSITIONS = [
   [0.05, 0.3],
@@ -28,7 +28,7 @@ export function drawBackground(
     const top = index === 0 ? -size.height : (horizonY * (index + 0.2)) / setting.skyColors.length;
     return `<path fill="${color}" d="${traceBand(size, top, 0.014, 1.4, index + versionIndex)}"/>`;
   });
-  const bandHeight = FAR_GROUND_SHARE * (size.height - horizonY);
+  const bandHeight = FAR_GROUND_FRACTION * (size.height - horizonY);
   const groundBands = setting.groundBands.map(({ color, isWater }, index) => {
     const top = horizonY + index * bandHeight;
     const phase = 2.6 * index + 1.7 * versionIndex;

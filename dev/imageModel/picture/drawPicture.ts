@@ -8,7 +8,7 @@ import { STYLES } from '../raster/styles';
 import { findNamedSubjects, findSubject, type Subject } from '../sprites/catalog';
 import { loadSprite, placeSprite, type Sprite } from '../sprites/sprite';
 import { drawBackground } from './drawBackground';
-import { chooseSetting, type Decoration } from './settings';
+import { selectSetting, type Decoration } from './settings';
 
 // Positions are fractions of the page.
 const HORIZON_Y = 0.63;
@@ -32,7 +32,7 @@ export async function drawPicture(prompt: string, size: Size, versionIndex: numb
   const { userText, styleName = 'simple' } = parsePrompt(prompt);
   const style = STYLES[styleName];
   const lineWidth = (style.lineWeight * Math.min(size.width, size.height)) / 1000;
-  const setting = chooseSetting(userText);
+  const setting = selectSetting(userText);
   const regions = parseRegions(prompt, size);
   const { horizonY, placedSprites } = await (regions.length > 0
     ? composeLayout(regions, size, versionIndex)
@@ -55,9 +55,9 @@ async function composeLayout(regions: Region[], size: Size, versionIndex: number
       return { sprite, box: STRETCHABLE_PATTERN.test(sprite.entry.name) ? box : fitSizeInRect(sprite.bounds, box) };
     }),
   );
-  // Larger things are drawn first, so that a boat is on its lake.
+  // Larger boxes are drawn first, so that they do not cover the smaller ones inside them.
   placedSprites.sort((first, second) => second.box.width * second.box.height - first.box.width * first.box.height);
-  // The horizon passes behind the highest thing that stands on the ground.
+  // `horizonY` is the center of the topmost sprite that is not airborne.
   const groundedCenters = placedSprites
     .filter(({ sprite }) => !isAirborne(sprite))
     .map(({ box }) => getRectCenter(box).y);
@@ -70,7 +70,7 @@ async function composeScene(
   size: Size,
   versionIndex: number,
 ): Promise<Composition> {
-  const sprites = await Promise.all(chooseSubjects(text).map(subject => loadSprite(subject, versionIndex)));
+  const sprites = await Promise.all(selectSubjects(text).map(subject => loadSprite(subject, versionIndex)));
   const groundedSprites = sprites.filter(sprite => !isAirborne(sprite));
   const placedSprites = [
     ...(await Promise.all(decorations.map(decoration => placeDecoration(decoration, size, versionIndex)))),
@@ -80,7 +80,7 @@ async function composeScene(
   return { placedSprites, horizonY: HORIZON_Y * size.height };
 }
 
-function chooseSubjects(text: string): Subject[] {
+function selectSubjects(text: string): Subject[] {
   const subjects = findNamedSubjects(text).filter(({ entries }) => !SCENERY_PATTERN.test(entries[0]!.name));
   return subjects.length > 0 ? subjects.slice(0, MAX_SUBJECT_COUNT) : [findSubject(text)];
 }
@@ -89,7 +89,7 @@ function isAirborne({ entry }: Sprite): boolean {
   return AIRBORNE_PATTERN.test(`${entry.category} ${entry.name}`) && !GROUNDED_PATTERN.test(entry.name);
 }
 
-/** Stands the sprites side by side on the bottom edge of `area`. */
+/** Aligns `sprites` in a row along the bottom edge of `area`. */
 function arrangeInRow(sprites: Sprite[], area: Rect, size: Size): PlacedSprite[] {
   const width = (area.width * size.width) / sprites.length;
   return sprites.map((sprite, index) => {

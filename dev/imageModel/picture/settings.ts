@@ -159,7 +159,7 @@ const TERRAINS: Terrain[] = [
 ];
 
 /** Picks the sky and the terrain that `text` mentions; by default, a meadow in daylight. */
-export function chooseSetting(text: string): Setting {
+export function selectSetting(text: string): Setting {
   const words = splitWords(text);
   const isMentioned = ({ keywords }: { keywords: string }): boolean =>
     keywords.split(' ').some(keyword => words.includes(keyword));

@@ -22,7 +22,7 @@ export type ImageFileReader = (imagePath: string) => Uint8Array;
 type EditContext = {
   regionFinder: RegionFinder;
   readImageFile: ImageFileReader;
-  /** The edit's stroke as it was just drawn. Copying its pixels spares rendering the stroke a second time. */
+  /** The edit's stroke as it was just drawn. Copying its pixels avoids rendering the stroke a second time. */
   liveStroke?: LiveStroke;
 };
 

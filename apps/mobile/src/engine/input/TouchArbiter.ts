@@ -79,20 +79,20 @@ export class TouchArbiter {
     }
   }
 
-  /** Call when the system takes the touches away, as it does for a palm or an edge swipe. */
+  /** Call when the system cancels the touches, as it does for a palm or an edge swipe. */
   handleCancel(): void {
     if (this.state.name === 'dragging' && this.state.drag.makesMarks) this.target.handleInterruption();
     this.pointers.clear();
     this.cancelGesture();
   }
 
-  /** A stylus stroke and a finger stroke that is well under way continue whatever else touches the screen. */
+  /** New pointers are ignored during a stylus drag, and new fingers once a finger stroke is past the pinch delay. */
   private shouldIgnore(input: PointerInput): boolean {
     if (this.state.name !== 'dragging') return false;
     const { pointer, drag } = this.state;
     if (pointer.start.kind !== 'finger') return true;
-    const isUnderWay = pointer.hasMoved && input.timeMs - pointer.start.timeMs > MAX_SECOND_FINGER_DELAY_MS;
-    return input.kind === 'finger' && drag.makesMarks === true && isUnderWay;
+    const isPastPinchDelay = pointer.hasMoved && input.timeMs - pointer.start.timeMs > MAX_SECOND_FINGER_DELAY_MS;
+    return input.kind === 'finger' && drag.makesMarks === true && isPastPinchDelay;
   }
 
   private cancelGesture(): void {

@@ -12,7 +12,7 @@ export type PointerInput = Point & {
 
 /** A one-pointer gesture in progress. Exactly one of `end` and `cancel` is called. */
 export type Drag = {
-  /** Such a drag is not given up for a pinch once it is well under way. */
+  /** After `MAX_SECOND_FINGER_DELAY_MS`, a second finger no longer cancels such a drag. */
   makesMarks?: boolean;
   move?(input: PointerInput): void;
   /** `isTap` is true when the pointer stayed within the tap slop. */
@@ -28,6 +28,6 @@ export type GestureTarget = {
   beginDrag(input: PointerInput): Drag;
   beginPinch(pair: PointPair): Pinch;
   handleMultiFingerTap(fingerCount: number): void;
-  /** The system took away a drag that `makesMarks`. */
+  /** The system cancelled a drag that `makesMarks`. */
   handleInterruption(): void;
 };

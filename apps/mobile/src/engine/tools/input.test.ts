@@ -33,7 +33,7 @@ describe('a second finger', () => {
     expect(harness.editor.viewport.getViewport().scale).toBe(2);
   });
 
-  it('does not interrupt a stroke that is well under way', () => {
+  it('does not interrupt a stroke that began 600 ms earlier', () => {
     const harness = createTestEditor();
     const finger = harness.pressPointer(LEFT).moveThrough({ x: 150, y: 150 });
     harness.advanceClock(600);

@@ -11,7 +11,7 @@ import type { BeginGesture } from './types';
 export const LASSO_STYLE = { color: '#FF5C8A', gapColor: '#FFFFFF', width: 4, dashLength: 10, gapLength: 6 } as const;
 const MIN_POINT_SPACING = 2;
 
-/** A drag replaces the selection and a tap clears it. The first finger of a pinch leaves it alone. */
+/** A drag replaces the selection and a tap clears it. A cancelled gesture does not change it. */
 export const beginLasso: BeginGesture = ({ document, viewScale, emitEvent }, start) => {
   let lastPoint: Point = { x: start.x, y: start.y };
   const points = [lastPoint];

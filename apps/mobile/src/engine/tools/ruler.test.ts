@@ -73,7 +73,7 @@ it('rotates with two fingers and leaves the page as it is', () => {
   expect(harness.editor.viewport.getViewport()).toBe(viewport);
 });
 
-it('stays in reach when the stage shrinks', () => {
+it('stays on the stage when the stage shrinks', () => {
   const harness = createEditorWithRuler();
 
   harness.editor.viewport.setStage({ x: 0, y: 0, width: 324, height: 100 });

@@ -35,7 +35,7 @@ export const beginStayInLines: BeginGesture = (context, start) => {
   const { gapTolerance } = context.settings;
   const point = { x: start.x, y: start.y };
   const mask = document.findFillRegion(point, gapTolerance);
-  // The report waits for the pointer to lift, because it can still turn out to be a pinch.
+  // The event is deferred to `end`, because a second pointer can still cancel the gesture.
   if (mask === null) return { end: () => emitEvent({ type: 'regionNotFound' }) };
   return beginStroke(context, start, {
     layerKinds: ['fill'],

@@ -68,7 +68,7 @@ it('fits the page when a pinch ends well below the fitted scale', () => {
   expect(controller.store.getState()).toMatchObject({ viewport: fittedViewport, isFitted: true });
 });
 
-it('brings back a page that was pushed off the stage', () => {
+it('clamps the center of the view to the page after a pan', () => {
   const controller = createController();
 
   performPinch(controller, createPair(STAGE_CENTER, 50), createPair({ x: 2000, y: 300 }, 50));
@@ -86,13 +86,13 @@ it('keeps the zoom and the centered point when the stage changes size', () => {
   expect(toScreenPoint(controller.getViewport(), PAGE_CENTER)).toEqual(matchPoint({ x: 350, y: 150 }));
 });
 
-describe('keepVisible', () => {
+describe('keepRectVisible', () => {
   const SHEET_TOP = 400;
 
   it('pans a small rect above the sheet without zooming', () => {
     const controller = createController();
 
-    controller.keepVisible({ rect: { x: 200, y: 700, width: 100, height: 100 }, maxY: SHEET_TOP });
+    controller.keepRectVisible({ rect: { x: 200, y: 700, width: 100, height: 100 }, maxY: SHEET_TOP });
 
     expect(controller.getViewport().scale).toBe(0.5);
     expect(toScreenPoint(controller.getViewport(), { x: 200, y: 800 }).y).toBeLessThan(SHEET_TOP - STAGE.y);
@@ -101,7 +101,7 @@ describe('keepVisible', () => {
   it('zooms out until a tall rect fits above the sheet', () => {
     const controller = createController();
 
-    controller.keepVisible({ rect: { x: 200, y: 0, width: 100, height: 800 }, maxY: SHEET_TOP });
+    controller.keepRectVisible({ rect: { x: 200, y: 0, width: 100, height: 800 }, maxY: SHEET_TOP });
 
     expect(toScreenPoint(controller.getViewport(), { x: 200, y: 0 }).y).toBeGreaterThan(0);
     expect(toScreenPoint(controller.getViewport(), { x: 200, y: 800 }).y).toBeLessThan(SHEET_TOP - STAGE.y);
@@ -112,7 +112,7 @@ describe('keepVisible', () => {
     performPinch(controller, createPair(STAGE_CENTER, 25), createPair(STAGE_CENTER, 100));
     const previousViewport = controller.getViewport();
 
-    const restoreView = controller.keepVisible({ rect: 'page', maxY: SHEET_TOP });
+    const restoreView = controller.keepRectVisible({ rect: 'page', maxY: SHEET_TOP });
     restoreView();
 
     expect(controller.getViewport()).toEqual(previousViewport);

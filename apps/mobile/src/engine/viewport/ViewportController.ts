@@ -65,7 +65,7 @@ export class ViewportController {
   }
 
   /** Keeps `target.rect` visible until a pinch, or until the returned function restores the previous view. */
-  keepVisible(target: RevealTarget): () => void {
+  keepRectVisible(target: RevealTarget): () => void {
     this.revealTarget = target;
     this.publishViewport();
     return () => {
@@ -101,7 +101,7 @@ export class ViewportController {
     this.store.setState({ viewport, transition: 'pinch' });
   }
 
-  /** Snaps a nearly square rotation and brings back a page that was pushed past the center of the stage. */
+  /** Snaps the rotation to a nearby multiple of 90° and clamps the center of the view to the page. */
   private settlePinch(): void {
     const { stage, viewport } = this.store.getState();
     if (stage === null || viewport.scale < FIT_ON_RELEASE_ZOOM * this.getFittedViewport(stage).scale) {

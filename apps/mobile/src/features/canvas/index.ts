@@ -1,12 +1,12 @@
 export { createEditor } from './model/createEditor';
 export { selectTool, useToolStore } from './model/toolStore';
 export { useSettledViewport } from './model/useSettledViewport';
-export { BrushRack } from './ui/BrushRack';
+export { BrushPicker } from './ui/BrushPicker';
 export { CanvasStage } from './ui/CanvasStage';
 export { ColorSheet } from './ui/ColorSheet';
 export { ColorSwatches } from './ui/ColorSwatches';
-export { DrawingCanvas } from './ui/DrawingCanvas';
 export { LayerList } from './ui/LayerList';
+export { PageRenderer } from './ui/PageRenderer';
 export { QuickSettings } from './ui/QuickSettings';
 export { SelectionBar } from './ui/SelectionBar';
 export { SettingsSheet } from './ui/SettingsSheet';

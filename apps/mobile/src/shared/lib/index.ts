@@ -6,6 +6,6 @@ export { getPageSize, type PageShape } from './pageSize';
 export { traceSprite, type SpriteName } from './sprites';
 export { useAppRouter } from './useAppRouter';
 export { useAsyncResource, type Resource } from './useAsyncResource';
-export { useHardwareBack } from './useHardwareBack';
+export { useBackHandler } from './useBackHandler';
 export { useLayoutClass, type LayoutClass } from './useLayoutClass';
 export { useLayoutSize } from './useLayoutSize';

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { IconName } from '@/shared/config';
 
-type DialogButton = {
+type DialogAction = {
   label: string;
   variant?: 'primary' | 'secondary' | 'success' | 'danger';
   onPress?(): void;
@@ -20,7 +20,7 @@ type MenuItem = {
 
 type DialogBase = { title: string; message?: string };
 
-export type MessageDialog = DialogBase & { kind: 'message'; buttons: DialogButton[] };
+export type MessageDialog = DialogBase & { kind: 'message'; buttons: DialogAction[] };
 export type MenuDialog = DialogBase & { kind: 'menu'; items: MenuItem[] };
 export type PromptDialog = DialogBase & {
   kind: 'prompt';
@@ -34,21 +34,21 @@ export type PromptDialog = DialogBase & {
 
 type Dialog = MessageDialog | MenuDialog | PromptDialog;
 
-export const useDialogStore = create<{ dialog: Dialog | null }>(() => ({ dialog: null }));
+export const useActiveDialog = create<{ dialog: Dialog | null }>(() => ({ dialog: null }));
 
 export function closeDialog(): void {
-  useDialogStore.setState({ dialog: null });
+  useActiveDialog.setState({ dialog: null });
 }
 
 /** Each button closes the dialog before its `onPress` runs. */
 export function showDialog(options: Omit<MessageDialog, 'kind'>): void {
-  useDialogStore.setState({ dialog: { kind: 'message', ...options } });
+  useActiveDialog.setState({ dialog: { kind: 'message', ...options } });
 }
 
 export function showActionMenu(options: Omit<MenuDialog, 'kind'>): void {
-  useDialogStore.setState({ dialog: { kind: 'menu', ...options } });
+  useActiveDialog.setState({ dialog: { kind: 'menu', ...options } });
 }
 
 export function showPrompt(options: Omit<PromptDialog, 'kind'>): void {
-  useDialogStore.setState({ dialog: { kind: 'prompt', ...options } });
+  useActiveDialog.setState({ dialog: { kind: 'prompt', ...options } });
 }

@@ -1,5 +1,5 @@
 export { runWithBusyOverlay, useBusyStore } from './busy';
-export { closeDialog, showActionMenu, showDialog, showPrompt, useDialogStore } from './dialog';
+export { closeDialog, showActionMenu, showDialog, showPrompt, useActiveDialog } from './dialog';
 export type { MenuDialog, MessageDialog, PromptDialog } from './dialog';
 export { markHintSeen, updatePreferences, useHasSeenHint, usePreferences } from './preferences';
-export { dismissToast, showToast, useToastStore } from './toast';
+export { dismissToast, showToast, useActiveToast } from './toast';

@@ -6,13 +6,13 @@ export type Toast = {
   action?: { label: string; onPress(): void };
 };
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useActiveToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 /** Shows `message` briefly, replacing the current toast. */
 export function showToast(message: string, { tone = 'info', action }: Partial<Omit<Toast, 'message'>> = {}): void {
-  useToastStore.setState({ toast: { message, tone, action } });
+  useActiveToast.setState({ toast: { message, tone, action } });
 }
 
 export function dismissToast(): void {
-  useToastStore.setState({ toast: null });
+  useActiveToast.setState({ toast: null });
 }

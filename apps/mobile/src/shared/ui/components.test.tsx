@@ -173,9 +173,9 @@ describe('OverlayHost', () => {
 
   it('shows the busy overlay until its task fails', async () => {
     await renderScreen(null);
-    const failLater = () => new Promise((_resolve, reject) => setTimeout(reject, 1000));
+    const rejectAfterDelay = () => new Promise((_resolve, reject) => setTimeout(reject, 1000));
 
-    act(() => void runWithBusyOverlay('Saving', failLater).catch(() => {}));
+    act(() => void runWithBusyOverlay('Saving', rejectAfterDelay).catch(() => {}));
 
     await advanceTime(500);
     expect(screen.getByRole('progressbar', { name: 'Saving' })).toBeOnTheScreen();

@@ -276,7 +276,7 @@ describe('the background', () => {
 });
 
 describe('the screen', () => {
-  it('hides the tools and brings them back', async () => {
+  it('collapses and expands the tray', async () => {
     await openCanvas();
 
     await pressControl('Hide tools');

@@ -34,7 +34,7 @@ async function pressButton(name) {
   await advanceTime(100);
 }
 
-async function chooseCardAction(cardName, actionName) {
+async function selectCardAction(cardName, actionName) {
   fireEvent(screen.getByRole('button', { name: cardName }), 'longPress');
   await pressButton(actionName);
 }
@@ -90,7 +90,7 @@ describe('the grid', () => {
     const { device } = await createDeviceWithDrawings(['Cat']);
     await renderApp({ device });
 
-    await chooseCardAction('Cat', 'Rename');
+    await selectCardAction('Cat', 'Rename');
     fireEvent.changeText(screen.getByLabelText('Title'), '  Marmalade ');
     await pressButton('Rename');
     await restartApp({ device });
@@ -101,7 +101,7 @@ describe('the grid', () => {
   it('does not accept a blank title', async () => {
     await renderApp(await createDeviceWithDrawings(['Cat']));
 
-    await chooseCardAction('Cat', 'Rename');
+    await selectCardAction('Cat', 'Rename');
     fireEvent.changeText(screen.getByLabelText('Title'), '  ');
 
     expect(screen.getByRole('button', { name: 'Rename' })).toBeDisabled();
@@ -121,7 +121,7 @@ describe('the grid', () => {
   it('reports a copy that could not be saved', async () => {
     failWrites(await renderApp(await createDeviceWithDrawings(['Cat'])));
 
-    await chooseCardAction('Cat', 'Duplicate');
+    await selectCardAction('Cat', 'Duplicate');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't save the copy/);
   });
@@ -129,7 +129,7 @@ describe('the grid', () => {
   it('keeps a drawing when its deletion is cancelled', async () => {
     await renderApp(await createDeviceWithDrawings(['Cat']));
 
-    await chooseCardAction('Cat', 'Delete');
+    await selectCardAction('Cat', 'Delete');
     await pressButton('Cancel');
 
     expect(screen.getByText('Cat')).toBeOnTheScreen();
@@ -140,7 +140,7 @@ describe('the grid', () => {
     device.services.fileStore.writeFile('exports/Cat.png', 'png');
     await renderApp({ device });
 
-    await chooseCardAction('Cat', 'Delete');
+    await selectCardAction('Cat', 'Delete');
     await pressButton('Delete');
 
     expect(screen.getByText('No drawings yet')).toBeOnTheScreen();

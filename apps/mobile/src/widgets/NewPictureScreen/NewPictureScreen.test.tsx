@@ -59,7 +59,7 @@ function runLoopAction(name, actionName) {
 }
 
 describe('Describe it', () => {
-  it('creates a drawing at round 1 that remembers its style', async () => {
+  it('creates a drawing at round 1 that stores its style', async () => {
     await describePicture('a lighthouse at dusk');
 
     await press('Keep');
@@ -117,7 +117,7 @@ describe('Describe it', () => {
     expect(screen.getByRole('button', { name: 'Credits: 1' })).not.toBeBusy();
   });
 
-  it('says so when a lost picture is not refunded', async () => {
+  it('shows a message when a lost picture is not refunded', async () => {
     await describePicture('a lighthouse');
     device.server.droppedReplyPaths.add('/ai/describe');
     device.server.ledger.exhaustLateRefunds(device.installId);

@@ -32,7 +32,7 @@ export function writeResults(fileStore: FileStore, requestId: string, base64Imag
 }
 
 export function deleteRequestFiles(fileStore: FileStore, requestId: string): void {
-  // The log goes first, so an interrupted deletion never leaves a request that lacks its results.
+  // The log is deleted first, so an interrupted deletion never leaves a request that lacks its results.
   fileStore.deletePath(getRequestFilePath(requestId, LOG_FILE_NAME));
   fileStore.deletePath(`${ROOT_DIRECTORY}/${requestId}`);
 }

@@ -218,7 +218,7 @@ describe('a request that ends after the commit', () => {
     expect(device.getServerBalance()).toBe(INITIAL_BALANCE);
   });
 
-  it('is refunded once a stopped server is back', async () => {
+  it('is refunded once the server is available again', async () => {
     device.server.forcedErrors.set('/ai/cancel', 'unavailable');
     await sendAndLoseReply();
     await advanceTime(600_000);

@@ -3,7 +3,7 @@ export function formatBalance(balance: number | null): string {
   return balance === null ? '–' : String(balance);
 }
 
-/** Returns the balance as a screen reader says it. */
+/** Returns the accessible name of `balance`. */
 export function describeBalance(balance: number | null): string {
   return `Credits: ${balance ?? 'unknown'}`;
 }

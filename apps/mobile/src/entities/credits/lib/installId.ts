@@ -9,7 +9,7 @@ const INSTALL_ID_KEY = 'installId';
 async function loadInstallId(secureStore: SecureStore): Promise<string> {
   const installId =
     (await AsyncStorage.getItem(INSTALL_ID_KEY)) ?? (await secureStore.getItem(INSTALL_ID_KEY)) ?? createId();
-  // One stored copy is enough to go on; the next launch writes both again.
+  // One successful write is sufficient; the next launch writes both again.
   await Promise.any([AsyncStorage.setItem(INSTALL_ID_KEY, installId), secureStore.setItem(INSTALL_ID_KEY, installId)]);
   return installId;
 }

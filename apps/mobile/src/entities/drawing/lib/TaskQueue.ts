@@ -1,4 +1,4 @@
-/** Runs asynchronous tasks one at a time, and holds synchronous actions back while a blocking task is queued. */
+/** Runs asynchronous tasks one at a time, and defers synchronous actions while a blocking task is queued. */
 export class TaskQueue {
   private lastTask: Promise<unknown> = Promise.resolve();
   private blockingTaskCount = 0;

@@ -77,7 +77,7 @@ export function changeRoundId(round: Round, id: string): Round {
   };
 }
 
-/** Hands the current round's journal to a new `manual` child, and returns the round to its branch point. */
+/** Transfers the current round's journal to a new `manual` child, and returns the round to its branch point. */
 export function moveEditsToChildRound(manifest: Manifest): Manifest {
   const parent = getCurrentRound(manifest);
   if (parent.branchPoint === null) {

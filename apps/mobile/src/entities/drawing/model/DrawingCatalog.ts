@@ -92,7 +92,7 @@ export class DrawingCatalog {
   }
 
   deleteDrawing(deletedId: string): void {
-    // Deleting is how the user frees space, so it goes ahead when even the marker cannot be written.
+    // Deletion frees disk space, so it proceeds even when the marker cannot be written.
     const isMarked = attemptOperation(() => this.incompleteMarkers.add(deletedId));
     try {
       this.services.fileStore.deletePath(getDrawingPath(deletedId));

@@ -110,7 +110,7 @@ export class DrawingLibrary {
       interruptedIds = this.openMarkers.listIds();
     });
     for (const id of interruptedIds) {
-      // The marker goes first, so that a drawing that crashes the app cannot do so at every launch.
+      // The marker is deleted first, so that a drawing that crashes the app cannot do so at every launch.
       if (!this.entriesById.has(id) && attemptOperation(() => this.openMarkers.delete(id))) {
         await this.acquireSession(id);
         await this.closeDrawing(id);

@@ -206,7 +206,7 @@ describe('checkpoints', () => {
     expect(app.listPaths(/png$/)).toHaveLength(initialImageCount);
   });
 
-  it('spare opening from reading the start of a long journal', async () => {
+  it('let opening skip the first segments of a long journal', async () => {
     const { app, id, session } = await openNewDrawing();
     await drawWithPauses(session, 200);
     const relaunched = app.relaunch();
@@ -287,7 +287,7 @@ describe('rounds', () => {
     expect(hashPage(session)).toEqual(editedPage);
   });
 
-  it('remembers the AI style through later rounds and a restart', async () => {
+  it('keeps the AI style through later rounds and a restart', async () => {
     const { app, id, session } = await openNewDrawing({ source: 'describe', style: 'watercolor' });
 
     await keepFilledRound(session);

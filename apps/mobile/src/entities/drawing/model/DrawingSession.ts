@@ -179,7 +179,7 @@ export class DrawingSession {
     } catch (error) {
       this.saveError = error as Error;
     }
-    // Someone who never pauses still gets checkpoints, so that a replay stays short.
+    // Continuous editing postpones the idle save, so an overdue checkpoint is written at once to bound the replay.
     const isCheckpointOverdue = this.drawing.countEditsAfterCheckpoint() >= 2 * CHECKPOINT_INTERVAL;
     this.scheduleSave(isCheckpointOverdue && this.saveError === null ? 0 : IDLE_SAVE_DELAY_MS);
     this.publishState();

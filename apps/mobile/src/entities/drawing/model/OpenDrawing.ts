@@ -57,7 +57,7 @@ export class OpenDrawing {
 
   /**
    * Writes the queued journal records, a thumbnail unless it is current, and a checkpoint when at least
-   * `checkpointEditCount` edits follow the nearest one. The user can go on editing meanwhile.
+   * `checkpointEditCount` edits follow the nearest one. Edits can be applied concurrently.
    */
   async saveRound(checkpointEditCount = 1): Promise<void> {
     this.editor.journal.flush();

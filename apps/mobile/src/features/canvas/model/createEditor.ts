@@ -11,7 +11,7 @@ import { addRecentColor, getStrokeStyle, selectColor, useToolStore } from './too
 const STYLUS_IDLE_TIMEOUT_MS = 60_000;
 const NO_REGION_MESSAGE = 'Start inside a shape, not on its line';
 
-/** Creates an editor that changes `session` with the chosen tool, unless `isReadOnly` returns true. */
+/** Creates an editor that changes `session` with the active tool, unless `isReadOnly` returns true. */
 export function createEditor(session: DrawingSession, isReadOnly: () => boolean): CanvasEditor {
   function getSettings(): ToolSettings {
     const toolState = useToolStore.getState();
@@ -78,15 +78,15 @@ function handleToolEvent(event: EditorEvent, session: DrawingSession): void {
 
 /** Turns pen-only drawing on at the first stylus touch ever, and offers a user without the stylus to turn it off. */
 function createPenOnlyListener(): (event: EditorEvent) => void {
-  let nextOfferTimeMs = 0;
+  let nextPromptTimeMs = 0;
   return ({ type }) => {
     if (type === 'stylusDetected' && !usePreferences.getState().hasUsedStylus) {
       updatePreferences({ hasUsedStylus: true, isPenOnly: true });
       showToast('Pen-only drawing is on. Rest your hand anywhere.');
-    } else if (type === 'fingerIgnored' && Date.now() >= nextOfferTimeMs) {
+    } else if (type === 'fingerIgnored' && Date.now() >= nextPromptTimeMs) {
       const action = { label: 'Turn off', onPress: (): void => updatePreferences({ isPenOnly: false }) };
       showToast('Pen-only drawing is on', { action });
     }
-    if (type === 'stylusDetected') nextOfferTimeMs = Date.now() + STYLUS_IDLE_TIMEOUT_MS;
+    if (type === 'stylusDetected') nextPromptTimeMs = Date.now() + STYLUS_IDLE_TIMEOUT_MS;
   };
 }

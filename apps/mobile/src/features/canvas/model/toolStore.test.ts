@@ -15,7 +15,7 @@ function getCurrentStyle() {
   return getStrokeStyle(useToolStore.getState());
 }
 
-it('remembers the size and opacity of each brush', () => {
+it('stores the size and opacity of each brush', () => {
   selectBrush('marker');
   updateBrushSettings({ size: 50, opacity: 0.3 });
   selectBrush('pencil');

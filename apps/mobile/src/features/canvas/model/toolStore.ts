@@ -73,7 +73,7 @@ export function selectTool(tool: ToolId): void {
   );
 }
 
-/** Stay-in-lines keeps going with any brush that paints. Every other tool gives way to the chosen brush. */
+/** Sets `activeTool` to `erase` for the eraser. Any other `brush` keeps `stayInLines` and otherwise sets `draw`. */
 export function selectBrush(brush: BrushId): void {
   if (brush === 'eraser') {
     selectTool('erase');
@@ -84,7 +84,7 @@ export function selectBrush(brush: BrushId): void {
   if (activeTool !== 'stayInLines') selectTool('draw');
 }
 
-/** Choosing a color leaves a tool that has no use for one. */
+/** Also sets `activeTool` to `draw` when the current tool ignores `color`. */
 export function selectColor(color: string): void {
   useToolStore.setState(({ activeTool, previousTool }) => {
     const tool = activeTool === 'eyedropper' ? previousTool : activeTool;

@@ -34,7 +34,7 @@ export function useRecordedPicture(source: PictureSource): SharedValue<SkPicture
       livePictures.shift()?.dispose();
     }
 
-    // Drawing a disposed picture throws, so the replaced one is disposed only after the UI thread has let go of it.
+    // Drawing a disposed picture throws, so the replaced one is disposed only after the UI thread has released it.
     function showPicture(picture: SkPicture): void {
       const isReplacement = livePictures.length > 0;
       scheduleOnUI(() => {

@@ -4,7 +4,7 @@ import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-nati
 import type { Viewport, ViewportController, ViewportState } from '@/engine/viewport';
 
 const TRANSITION = { duration: 220, easing: Easing.out(Easing.cubic) };
-/** Keeps the page out of sight until the stage has been measured. */
+/** Keeps the page offscreen until the stage has been measured. */
 const OFFSCREEN_VIEWPORT: Viewport = { x: -1e5, y: -1e5, scale: 1, rotation: 0 };
 
 /** Mirrors the viewport on the UI thread, in window coordinates, and animates its transitions there. */

@@ -4,7 +4,7 @@ import { clampValue, fitSizeInRect, getRectCenter, type Rect, type Size } from '
 import { changeLayers, drawLayer, drawLayers, type Layers } from '@/engine/layers';
 import { drawImageScaled } from '@/engine/raster';
 
-/** Shares of the visible page. A smaller clip would hide under its handles, and a larger one push them out of view. */
+/** Fractions of `visibleRect`. The handles would cover a smaller clip, and lie offscreen on a larger one. */
 const MIN_VIEW_FRACTION = 0.2;
 const MAX_VIEW_FRACTION = 0.8;
 

@@ -26,7 +26,7 @@ export function useClipTray(): ClipTrayState {
     // iOS asks the user before an app reads another app's text, and they may refuse.
     if (!hasChoice) return;
     getStringAsync().then(
-      clipboardText => setSelectedId(chosenId => chosenId ?? clipboardText),
+      clipboardText => setSelectedId(currentId => currentId ?? clipboardText),
       () => undefined,
     );
   }, [hasChoice]);

@@ -10,7 +10,7 @@ import { useServices, type FileStore } from '@/shared/services';
 
 import { saveClipRecord, type Clip } from '../lib/clipFiles';
 
-function rememberPaperChoice(fileStore: FileStore, clip: Clip): void {
+function persistPaperRemoved(fileStore: FileStore, clip: Clip): void {
   try {
     saveClipRecord(fileStore, clip);
   } catch {
@@ -31,7 +31,7 @@ export function usePasteClip(session: DrawingSession): (clip: Clip, image: SkIma
         showToast("Couldn't paste it. Make it smaller and try again.", { tone: 'error' });
         return false;
       }
-      rememberPaperChoice(fileStore, clip);
+      persistPaperRemoved(fileStore, clip);
       triggerHaptic('success');
       return true;
     });

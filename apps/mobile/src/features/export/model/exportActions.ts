@@ -8,7 +8,7 @@ async function shareFile({ sharing }: Services, uri: string): Promise<void> {
   await sharing.sharePng(uri).catch(() => showToast("Couldn't open sharing. Try again.", { tone: 'error' }));
 }
 
-function offerSharing(services: Services, uri: string): void {
+function showShareDialog(services: Services, uri: string): void {
   showDialog({
     title: "Can't save to Photos",
     message: "Scribloop isn't allowed to add to your photo library. You can share the picture instead.",
@@ -33,7 +33,7 @@ export async function saveDrawingToPhotos(services: Services, request: ExportReq
     await runWithBusyOverlay('Saving to Photos', async () => {
       const uri = await writeExportFile(services, request);
       if ((await services.photoLibrary.savePhoto(uri)) === 'denied') {
-        offerSharing(services, uri);
+        showShareDialog(services, uri);
       } else {
         triggerHaptic('success');
         showToast('Saved to Photos', { tone: 'success' });

@@ -1,7 +1,7 @@
 import { type AiRequest, getTypedText } from '@/entities/aiRequest';
 import { MAX_TITLE_LENGTH } from '@/entities/drawing';
 
-/** Names a new drawing after what the user asked for. A long text is cut between words where it has any. */
+/** Derives a title from the text of `request`, truncated to `MAX_TITLE_LENGTH` at a word boundary if there is one. */
 export function createTitle(request: AiRequest): string {
   const text = (getTypedText(request) ?? '').replace(/\s+/g, ' ').replace(/^./u, letter => letter.toUpperCase());
   if (text.length <= MAX_TITLE_LENGTH) return text;

@@ -85,7 +85,7 @@ export function moveLoop(loop: Loop, offset: Point, pageSize: Size): Loop {
   return { ...loop, points: loop.points.map(({ x, y }) => ({ x: x + offsetX, y: y + offsetY })) };
 }
 
-/** Returns a circle in the middle of the page, for users who cannot draw one. */
+/** Returns a circle in the center of the page, for the `addLoop` accessibility action. */
 export function createCenteredLine({ width, height }: Size): Point[] {
   const pointCount = 48;
   const radius = width / 5;

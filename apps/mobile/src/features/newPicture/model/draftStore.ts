@@ -18,7 +18,7 @@ type Draft = {
 
 const EMPTY_DRAFT: Draft = { sentence: '', style: 'simple', loops: [], undoStack: [] };
 
-/** Outlives the screen, so leaving it, a failed request and Discard lose nothing that the user entered. */
+/** A module-level store, so that the input persists across navigation, a failed request and Discard. */
 export const useDraftStore = create<Draft>(() => EMPTY_DRAFT);
 
 export function updateDraft(changes: Partial<Pick<Draft, 'sentence' | 'style'>>): void {

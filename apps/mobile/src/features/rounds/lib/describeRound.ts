@@ -19,7 +19,7 @@ export function findParentRound(round: Round, rounds: Round[]): Round | undefine
   return rounds.find(({ id }) => id === round.parentRoundId);
 }
 
-/** Says how `round` was made, and names its parent unless that is simply the round before it. */
+/** Describes the `source` of `round`, and names its parent unless that has the preceding `index`. */
 export function describeRound(round: Round, rounds: Round[]): string {
   const description = SOURCE_DESCRIPTIONS[round.source](`“${round.prompt}”`);
   const parent = findParentRound(round, rounds);

@@ -24,7 +24,7 @@ export type TextEditor = {
   isTyping: boolean;
   typedText: string;
   /** Selects the item at `point`. Elsewhere it clears the selection or, without one, starts an item in `color`. */
-  selectAt(point: Point, color: string): void;
+  selectItemAt(point: Point, color: string): void;
   clearSelection(): void;
   /** Shows `draft` without saving it. */
   previewItem(draft: TextItem): void;
@@ -56,7 +56,7 @@ export function useTextEditor(session: DrawingSession): TextEditor {
     setIsTyping(true);
   }
 
-  function selectAt(point: Point, color: string): void {
+  function selectItemAt(point: Point, color: string): void {
     if (isTyping) return;
     const { textItems, visibility } = session.store.getState().layers;
     const tolerance = TAP_TOLERANCE * getDefaultTextSize(pageSize);
@@ -104,7 +104,7 @@ export function useTextEditor(session: DrawingSession): TextEditor {
     selection,
     isTyping,
     typedText,
-    selectAt,
+    selectItemAt,
     clearSelection,
     previewItem,
     commitItem,

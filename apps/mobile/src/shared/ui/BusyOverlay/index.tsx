@@ -1,7 +1,7 @@
 import { View } from 'dripsy';
 import type { ReactElement } from 'react';
 
-import { useHardwareBack } from '@/shared/lib';
+import { useBackHandler } from '@/shared/lib';
 
 import { FadeIn } from '../FadeIn';
 import { Frame } from '../Frame';
@@ -14,7 +14,7 @@ type Props = { label: string };
 
 /** Covers its parent and blocks touches and Android's back button. */
 export function BusyOverlay({ label }: Props): ReactElement {
-  useHardwareBack(() => undefined);
+  useBackHandler(() => undefined);
 
   return (
     <View sx={{ position: 'absolute', inset: 0, bg: 'touchBlocker' }}>

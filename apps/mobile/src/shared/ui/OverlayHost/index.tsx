@@ -1,11 +1,11 @@
 import { View } from 'dripsy';
 import type { ReactElement, ReactNode } from 'react';
 
-import { useBusyStore, useDialogStore } from '@/shared/model';
+import { useActiveDialog, useBusyStore } from '@/shared/model';
 
 import { BusyOverlay } from '../BusyOverlay';
-import { DialogHost } from '../DialogHost';
-import { ToastHost } from '../ToastHost';
+import { DialogOverlay } from '../DialogOverlay';
+import { ToastOverlay } from '../ToastOverlay';
 
 type Props = { children: ReactNode };
 
@@ -14,7 +14,7 @@ type Props = { children: ReactNode };
  * photo picker or share sheet while a native modal is closing.
  */
 export function OverlayHost({ children }: Props): ReactElement {
-  const isDialogOpen = useDialogStore(({ dialog }) => dialog !== null);
+  const isDialogOpen = useActiveDialog(({ dialog }) => dialog !== null);
   const busyLabel = useBusyStore(({ tasks }) => tasks.at(-1)?.label);
 
   return (
@@ -22,9 +22,9 @@ export function OverlayHost({ children }: Props): ReactElement {
       <View collapsable={false} aria-hidden={isDialogOpen || busyLabel !== undefined} sx={{ flex: 1 }}>
         {children}
       </View>
-      <DialogHost />
+      <DialogOverlay />
       {busyLabel !== undefined && <BusyOverlay label={busyLabel} />}
-      <ToastHost />
+      <ToastOverlay />
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '@/shared/config';
-import { useHardwareBack, useLayoutSize } from '@/shared/lib';
+import { useBackHandler, useLayoutSize } from '@/shared/lib';
 
 import { Frame } from '../Frame';
 import { IconButton } from '../IconButton';
@@ -90,7 +90,7 @@ function MountedSheet({
   const coveredHeight = isOpen ? Math.min(window.height - topInset, sheetHeight + keyboardHeight) : 0;
   const reportHeight = useEffectEvent((height: number) => onHeightChange?.(height));
 
-  useHardwareBack(onClose, isOpen);
+  useBackHandler(onClose, isOpen);
 
   useEffect(() => {
     reportHeight(coveredHeight);

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useHardwareBack } from '@/shared/lib';
+import { useBackHandler } from '@/shared/lib';
 import { showToast } from '@/shared/model';
 
 import type { ScreenModel } from './screenModel';
@@ -10,12 +10,12 @@ import type { ScreenModel } from './screenModel';
 const BACK_SWIPE_TIMEOUT_MS = 2000;
 const CONFIRMATION_TIMEOUT_MS = 4000;
 
-/** Android's back action clears the lasso and brings back hidden tools before it leaves the drawing. */
+/** Android's back action clears the lasso and expands a collapsed tray before it leaves the drawing. */
 export function useCanvasBack({ store, editor, setSelection }: ScreenModel): void {
   const canShowTools = useStore(store, state => state.mode === 'draw' && state.isTrayCollapsed);
   const canClearSelection = useStore(store, state => state.mode === 'draw' && state.selection !== null);
-  useHardwareBack(() => store.setState({ isTrayCollapsed: false }), canShowTools);
-  useHardwareBack(() => setSelection(null), canClearSelection);
+  useBackHandler(() => store.setState({ isTrayCollapsed: false }), canShowTools);
+  useBackHandler(() => setSelection(null), canClearSelection);
   useBackSwipeConfirmation(editor);
 }
 
@@ -38,7 +38,7 @@ function useBackSwipeConfirmation(editor: ScreenModel['editor']): void {
     return () => clearTimeout(timer);
   }, [isStrokeInterrupted]);
 
-  useHardwareBack(() => {
+  useBackHandler(() => {
     confirmationDeadlineMs.current = Date.now() + CONFIRMATION_TIMEOUT_MS;
     setIsStrokeInterrupted(false);
     showToast('Swipe back again to leave');

@@ -14,5 +14,5 @@ export function useRevealRect(target: Target, sheetHeight: number): void {
   const maxY = useSafeAreaFrame().height - sheetHeight;
   const rect = useShallow((value: Target) => value)(target);
 
-  useEffect(() => (rect === null ? undefined : editor.viewport.keepVisible({ rect, maxY })), [editor, rect, maxY]);
+  useEffect(() => (rect === null ? undefined : editor.viewport.keepRectVisible({ rect, maxY })), [editor, rect, maxY]);
 }

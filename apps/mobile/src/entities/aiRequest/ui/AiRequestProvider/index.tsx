@@ -19,7 +19,7 @@ function showRefundDeniedDialog(): void {
   showDialog({ title: "We're sorry", message: FAILURE_MESSAGES.charged_without_result, buttons: [{ label: 'OK' }] });
 }
 
-/** A phone that sleeps drops its connections. */
+/** The system closes the app's connections when the screen locks. */
 function WakeLock(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;

@@ -11,7 +11,7 @@ import { RulerOverlay } from '../RulerOverlay';
 type Props = {
   editor: CanvasEditor;
   pageSize: Size;
-  /** The ancestor that `DrawingCanvas` covers. */
+  /** The ancestor that `PageRenderer` covers. */
   containerRef: RefObject<View | null>;
   /** Controls that float over the page. */
   children: ReactNode;

@@ -14,7 +14,7 @@ export function ColorSheet({ onClose, ...sheetProps }: SettingsSheetProps): Reac
   const color = useToolStore(state => state.color);
   const recentColors = useToolStore(state => state.recentColors);
 
-  // Only the color that the user leaves with counts as recent, not each one tried on the way.
+  // Only the color at closing is added to `recentColors`, not the intermediate ones.
   function handleClose(): void {
     addRecentColor(color);
     onClose();

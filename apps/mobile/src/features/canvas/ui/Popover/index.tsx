@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { space } from '@/shared/config';
-import { useHardwareBack } from '@/shared/lib';
+import { useBackHandler } from '@/shared/lib';
 import { FadeIn, Frame, IconButton, Pressable, Text } from '@/shared/ui';
 
 export const POPOVER_WIDTH = 364;
@@ -20,7 +20,7 @@ export type Props = {
 
 /** A card that closes on a tap outside it. It covers its parent, so render it last in a full-screen view. */
 export function Popover({ title, subtitle, headerAccessory, position, onClose, children }: Props): ReactElement {
-  useHardwareBack(onClose);
+  useBackHandler(onClose);
   return (
     <View accessibilityViewIsModal onAccessibilityEscape={onClose} sx={{ position: 'absolute', inset: 0 }}>
       <Pressable aria-hidden tabIndex={-1} haptic={null} onPress={() => onClose()} sx={{ flex: 1 }} />

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { AiRequest } from '@/entities/aiRequest';
 import { BalanceChip } from '@/entities/credits';
-import { useAppRouter, useHardwareBack } from '@/shared/lib';
+import { useAppRouter, useBackHandler } from '@/shared/lib';
 import { showDialog } from '@/shared/model';
 import { IconButton, ScreenHeader } from '@/shared/ui';
 
@@ -32,7 +32,7 @@ export function CompareHeader({ request, resultCount, onDiscard }: Props): React
     });
   }
 
-  useHardwareBack(confirmDiscard);
+  useBackHandler(confirmDiscard);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility('Your picture is ready');
   }, []);

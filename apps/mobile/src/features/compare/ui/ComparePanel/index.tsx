@@ -47,13 +47,13 @@ export function ComparePanel({
     return () => clearTimeout(timer);
   }, []);
 
-  function sendAgain(): void {
+  function resendRequest(): void {
     if (authorizeSend(cost)) onTryAgain();
   }
 
   function handleTryAgain(): void {
     if (consentNotice === null) {
-      sendAgain();
+      resendRequest();
       return;
     }
     showDialog({
@@ -61,7 +61,7 @@ export function ComparePanel({
       message: consentNotice,
       buttons: [
         { label: 'Cancel', variant: 'secondary' },
-        { label: 'Agree and send', onPress: sendAgain },
+        { label: 'Agree and send', onPress: resendRequest },
       ],
     });
   }

@@ -9,7 +9,7 @@ const NOTICE_WIDTH = 280;
 
 type Props = { status: ExtractionStatus };
 
-/** Says, in the middle of the page, why it shows no extracted lines. */
+/** Shows `status` in the center of the stage while there are no extracted lines. */
 export function ExtractionNotice({ status }: Props): ReactElement {
   const sx = { width: NOTICE_WIDTH };
   return (

@@ -8,7 +8,7 @@ import { Sheet, Text } from '@/shared/ui';
 
 import { RoundList } from '../RoundList';
 
-/** The list scrolls beyond this share of the window. Except in landscape, the page needs room above the sheet. */
+/** The list scrolls beyond this fraction of the window. Except in landscape, the page needs room above the sheet. */
 const MAX_LIST_HEIGHT_FRACTIONS: Record<LayoutClass, number> = { phone: 0.42, tablet: 0.43, landscape: 0.6 };
 
 const TIPS_BY_ROUND_COUNT: Record<number, string> = {

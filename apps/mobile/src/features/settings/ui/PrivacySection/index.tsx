@@ -15,9 +15,9 @@ const BACKUP_NOTE = Platform.select({
   default: "They're part of your own device backup, if you have one.",
 });
 
-type FactProps = { icon: IconName; title: string; text: string };
+type PrivacyItemProps = { icon: IconName; title: string; text: string };
 
-function Fact({ icon, title, text }: FactProps): ReactElement {
+function PrivacyItem({ icon, title, text }: PrivacyItemProps): ReactElement {
   return (
     <View accessible sx={{ flexDirection: 'row', gap: 'md' }}>
       <Icon name={icon} color="secondary" />
@@ -40,14 +40,14 @@ export function PrivacySection(): ReactElement {
 
   return (
     <SettingsSection title="Privacy">
-      <Fact
+      <PrivacyItem
         icon="eye-off"
         title="No account, ads or tracking"
         text="Our server knows you only by a random code, which holds your credits and purchases."
       />
-      <Fact icon="smartphone" title="Drawings stay on this device" text={BACKUP_NOTE} />
-      <Fact icon="sparkles" title="When you use AI" text={createConsentNotice(providerName)} />
-      <Fact
+      <PrivacyItem icon="smartphone" title="Drawings stay on this device" text={BACKUP_NOTE} />
+      <PrivacyItem icon="sparkles" title="When you use AI" text={createConsentNotice(providerName)} />
+      <PrivacyItem
         icon="image"
         title="Only the photos you pick"
         text="Their location is dropped on import, so it's never sent, saved or shared."

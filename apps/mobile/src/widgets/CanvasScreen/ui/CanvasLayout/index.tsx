@@ -25,7 +25,7 @@ import { ToolRail } from '../ToolRail';
 import { TrayToggle } from '../TrayToggle';
 
 const FLOW_PANEL_WIDTH = 340;
-/** These flows open a sheet that leaves little room for the page, so the rounds bar gives way. */
+/** The modes whose sheet covers most of the stage. The rounds bar is hidden in them. */
 const TALL_SHEET_MODES: readonly ScreenState['mode'][] = ['ai', 'text', 'rounds'];
 
 /** Arranges the controls around one stage that stays mounted through rotation, split view and every flow. */

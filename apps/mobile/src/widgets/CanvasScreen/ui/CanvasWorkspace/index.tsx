@@ -19,7 +19,7 @@ import { TextFlow } from '../TextFlow';
 
 type Props = { session: DrawingSession };
 
-/** An open drawing: the page with its controls, and the flows that take it over for one job each. */
+/** An open drawing: the page with its controls, and one flow for each screen mode. */
 export function CanvasWorkspace({ session }: Props): ReactElement {
   const model = useMemo(() => createScreenModel(session), [session]);
   const isBusy = useStore(session.store, state => state.isBusy);

@@ -134,7 +134,7 @@ it('keeps the clip in place when the paste fails', async () => {
   expect(screen.getByRole('button', { name: 'Paste here' })).toBeEnabled();
 });
 
-it('says so when the image of a clip is damaged', async () => {
+it('shows a message when the image of a clip is damaged', async () => {
   const { fileStore } = (await copyDot()).device.services;
   fileStore.deletePath(`clips/${fileStore.listDirectory('clips')[0]}/image.png`);
 

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { selectTool } from '@/features/canvas';
 import { MAX_CLIP_COUNT, useClipTray } from '@/features/clips';
-import { useHardwareBack } from '@/shared/lib';
+import { useBackHandler } from '@/shared/lib';
 import { dismissToast, showDialog } from '@/shared/model';
 import { Button, EmptyState, IconButton, ScreenHeader } from '@/shared/ui';
 
@@ -18,7 +18,7 @@ function PasteMode(): ReactElement {
   const { selectedClip } = tray;
   const closeMode = (): void => setMode('draw');
 
-  useHardwareBack(closeMode);
+  useBackHandler(closeMode);
   useEffect(() => {
     setSelection(null);
     dismissToast();

@@ -5,7 +5,7 @@ import { useScreenState } from '../../model';
 
 type Props = { sx?: Sx; children: ReactNode };
 
-/** Dims its children and puts them out of reach while the drawing is read-only. */
+/** Dims and disables its children while the drawing is read-only. */
 export function DrawModeOnly({ sx, children }: Props): ReactElement {
   const isReadOnly = useScreenState(state => state.mode !== 'draw');
   return (

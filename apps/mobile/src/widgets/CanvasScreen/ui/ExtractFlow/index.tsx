@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { usePhotoPicker } from '@/features/photoImport';
-import { useHardwareBack } from '@/shared/lib';
+import { useBackHandler } from '@/shared/lib';
 import { Button, EmptyState, IconButton, ScreenHeader } from '@/shared/ui';
 
 import { useCanvasScreen, useScreenState } from '../../model';
@@ -21,11 +21,11 @@ function ExtractMode(): ReactElement {
   const source = picked?.image ?? images.background;
   const closeMode = (): void => setMode('draw');
 
-  useHardwareBack(closeMode);
+  useBackHandler(closeMode);
   useEffect(() => setSelection(null), [setSelection]);
   useEffect(() => () => picked?.image.dispose(), [picked]);
 
-  async function choosePicture(): Promise<void> {
+  async function pickPicture(): Promise<void> {
     const image = await pickPhoto(Math.max(size.width, size.height));
     if (image !== null) setPicked({ image, pickIndex: (picked?.pickIndex ?? 0) + 1 });
   }
@@ -34,7 +34,7 @@ function ExtractMode(): ReactElement {
     <>
       <Slot name="header">
         <ScreenHeader title="Extract lines" backButton="close" onBack={closeMode}>
-          {source && <IconButton icon="image" label="Choose another picture" onPress={choosePicture} />}
+          {source && <IconButton icon="image" label="Choose another picture" onPress={pickPicture} />}
         </ScreenHeader>
       </Slot>
       {source ? (
@@ -46,7 +46,7 @@ function ExtractMode(): ReactElement {
             message="Pick a photo, or a picture of a drawing on paper. It stays on your device."
             sx={{ p: 0 }}
           >
-            <Button label="Choose a picture" icon="image" onPress={choosePicture} />
+            <Button label="Choose a picture" icon="image" onPress={pickPicture} />
           </EmptyState>
         </Slot>
       )}

@@ -6,7 +6,7 @@ import { ToolTray } from '../ToolTray';
 
 const WIDTH = 364;
 
-/** A phone in landscape has no height to spare, so the tools stand beside the page. */
+/** The tool tray in a side panel, because the `landscape` layout has too little height for a bottom panel. */
 export function LandscapeTray(): ReactElement {
   return (
     <SidePanel width={WIDTH}>

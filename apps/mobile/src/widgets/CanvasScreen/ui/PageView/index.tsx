@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { DrawingCanvas } from '@/features/canvas';
+import { PageRenderer } from '@/features/canvas';
 
 import { useCanvasScreen, useScreenState } from '../../model';
 import { useSlotNodes } from '../Slot';
@@ -11,8 +11,8 @@ export function PageView(): ReactElement {
   const isAiMode = useScreenState(state => state.mode === 'ai');
   const pageNodes = useSlotNodes('page');
   return (
-    <DrawingCanvas editor={editor} session={session} selection={selection} dimsOutsideSelection={isAiMode}>
+    <PageRenderer editor={editor} session={session} selection={selection} dimsOutsideSelection={isAiMode}>
       {pageNodes}
-    </DrawingCanvas>
+    </PageRenderer>
   );
 }

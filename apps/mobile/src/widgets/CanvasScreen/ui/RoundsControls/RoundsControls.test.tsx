@@ -77,7 +77,7 @@ it('keeps edits to an earlier round as a branch and restores that round', async 
   expect(readPageColor(CENTER)).toBe(FIRST_ROUND_COLOR);
 });
 
-it('stays on the current round and says so when another cannot be opened', async () => {
+it('stays on the current round and shows an error when another cannot be opened', async () => {
   const device = await openThirdRound();
   jest.spyOn(device.services.fileStore, 'writeFile').mockImplementation(() => {
     throw new Error('No space left on device');

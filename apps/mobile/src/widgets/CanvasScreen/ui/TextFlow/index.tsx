@@ -6,7 +6,7 @@ import type { DrawCallback } from '@/engine/raster';
 import { getTextBox, upsertTextItem } from '@/engine/text';
 import { ColorSwatches, useToolStore } from '@/features/canvas';
 import { TextControls, TextEntrySheet, useTextEditor } from '@/features/text';
-import { useHardwareBack } from '@/shared/lib';
+import { useBackHandler } from '@/shared/lib';
 import { ScreenHeader } from '@/shared/ui';
 
 import { useCanvasScreen, usePagePreview, useRevealRect, useScreenState, useStagePress } from '../../model';
@@ -34,10 +34,10 @@ export function TextFlow(): ReactElement {
 
   usePagePreview(preview);
   useRevealRect(isActive && editor.isTyping ? getTextBox(draft) : null, sheetHeight);
-  useHardwareBack(editor.clearSelection, isActive && !editor.isTyping);
+  useBackHandler(editor.clearSelection, isActive && !editor.isTyping);
   useStagePress(
     isActive || (isDrawMode && isTextTool)
-      ? { onTap: point => editor.selectAt(point, useToolStore.getState().color) }
+      ? { onTap: point => editor.selectItemAt(point, useToolStore.getState().color) }
       : null,
   );
 

@@ -1,20 +1,20 @@
 import { View } from 'dripsy';
 import type { ReactElement } from 'react';
 
-import { BrushRack, QuickSettings } from '@/features/canvas';
+import { BrushPicker, QuickSettings } from '@/features/canvas';
 import { useLayoutClass } from '@/shared/lib';
 
 import { useCanvasScreen } from '../../model';
 import { CanvasToolBar } from '../CanvasToolBar';
 import { DrawModeOnly } from '../DrawModeOnly';
 
-const MAX_RACK_WIDTH = 376;
+const MAX_BRUSH_PICKER_WIDTH = 376;
 
-/** A tablet has one row without the toolbar, which stands at the side there. */
+/** A tablet has one row without the toolbar, which `ToolRail` renders there. */
 export function ToolTray(): ReactElement {
   const layoutClass = useLayoutClass();
   const { session, setOpenSheet } = useCanvasScreen();
-  const rack = <BrushRack onOpenOptions={() => setOpenSheet('toolOptions')} />;
+  const brushPicker = <BrushPicker onOpenOptions={() => setOpenSheet('toolOptions')} />;
   const settings = (
     <QuickSettings
       hasFullPalette={layoutClass === 'landscape'}
@@ -25,13 +25,13 @@ export function ToolTray(): ReactElement {
 
   return layoutClass === 'tablet' ? (
     <DrawModeOnly sx={{ flexDirection: 'row', alignItems: 'center', gap: 'sm' }}>
-      <View sx={{ width: '55%', maxWidth: MAX_RACK_WIDTH }}>{rack}</View>
+      <View sx={{ width: '55%', maxWidth: MAX_BRUSH_PICKER_WIDTH }}>{brushPicker}</View>
       <View sx={{ flex: 1 }}>{settings}</View>
     </DrawModeOnly>
   ) : (
     <DrawModeOnly>
       {settings}
-      {rack}
+      {brushPicker}
       <View sx={{ height: 2, mx: -6, mb: 'xs', bg: 'surfaceInset' }} />
       <CanvasToolBar direction="row" />
     </DrawModeOnly>

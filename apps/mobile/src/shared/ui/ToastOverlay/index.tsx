@@ -2,7 +2,7 @@ import { View } from 'dripsy';
 import { useEffect, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { dismissToast, useToastStore } from '@/shared/model';
+import { dismissToast, useActiveToast } from '@/shared/model';
 
 import { FadeIn } from '../FadeIn';
 import { Notice } from '../Notice';
@@ -13,8 +13,8 @@ const DURATION_PER_CHARACTER_MS = 65;
 /** Keeps the toast below a screen's header, where neither the tray nor the keyboard covers it. */
 const TOP_OFFSET = 50;
 
-export function ToastHost(): ReactElement | null {
-  const toast = useToastStore(state => state.toast);
+export function ToastOverlay(): ReactElement | null {
+  const toast = useActiveToast(state => state.toast);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {

@@ -5,8 +5,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '@/shared/config';
-import { useHardwareBack, useLayoutClass } from '@/shared/lib';
-import { closeDialog, useDialogStore } from '@/shared/model';
+import { useBackHandler, useLayoutClass } from '@/shared/lib';
+import { closeDialog, useActiveDialog } from '@/shared/model';
 
 import { FadeIn } from '../FadeIn';
 import { Frame } from '../Frame';
@@ -17,13 +17,13 @@ import { PromptContent } from './PromptContent';
 
 const MAX_WIDTH = 400;
 
-export function DialogHost(): ReactElement | null {
-  const dialog = useDialogStore(state => state.dialog);
+export function DialogOverlay(): ReactElement | null {
+  const dialog = useActiveDialog(state => state.dialog);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
   const isPhone = useLayoutClass() === 'phone';
 
-  useHardwareBack(closeDialog, dialog !== null);
+  useBackHandler(closeDialog, dialog !== null);
 
   if (dialog === null) {
     return null;

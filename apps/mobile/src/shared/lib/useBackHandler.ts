@@ -6,7 +6,7 @@ import { BackHandler } from 'react-native';
  * Replaces Android's back action with `onBack` while `isEnabled` is true and the screen is focused. The handler that
  * was enabled last has priority.
  */
-export function useHardwareBack(onBack: () => void, isEnabled = true): void {
+export function useBackHandler(onBack: () => void, isEnabled = true): void {
   const navigation = useNavigation();
 
   const handleBackPress = useEffectEvent((): boolean => {

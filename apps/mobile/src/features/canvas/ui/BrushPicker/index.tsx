@@ -19,10 +19,10 @@ const RISE_DURATION_MS = 140;
 type Props = { onOpenOptions(): void };
 type ButtonProps = { brush: BrushId; isSelected: boolean; onPress(): void };
 
-/** When the last brush would be out of sight, spreads them so that one is cut in half and shows that the row scrolls. */
-function getContentWidth(rackWidth: number): number {
-  const visibleCount = Math.round(rackWidth / sizes.touchTarget);
-  return visibleCount >= BRUSH_GROUPS.length ? rackWidth : (rackWidth * BRUSH_GROUPS.length) / (visibleCount - 0.5);
+/** When the brushes overflow `rowWidth`, returns a width that clips one in half to indicate scrolling. */
+function getContentWidth(rowWidth: number): number {
+  const visibleCount = Math.round(rowWidth / sizes.touchTarget);
+  return visibleCount >= BRUSH_GROUPS.length ? rowWidth : (rowWidth * BRUSH_GROUPS.length) / (visibleCount - 0.5);
 }
 
 function BrushButton({ brush, isSelected, onPress }: ButtonProps): ReactElement {
@@ -48,8 +48,8 @@ function BrushButton({ brush, isSelected, onPress }: ButtonProps): ReactElement 
   );
 }
 
-/** The chosen brush rises, and a second tap opens its options. */
-export function BrushRack({ onOpenOptions }: Props): ReactElement {
+/** The selected brush is raised, and a second tap opens its options. */
+export function BrushPicker({ onOpenOptions }: Props): ReactElement {
   const activeBrush = useToolStore(state => (BRUSH_TOOLS.includes(state.activeTool) ? getActiveBrush(state) : null));
   const recentBrushes = useToolStore(state => state.recentBrushes);
   const [size, handleLayout] = useLayoutSize();
@@ -60,7 +60,7 @@ export function BrushRack({ onOpenOptions }: Props): ReactElement {
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
-      style={styles.rack}
+      style={styles.row}
       onLayout={handleLayout}
       contentContainerStyle={[styles.content, size && { minWidth: getContentWidth(size.width) }]}
     >
@@ -81,6 +81,6 @@ export function BrushRack({ onOpenOptions }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rack: { flexGrow: 0, height: HEIGHT },
+  row: { flexGrow: 0, height: HEIGHT },
   content: { flexGrow: 1 },
 });

@@ -47,7 +47,7 @@ function createRulerSource(editor: CanvasEditor): PictureSource {
  * Shows the page. It covers the window behind the toolbars, so that their changes move the page without resizing the
  * GPU surface. `CanvasStage` takes the input.
  */
-export function DrawingCanvas({ editor, session, selection, dimsOutsideSelection, children }: Props): ReactElement {
+export function PageRenderer({ editor, session, selection, dimsOutsideSelection, children }: Props): ReactElement {
   const pagePicture = useRecordedPicture(useMemo(() => createPageSource(editor, session), [editor, session]));
   const rulerPicture = useRecordedPicture(useMemo(() => createRulerSource(editor), [editor]));
   const viewport = useWindowViewport(editor.viewport);
