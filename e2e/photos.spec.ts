@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { getStage, measurePage, readPageColor, readPageColors } from './support/canvas';
+import { exportDrawing, getStage, measurePage, readPageColor, readPageColors } from './support/canvas';
 import { clickButton, importPhoto } from './support/gallery';
 import { expect, test } from './support/test';
 
@@ -67,10 +67,6 @@ test('exports an imported panorama at 4096 px and without its location', async (
   await importPhoto(page, await createFlatImage(8192, 512, 'teal').withExif({ IFD3: location }).jpeg().toBuffer());
   await expect(getStage(page)).toBeVisible();
 
-  const download = page.waitForEvent('download');
-  await clickButton(page, 'Save or share');
-  await clickButton(page, 'Save to Photos');
-
-  const { width, height, exif } = await sharp(await (await download).path()).metadata();
+  const { width, height, exif } = await sharp(await exportDrawing(page)).metadata();
   expect({ width, height, exif }).toEqual({ width: 4096, height: 256, exif: undefined });
 });

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
 import { fillAiSheet, getSendButton, keepResult, openAiSheet } from './support/ai';
-import { createCircle, drawStroke, openBlankDrawing } from './support/canvas';
-import { clickButton, importPhoto } from './support/gallery';
+import { createCircle, drawStroke, exportDrawing, openBlankDrawing } from './support/canvas';
+import { importPhoto } from './support/gallery';
 import { expect, test } from './support/test';
 
 const CENTER = { x: 400, y: 400 };
@@ -27,8 +27,7 @@ test('importing, drawing and exporting send no request', async ({ page, servers 
 
   await importPhoto(page, await photo.jpeg().toBuffer());
   await drawStroke(page, createCircle(CENTER, 100));
-  await clickButton(page, 'Save or share');
-  await Promise.all([page.waitForEvent('download'), clickButton(page, 'Save to Photos')]);
+  await exportDrawing(page);
 
   expect(urls).toEqual([]);
 });

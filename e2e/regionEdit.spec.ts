@@ -1,7 +1,14 @@
 import sharp from 'sharp';
 
 import { fillAiSheet, getBalanceChip, getKeepButton, getSendButton, keepResult, openAiSheet } from './support/ai';
-import { createCircle, drawStroke, measurePage, openBlankDrawing, readPageColor } from './support/canvas';
+import {
+  createCircle,
+  drawStroke,
+  exportDrawing,
+  measurePage,
+  openBlankDrawing,
+  readPageColor,
+} from './support/canvas';
 import { addCredits, listAppDirectory, readAppFile } from './support/device';
 import { setModelOutcome } from './support/servers';
 import { expect, test } from './support/test';
@@ -18,10 +25,7 @@ async function openSheetOnSketch(page) {
 }
 
 async function exportPixels(page) {
-  await page.getByRole('button', { name: 'Save or share' }).click();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Save to Photos' }).click();
-  return sharp(await (await download).path())
+  return sharp(await exportDrawing(page))
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
+import { clickButton } from './gallery';
+
 /** The space around a fitted page, in CSS pixels. Points in this module are in page pixels unless named otherwise. */
 const PAGE_MARGIN = 12;
 
@@ -132,4 +134,12 @@ export async function readPageColors(page, points) {
 export async function readPageColor(page, point) {
   const [color] = await readPageColors(page, [point]);
   return color;
+}
+
+/** Saves the open drawing to Photos, which the preview downloads, and returns the file's path. */
+export async function exportDrawing(page) {
+  await clickButton(page, 'Save or share');
+  const download = page.waitForEvent('download');
+  await clickButton(page, 'Save to Photos');
+  return (await download).path();
 }

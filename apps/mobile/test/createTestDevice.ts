@@ -27,6 +27,11 @@ export function createTestDevice({ balance = 2 } = {}) {
     getServerBalance: () => server.ledger.getBalance(installId),
     /** Returns the fields of each request that the server received at `path`. */
     getRequests: path => server.requests.filter(request => request.path === path).map(request => request.fields),
+    failFileWrites() {
+      jest.spyOn(device.services.fileStore, 'writeFile').mockImplementation(() => {
+        throw new Error('ENOSPC: no space left on device');
+      });
+    },
     setOnline(value) {
       isOnline = value;
       server.isReachable = value;

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
@@ -14,11 +14,21 @@ import { resetStores } from './storeRegistry';
 const ROUTES_DIRECTORY = path.join(__dirname, '../app');
 const PHONE_SIZE = { width: 390, height: 844 };
 
+/** Covers a sheet's animation and the delay before Compare accepts input. */
+export const SETTLE_DURATION_MS = 500;
+
 registerTestPageFont();
 
 /** Runs the timers of the next `durationMs`, and the promises that they resolve. */
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Waits for the control, presses it and advances past the transition that follows. */
+export async function pressControlAndSettle(name, role = 'button', container = screen) {
+  fireEvent.press(await container.findByRole(role, { name }));
+  await advanceTime(0);
+  await advanceTime(SETTLE_DURATION_MS);
 }
 
 export function resizeWindow(size) {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { hexColorSchema } from '@/engine/color';
+
 import { BRUSH_IDS } from './brushTable';
 
 /** Far outside any page. It bounds the work that one record of a damaged file can cause. */
@@ -11,7 +13,7 @@ const fractionSchema = z.number().min(0).max(1);
 
 export const strokeSchema = z.object({
   brush: z.enum(BRUSH_IDS),
-  color: z.string().regex(/^#[0-9a-f]{6}$/i),
+  color: hexColorSchema,
   size: z.number().positive().max(MAX_STROKE_SIZE),
   opacity: fractionSchema,
   seed: z.int(),

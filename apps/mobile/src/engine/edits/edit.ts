@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { strokeSchema } from '@/engine/brushes';
+import { hexColorSchema } from '@/engine/color';
 import { MAX_GAP_TOLERANCE } from '@/engine/fill';
 import { LAYER_KINDS, RASTER_LAYER_KINDS } from '@/engine/layers';
 import { textItemSchema } from '@/engine/text';
@@ -15,7 +16,7 @@ export const editSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('erase'), stroke: strokeSchema }),
   z.object({ type: z.literal('eraseBackground'), stroke: strokeSchema }),
   z.object({ type: z.literal('stayInLines'), stroke: strokeSchema, ...regionFields }),
-  z.object({ type: z.literal('fill'), color: strokeSchema.shape.color, ...regionFields }),
+  z.object({ type: z.literal('fill'), color: hexColorSchema, ...regionFields }),
   z.object({ type: z.literal('clearBackground') }),
   z.object({ type: z.literal('setText'), item: textItemSchema }),
   z.object({ type: z.literal('deleteText'), id: z.string() }),

@@ -1,4 +1,5 @@
-export { getDistance, getPolygonArea, isPointInPolygon } from './point';
+export { getDistance, getMidpoint } from './point';
+export { createCirclePolygon, createRectPolygon, getPolygonArea, isPointInPolygon } from './polygon';
 export {
   createRect,
   fitSizeInRect,

@@ -4,7 +4,7 @@ import {
   applyPatch,
   changeLayers,
   createReversePatch,
-  disposePatch,
+  disposeImages,
   RASTER_LAYER_KINDS,
   type LayerPatch,
   type Layers,
@@ -66,7 +66,7 @@ export class UndoCache {
   private disposeSteps(steps: UndoStep[]): void {
     for (const step of steps) {
       this.byteCount -= step.byteCount;
-      if (step.patch !== null) disposePatch(step.patch);
+      if (step.patch !== null) disposeImages(step.patch);
     }
   }
 }

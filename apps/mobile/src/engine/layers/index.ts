@@ -1,9 +1,10 @@
 export { drawLayer, drawLayers, flattenLayers, recordLayers } from './drawLayers';
-export { applyPatch, createReversePatch, disposePatch, type LayerPatch } from './layerPatch';
+export { applyPatch, createReversePatch, type LayerPatch } from './layerPatch';
 export {
   BACKGROUND_KINDS,
   changeLayers,
   createEmptyLayers,
+  disposeImages,
   LAYER_KINDS,
   RASTER_LAYER_KINDS,
   type LayerChanges,

@@ -44,7 +44,3 @@ export function applyPatch(layers: Layers, { bounds, images }: LayerPatch): Laye
   }
   return result;
 }
-
-export function disposePatch(patch: LayerPatch): void {
-  Object.values(patch.images).forEach(image => image?.dispose());
-}

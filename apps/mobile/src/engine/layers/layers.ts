@@ -48,3 +48,7 @@ export function changeLayers(layers: Layers, changes: LayerChanges): Layers {
     visibility: { ...layers.visibility, ...changes.visibility },
   };
 }
+
+export function disposeImages({ images = {} }: Pick<LayerChanges, 'images'>): void {
+  Object.values(images).forEach(image => image?.dispose());
+}

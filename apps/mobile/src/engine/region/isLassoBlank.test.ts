@@ -1,5 +1,6 @@
+import { createCirclePolygon } from '@/engine/geometry';
 import { renderImage } from '@/engine/raster';
-import { createCirclePolygon, drawPolygon, inlineBackgroundWork } from '@/engine/raster/testing';
+import { drawPolygon, inlineBackgroundWork } from '@/engine/raster/testing';
 
 import { isLassoBlank } from './isLassoBlank';
 import { createLayers, createMeadowOnBackground } from './testing/scene';

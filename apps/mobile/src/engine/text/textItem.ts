@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { hexColorSchema } from '@/engine/color';
 import { inflateRect, isPointInRect, type Point, type Rect } from '@/engine/geometry';
 
 export const MAX_TEXT_LENGTH = 200;
@@ -12,7 +13,7 @@ export const textItemSchema = z.object({
   y: z.number(),
   w: z.number().positive(),
   h: z.number().positive(),
-  color: z.string().regex(/^#[0-9a-f]{6}$/i),
+  color: hexColorSchema,
   size: z.number().positive(),
   tail: z.object({ x: z.number(), y: z.number() }),
 });

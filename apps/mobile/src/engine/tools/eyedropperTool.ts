@@ -1,6 +1,7 @@
+import { sampleColor } from '@/engine/color';
 import { clampValue, type Point } from '@/engine/geometry';
 import { drawLayers, type Layers } from '@/engine/layers';
-import { drawPaper, PAPER_COLOR, readPixels, renderImage, withDisposables } from '@/engine/raster';
+import { drawPaper, PAPER_COLOR } from '@/engine/raster';
 
 import { drawRing } from './drawRing';
 import type { BeginGesture } from './types';
@@ -33,11 +34,8 @@ export const beginEyedropper: BeginGesture = ({ document, viewScale, emitEvent }
 function readPageColor(layers: Layers, point: Point): string {
   const x = clampValue(Math.floor(point.x), 0, layers.size.width - 1);
   const y = clampValue(Math.floor(point.y), 0, layers.size.height - 1);
-  const image = renderImage({ width: 1, height: 1 }, canvas => {
+  return sampleColor({ x, y }, canvas => {
     drawPaper(canvas);
-    canvas.translate(-x, -y);
     drawLayers(canvas, layers);
   });
-  const channels = Array.from(withDisposables(track => readPixels(track(image))).subarray(0, 3));
-  return `#${channels.map(channel => channel.toString(16).padStart(2, '0')).join('')}`.toUpperCase();
 }

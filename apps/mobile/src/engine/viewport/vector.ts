@@ -1,4 +1,4 @@
-import { getDistance, type Point } from '@/engine/geometry';
+import { getDistance, getMidpoint, type Point } from '@/engine/geometry';
 
 /** The positions of the two fingers of a pinch. */
 export type PointPair = readonly [Point, Point];
@@ -27,14 +27,10 @@ export function snapAngle(radians: number, step: number, tolerance: number): num
   return Math.abs(radians - nearest) <= tolerance ? nearest : radians;
 }
 
-function getMidpoint([first, second]: PointPair): Point {
-  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
-}
-
 export function measurePinch(startPair: PointPair, pair: PointPair): PinchChange {
   return {
-    startCenter: getMidpoint(startPair),
-    center: getMidpoint(pair),
+    startCenter: getMidpoint(...startPair),
+    center: getMidpoint(...pair),
     scale: getDistance(...pair) / Math.max(1, getDistance(...startPair)),
     rotation: normalizeAngle(getDirection(...pair) - getDirection(...startPair)),
   };

@@ -1,4 +1,12 @@
-import { clampValue, fitSizeInRect, getBounds, getRectCenter, type Point, type Rect } from '@/engine/geometry';
+import {
+  clampValue,
+  createRectPolygon,
+  fitSizeInRect,
+  getBounds,
+  getRectCenter,
+  type Point,
+  type Rect,
+} from '@/engine/geometry';
 
 import { rotateVector } from './vector';
 
@@ -35,14 +43,8 @@ export function fitViewport(pageRect: Rect, area: Rect): Viewport {
   return anchorViewport({ scale, rotation: 0 }, getRectCenter(pageRect), getRectCenter(area));
 }
 
-function getScreenBounds(viewport: Viewport, { x, y, width, height }: Rect): Rect {
-  const corners = [
-    { x, y },
-    { x: x + width, y },
-    { x, y: y + height },
-    { x: x + width, y: y + height },
-  ];
-  return getBounds(corners.map(corner => toScreenPoint(viewport, corner)));
+function getScreenBounds(viewport: Viewport, pageRect: Rect): Rect {
+  return getBounds(createRectPolygon(pageRect).map(corner => toScreenPoint(viewport, corner)));
 }
 
 /** Pans, and zooms out if necessary, by the smallest amount that brings all of `pageRect` into `area`. */

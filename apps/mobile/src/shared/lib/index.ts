@@ -1,8 +1,11 @@
 export { createId } from './createId';
 export { formatRelativeDay, formatRelativeTime } from './dates';
+export { formatCreditCount } from './formatCreditCount';
 export { triggerHaptic, type HapticEvent } from './haptics';
 export { createNotchedPath } from './notchedPath';
 export { getPageSize, type PageShape } from './pageSize';
+export { parseJson } from './parseJson';
+export { appendRecord, readLastRecord } from './recordLog';
 export { traceSprite, type SpriteName } from './sprites';
 export { useAppRouter } from './useAppRouter';
 export { useAsyncResource, type Resource } from './useAsyncResource';

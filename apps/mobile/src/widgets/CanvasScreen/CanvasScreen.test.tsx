@@ -1,9 +1,9 @@
+import { createCirclePolygon } from '@/engine/geometry';
 import { interceptBackButton } from '@test/interceptBackButton';
 import { advanceTime, renderApp, resizeWindow, restartApp } from '@test/renderApp';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
-import { createCirclePolygon } from '@/engine/raster/testing';
 import { createSolidImage } from '@/entities/drawing/testing';
 
 import {
@@ -83,10 +83,20 @@ describe('drawing', () => {
     expect(await countRenders(30)).toBeLessThanOrEqual(shortPinchRenderCount);
   });
 
-  it('keeps the stroke and the chosen color, brush and size after a restart', async () => {
+  it('keeps a stroke after a restart', async () => {
     const { device, url } = await openCanvas();
     await pressControl('Red', 'radio');
     await drawStroke(LINE);
+
+    await restartApp({ device, url });
+    await advanceTime(SHEET_ANIMATION_MS);
+
+    expect(readPageColor(CENTER)).toBe(RED);
+  });
+
+  it('keeps the selected color, brush and size after a restart', async () => {
+    const { device, url } = await openCanvas();
+    await pressControl('Red', 'radio');
     await pressControl('Crayon', 'radio');
     await stepSlider('Size', 'increment');
     const sizeText = screen.getByRole('adjustable', { name: 'Size' }).props['aria-valuetext'];
@@ -94,7 +104,6 @@ describe('drawing', () => {
     await restartApp({ device, url });
     await advanceTime(SHEET_ANIMATION_MS);
 
-    expect(readPageColor(CENTER)).toBe(RED);
     expect(screen.getByRole('radio', { name: 'Red' })).toBeChecked();
     expect(screen.getByRole('radio', { name: 'Crayon' })).toBeChecked();
     expect(screen.getByRole('adjustable', { name: 'Size' })).toHaveAccessibilityValue({ text: sizeText });

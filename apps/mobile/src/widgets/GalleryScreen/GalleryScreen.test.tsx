@@ -23,12 +23,6 @@ function readSummaries(device) {
   return catalog.store.getState().drawingIds.map(id => catalog.getSummary(id));
 }
 
-function failWrites(device) {
-  jest.spyOn(device.services.fileStore, 'writeFile').mockImplementation(() => {
-    throw new Error('ENOSPC');
-  });
-}
-
 async function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime(100);
@@ -69,7 +63,7 @@ describe('starting a drawing', () => {
   });
 
   it('reports a full disk', async () => {
-    failWrites(await renderApp());
+    (await renderApp()).failFileWrites();
 
     await pressButton('New blank');
 
@@ -119,7 +113,7 @@ describe('the grid', () => {
   });
 
   it('reports a copy that could not be saved', async () => {
-    failWrites(await renderApp(await createDeviceWithDrawings(['Cat'])));
+    (await renderApp(await createDeviceWithDrawings(['Cat']))).failFileWrites();
 
     await selectCardAction('Cat', 'Duplicate');
 
@@ -198,7 +192,7 @@ describe('importing a photo', () => {
   });
 
   it('reports a full disk', async () => {
-    failWrites(await renderWithTransparentPhoto());
+    (await renderWithTransparentPhoto()).failFileWrites();
 
     await pressButton('Import photo');
 

@@ -1,34 +1,26 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createCirclePolygon } from '@/engine/geometry';
 import { createTestDevice } from '@test/createTestDevice';
-import { advanceTime, renderApp, restartApp } from '@test/renderApp';
+import { advanceTime, pressControlAndSettle, renderApp, restartApp, SETTLE_DURATION_MS } from '@test/renderApp';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { createCirclePolygon } from '@/engine/raster/testing';
 import { launchLibrary, openSession } from '@/entities/drawing/testing';
 
 // Line separation takes seconds on a full-size page.
 jest.mock('@/shared/lib/pageSize', () => ({ getPageSize: () => ({ width: 150, height: 200 }) }));
 
 const PAGE_AREA = { x: 0, y: 0, width: 600, height: 800 };
-/** Covers the delay before Compare takes input. */
-const SETTLE_DURATION_MS = 500;
 
 let device;
 
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(0);
-  await advanceTime(SETTLE_DURATION_MS);
-}
-
 const getSentenceField = () => screen.getByLabelText('Describe your picture');
-const pressGenerate = () => press(/generate, 1 credit/i);
+const pressGenerate = () => pressControlAndSettle(/generate, 1 credit/i);
 
 async function describePicture(sentence, { balance = 2 } = {}) {
   device = await renderApp({ url: '/new-picture', device: createTestDevice({ balance }) });
   fireEvent.changeText(getSentenceField(), sentence);
-  await press('Watercolor', 'radio');
+  await pressControlAndSettle('Watercolor', 'radio');
   await pressGenerate();
 }
 
@@ -46,7 +38,7 @@ async function drawLine([firstPoint, ...points]) {
 
 async function submitName(name) {
   fireEvent.changeText(screen.getByLabelText('Name'), name);
-  await press('Done');
+  await pressControlAndSettle('Done');
 }
 
 async function drawNamedLoop(name) {
@@ -62,7 +54,7 @@ describe('Describe it', () => {
   it('creates a drawing at round 1 that stores its style', async () => {
     await describePicture('a lighthouse at dusk');
 
-    await press('Keep');
+    await pressControlAndSettle('Keep');
     await waitFor(() => expect(screen.getPathname()).toMatch(/^\/drawing\//));
 
     const app = launchLibrary(new Map(device.files));
@@ -89,7 +81,7 @@ describe('Describe it', () => {
   it('creates no drawing after Discard', async () => {
     await describePicture('a lighthouse');
 
-    await press('Discard');
+    await pressControlAndSettle('Discard');
 
     expect([...device.files.keys()]).toEqual([]);
   });
@@ -99,7 +91,7 @@ describe('Describe it', () => {
 
     await restartApp({ device });
     await advanceTime(SETTLE_DURATION_MS);
-    await press('Discard');
+    await pressControlAndSettle('Discard');
 
     expect(getSentenceField()).toHaveDisplayValue('a lighthouse');
     expect(screen.getByRole('radio', { name: 'Watercolor' })).toBeChecked();
@@ -108,7 +100,7 @@ describe('Describe it', () => {
   it('marks the balance as updating until a refund is acknowledged', async () => {
     await describePicture('a lighthouse');
     device.server.droppedReplyPaths.add('/ai/describe').add('/ai/cancel');
-    await press(/^Try again/);
+    await pressControlAndSettle(/^Try again/);
     expect(screen.getByRole('button', { name: /^Credits/ })).toBeBusy();
 
     device.server.droppedReplyPaths.clear();
@@ -122,7 +114,7 @@ describe('Describe it', () => {
     device.server.droppedReplyPaths.add('/ai/describe');
     device.server.ledger.exhaustLateRefunds(device.installId);
 
-    await press(/^Try again/);
+    await pressControlAndSettle(/^Try again/);
 
     expect(
       screen.getByText("Your picture was drawn but didn't arrive, and we couldn't return the credit"),
@@ -156,7 +148,7 @@ describe('Circle a layout', () => {
 
   it('asks for a missing name instead of sending', async () => {
     await drawLine(createCirclePolygon({ x: 300, y: 400 }, 120));
-    await press('Cancel');
+    await pressControlAndSettle('Cancel');
 
     await pressGenerate();
 
@@ -168,7 +160,7 @@ describe('Circle a layout', () => {
     await drawNamedLoop('lake');
 
     runLoopAction('lake', 'activate');
-    await press('Rename');
+    await pressControlAndSettle('Rename');
     await submitName('pond');
 
     expect(screen.getByRole('button', { name: 'pond' })).toBeOnTheScreen();
@@ -177,10 +169,10 @@ describe('Circle a layout', () => {
   it('restores a deleted loop with Undo', async () => {
     await drawNamedLoop('lake');
     runLoopAction('lake', 'activate');
-    await press('Delete');
+    await pressControlAndSettle('Delete');
     expect(screen.getByText('0 of 8 loops')).toBeOnTheScreen();
 
-    await press('Undo');
+    await pressControlAndSettle('Undo');
 
     expect(screen.getByRole('button', { name: 'lake' })).toBeOnTheScreen();
   });

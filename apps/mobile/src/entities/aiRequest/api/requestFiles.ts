@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseJson } from '@/entities/drawing';
+import { appendRecord, readLastRecord } from '@/shared/lib';
 import type { FileStore } from '@/shared/services';
 
 import { type AiRequest, aiRequestSchema } from '../model/aiRequest';
@@ -18,8 +18,7 @@ export function getRequestFilePath(requestId: string, fileName: string): string 
 /** Appends the state of `request` to its log, so an interrupted write leaves the previous state readable. */
 export function writeRequest(fileStore: FileStore, request: AiRequest): void {
   const record = z.encode(recordSchema, { formatVersion: FORMAT_VERSION, request });
-  // The leading line break ends a torn previous record.
-  fileStore.appendText(getRequestFilePath(request.id, LOG_FILE_NAME), `\n${JSON.stringify(record)}`);
+  appendRecord(fileStore, getRequestFilePath(request.id, LOG_FILE_NAME), record);
 }
 
 /** Returns the paths of the written files, in the order of `base64Images`. */
@@ -38,9 +37,7 @@ export function deleteRequestFiles(fileStore: FileStore, requestId: string): voi
 }
 
 function readRequest(fileStore: FileStore, requestId: string): AiRequest | null {
-  const logPath = getRequestFilePath(requestId, LOG_FILE_NAME);
-  const lines = fileStore.exists(logPath) ? fileStore.readText(logPath).split('\n') : [];
-  const lastRecord = lines.map(parseJson).findLast(record => record !== undefined);
+  const lastRecord = readLastRecord(fileStore, getRequestFilePath(requestId, LOG_FILE_NAME));
   if (lastRecord === undefined) {
     // The first write or the deletion was interrupted. In both cases the server holds no credit.
     deleteRequestFiles(fileStore, requestId);

@@ -1,6 +1,5 @@
+import { createRectPolygon } from '@/engine/geometry';
 import { createTestDevice } from '@test/createTestDevice';
-
-import { createRectPolygon } from '@/engine/raster/testing';
 
 import { createUpload, DESCRIBE_INPUT, launchManager, REPLACE_INPUT } from '../testing';
 

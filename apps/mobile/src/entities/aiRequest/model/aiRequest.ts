@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { pictureStyleSchema } from '@/entities/drawing';
+
 import { FAILURE_MESSAGES, type FailureCode } from '../config/messages';
 
 /** A point in page pixels, stored as `[x, y]`. */
@@ -11,7 +13,7 @@ const pointCodec = z.codec(z.tuple([z.number(), z.number()]), z.object({ x: z.nu
 const commonInputSchema = z.object({
   drawingId: z.string(),
   prompt: z.string().nullable(),
-  style: z.enum(['simple', 'pencil', 'watercolor', 'crayon', 'manga']).nullable(),
+  style: pictureStyleSchema.nullable(),
   /** The number of results, which is also the cost in credits. */
   versions: z.literal([1, 3]),
 });

@@ -1,7 +1,7 @@
 import { createMemoryFileStore } from '@scribloop/dev/standIns/memoryFileStore';
 
+import { createRectPolygon } from '@/engine/geometry';
 import { drawPaper, renderImage } from '@/engine/raster';
-import { createRectPolygon } from '@/engine/raster/testing';
 
 import { AiRequestManager } from '../model/AiRequestManager';
 

@@ -4,10 +4,11 @@ import { createRect, limitSize, type Size } from '@/engine/geometry';
 import {
   changeLayers,
   createEmptyLayers,
+  disposeImages,
   LAYER_KINDS,
-  recordLayers,
   type LayerImages,
   type Layers,
+  recordLayers,
 } from '@/engine/layers';
 import { drawImageAt, openEncodedImage, renderImageAsync, withDisposablesAsync } from '@/engine/raster';
 import { createId } from '@/shared/lib';
@@ -72,7 +73,7 @@ export class ImageFiles {
         }
       }
     } catch (error) {
-      Object.values(decodedImages).forEach(image => image?.dispose());
+      disposeImages({ images: decodedImages });
       throw error;
     }
     return changeLayers(createEmptyLayers(this.pageSize), {

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import { editSchema } from '@/engine/edits';
-import { createId } from '@/shared/lib';
+import { appendRecord, createId, parseJson } from '@/shared/lib';
 
-import { parseJson } from './parseJson';
 import type { DrawingDirectory } from './paths';
 
 /** The journal is split into files of this many records, so that opening a round reads only the last few. */
@@ -87,8 +86,7 @@ export class Journal {
       this.queuedImages.delete(path);
     }
     for (let record = this.queuedRecords[0]; record !== undefined; record = this.queuedRecords[0]) {
-      // The line break comes first, so that it ends whatever a failed append left behind.
-      fileStore.appendText(this.getSegmentPath(getSegmentIndex(record.position)), `\n${JSON.stringify(record)}`);
+      appendRecord(fileStore, this.getSegmentPath(getSegmentIndex(record.position)), record);
       this.queuedRecords.shift();
     }
   }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { parseJson } from '@/shared/lib';
+
 import { drawingSchema, FORMAT_VERSION, manifestSchema, type Drawing, type Manifest } from '../model/records';
 import { deleteUnreferencedFiles } from './garbageCollection';
-import { parseJson } from './parseJson';
 import type { DrawingDirectory } from './paths';
 
 /** File writes are not atomic, so commits alternate between two files and a torn one leaves the other intact. */

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { disposeImages } from '@/engine/layers';
 import { createId } from '@/shared/lib';
 
 import { attemptOperation } from '../lib/attemptOperation';
@@ -43,7 +44,7 @@ export class DrawingLibrary {
   async createDrawing(newDrawing: NewDrawing): Promise<Drawing> {
     const id = newDrawing.id ?? createId();
     const drawing = await this.catalog.addDrawing(id, () => writeNewDrawing(this.services, id, newDrawing));
-    Object.values(newDrawing.changes?.images ?? {}).forEach(image => image?.dispose());
+    disposeImages(newDrawing.changes ?? {});
     return drawing;
   }
 

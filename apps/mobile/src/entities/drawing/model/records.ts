@@ -16,6 +16,8 @@ const positionSchema = z.int().nonnegative();
 /** Relative to the drawing's directory. */
 const pathSchema = z.string().regex(/^[a-z]+\/[\w-]+(\.png)?$/);
 
+export const pictureStyleSchema = z.enum(['simple', 'pencil', 'watercolor', 'crayon', 'manga']);
+
 export const drawingSchema = z.object({
   id: idSchema,
   title: z.string().max(MAX_TITLE_LENGTH),
@@ -26,7 +28,7 @@ export const drawingSchema = z.object({
   currentRoundId: idSchema,
   thumbnailPath: pathSchema,
   /** The style that AI drew the picture in. Later AI edits ask for it again. */
-  style: z.enum(['simple', 'pencil', 'watercolor', 'crayon', 'manga']).nullable(),
+  style: pictureStyleSchema.nullable(),
 });
 
 const layerSchema = z.object({

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { parseJson } from '@/entities/drawing';
-import { createId } from '@/shared/lib';
+import { appendRecord, createId, readLastRecord } from '@/shared/lib';
 import type { FileStore } from '@/shared/services';
 
 export const MAX_CLIP_COUNT = 20;
@@ -29,23 +28,16 @@ function getRecordsPath(clipId: string): string {
   return `${getClipDirectory(clipId)}/clip.jsonl`;
 }
 
-/** Returns the last whole line of the clip's records, or undefined when its first save was interrupted. */
-function readLatestRecord(fileStore: FileStore, clipId: string): unknown {
-  const path = getRecordsPath(clipId);
-  const lines = fileStore.exists(path) ? fileStore.readText(path).split('\n') : [];
-  return lines.map(parseJson).findLast(record => record !== undefined);
-}
-
-/** Appends the record, so that a failed write leaves the previous one in force. */
+/** Appends the record, so that a failed write leaves the previous one readable. */
 export function saveClipRecord(fileStore: FileStore, clip: Clip): void {
-  fileStore.appendText(getRecordsPath(clip.id), `\n${JSON.stringify(clip)}`);
+  appendRecord(fileStore, getRecordsPath(clip.id), clip);
 }
 
 /** Returns the readable clips, newest first. */
 export function listClips(fileStore: FileStore): Clip[] {
   return fileStore
     .listDirectory(CLIPS_DIRECTORY)
-    .flatMap(clipId => clipSchema.safeParse(readLatestRecord(fileStore, clipId)).data ?? [])
+    .flatMap(clipId => clipSchema.safeParse(readLastRecord(fileStore, getRecordsPath(clipId))).data ?? [])
     .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
 }
 
@@ -61,7 +53,7 @@ export function addClip(fileStore: FileStore, imagePng: Uint8Array, thumbnailPng
     .map(({ id }) => id);
   const unfinishedIds = fileStore
     .listDirectory(CLIPS_DIRECTORY)
-    .filter(clipId => readLatestRecord(fileStore, clipId) === undefined);
+    .filter(clipId => readLastRecord(fileStore, getRecordsPath(clipId)) === undefined);
 
   const id = createId();
   const clip: Clip = {

@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Rect } from '@/engine/geometry';
-import { disposePatch } from '@/engine/layers';
+import { disposeImages } from '@/engine/layers';
 import { mergeClip } from '@/engine/region';
 import type { DrawingSession } from '@/entities/drawing';
 import { triggerHaptic } from '@/shared/lib';
@@ -26,7 +26,7 @@ export function usePasteClip(session: DrawingSession): (clip: Clip, image: SkIma
     runWithBusyOverlay('Pasting', async () => {
       try {
         const patch = await mergeClip(session.store.getState().layers, image, rect, backgroundWork);
-        await session.commitPaste(patch).finally(() => disposePatch(patch));
+        await session.commitPaste(patch).finally(() => disposeImages(patch));
       } catch {
         showToast("Couldn't paste it. Make it smaller and try again.", { tone: 'error' });
         return false;

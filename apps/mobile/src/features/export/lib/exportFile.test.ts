@@ -1,9 +1,10 @@
 import { createInlineBackgroundWork } from '@scribloop/dev/standIns/inlineBackgroundWork';
 import { createMemoryFileStore } from '@scribloop/dev/standIns/memoryFileStore';
 
+import { createRectPolygon } from '@/engine/geometry';
 import { changeLayers, createEmptyLayers } from '@/engine/layers';
 import { decodeImage, getImageSize, renderImage } from '@/engine/raster';
-import { createRectPolygon, drawPolygon, getPixel } from '@/engine/raster/testing';
+import { drawPolygon, getPixel } from '@/engine/raster/testing';
 
 import { createExportFileName, writeExportFile } from './exportFile';
 

@@ -1,6 +1,6 @@
-import { MAX_TITLE_LENGTH, useDrawingLibrary, type Drawing } from '@/entities/drawing';
+import { type Drawing, showRenamePrompt, useDrawingLibrary } from '@/entities/drawing';
 import type { IconName } from '@/shared/config';
-import { runWithBusyOverlay, showDialog, showPrompt, showToast } from '@/shared/model';
+import { runWithBusyOverlay, showDialog, showToast } from '@/shared/model';
 
 type DrawingAction = { label: string; icon: IconName; isDestructive?: boolean; onPress(): void };
 
@@ -15,21 +15,6 @@ function reportFailure(operation: Promise<unknown>, message: string): void {
 
 export function useDrawingActions(): DrawingActions {
   const library = useDrawingLibrary();
-
-  function promptForTitle({ id, title }: Drawing): void {
-    showPrompt({
-      title: 'Rename drawing',
-      label: 'Title',
-      initialValue: title,
-      maxLength: MAX_TITLE_LENGTH,
-      submitLabel: 'Rename',
-      onSubmit: newTitle =>
-        reportFailure(
-          library.renameDrawing(id, newTitle),
-          "Couldn't save the title. Free up some storage and try again.",
-        ),
-    });
-  }
 
   function duplicateDrawing({ id }: Drawing): void {
     reportFailure(
@@ -55,7 +40,7 @@ export function useDrawingActions(): DrawingActions {
 
   function listActions(drawing: Drawing): DrawingAction[] {
     return [
-      { label: 'Rename', icon: 'pen-square', onPress: () => promptForTitle(drawing) },
+      { label: 'Rename', icon: 'pen-square', onPress: () => showRenamePrompt(library, drawing) },
       { label: 'Duplicate', icon: 'copy', onPress: () => duplicateDrawing(drawing) },
       {
         label: 'Delete',

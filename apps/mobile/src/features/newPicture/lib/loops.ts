@@ -1,4 +1,14 @@
-import { clampValue, getBounds, getDistance, getPolygonArea, type Point, type Size } from '@/engine/geometry';
+import {
+  clampValue,
+  createCirclePolygon,
+  createRect,
+  getBounds,
+  getDistance,
+  getPolygonArea,
+  getRectCenter,
+  type Point,
+  type Size,
+} from '@/engine/geometry';
 
 import { MAX_LOOP_COUNT } from '../config/limits';
 import { CLOSED_LOOP_COLORS, type LoopColor, OPEN_LOOP_COLOR } from '../config/loopColors';
@@ -86,11 +96,6 @@ export function moveLoop(loop: Loop, offset: Point, pageSize: Size): Loop {
 }
 
 /** Returns a circle in the center of the page, for the `addLoop` accessibility action. */
-export function createCenteredLine({ width, height }: Size): Point[] {
-  const pointCount = 48;
-  const radius = width / 5;
-  return Array.from({ length: pointCount }, (_, index) => {
-    const angle = (2 * Math.PI * index) / pointCount;
-    return { x: width / 2 + radius * Math.cos(angle), y: height / 2 + radius * Math.sin(angle) };
-  });
+export function createCenteredLine(pageSize: Size): Point[] {
+  return createCirclePolygon(getRectCenter(createRect(pageSize)), pageSize.width / 5);
 }

@@ -1,11 +1,11 @@
-import type { Point } from '@/engine/geometry';
+import { getMidpoint, type Point } from '@/engine/geometry';
 
 function formatPoint({ x, y }: Point): string {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }
 
 function formatMidpoint(first: Point, second: Point): string {
-  return formatPoint({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+  return formatPoint(getMidpoint(first, second));
 }
 
 /** Returns an SVG path of quadratic curves between the midpoints of `points`, which hides the corners of touch input. */

@@ -2,6 +2,7 @@ import { View } from 'dripsy';
 import type { ReactElement } from 'react';
 
 import type { IconName } from '@/shared/config';
+import { formatCreditCount } from '@/shared/lib';
 
 import { Icon } from '../Icon';
 import type { Props as PressableProps } from '../Pressable';
@@ -36,7 +37,7 @@ type Props = Omit<PressableProps, 'children'> & {
 };
 
 function getAccessibleName(label: string, creditCost: number | undefined): string {
-  return creditCost === undefined ? label : `${label}, ${creditCost} ${creditCost === 1 ? 'credit' : 'credits'}`;
+  return creditCost === undefined ? label : `${label}, ${formatCreditCount(creditCost)}`;
 }
 
 export function Button({

@@ -1,4 +1,4 @@
-export { useCanvasScreen, useScreenState } from './screenContext';
+export { useCanvasScreen, useIsReadOnly, useScreenState } from './screenContext';
 export { useAiAction } from './useAiAction';
 export { useCanvasLayout } from './useCanvasLayout';
 export { useCanvasMenus } from './useCanvasMenus';

@@ -16,3 +16,7 @@ export function useCanvasScreen(): ScreenModel {
 export function useScreenState<Value>(selector: (state: ScreenState) => Value): Value {
   return useStore(useCanvasScreen().store, selector);
 }
+
+export function useIsReadOnly(): boolean {
+  return useScreenState(state => state.mode !== 'draw');
+}

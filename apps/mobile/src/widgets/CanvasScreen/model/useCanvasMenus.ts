@@ -1,6 +1,6 @@
-import { MAX_TITLE_LENGTH, useDrawingLibrary } from '@/entities/drawing';
+import { showRenamePrompt, useDrawingLibrary } from '@/entities/drawing';
 import { selectTool } from '@/features/canvas';
-import { showActionMenu, showPrompt, showToast, updatePreferences, usePreferences } from '@/shared/model';
+import { showActionMenu, updatePreferences, usePreferences } from '@/shared/model';
 
 import { useCanvasScreen } from './screenContext';
 
@@ -46,25 +46,13 @@ export function useCanvasMenus(): CanvasMenus {
     });
   }
 
-  function showRenamePrompt(): void {
-    const { id, title } = session.store.getState().drawing;
-    showPrompt({
-      title: 'Rename drawing',
-      label: 'Title',
-      initialValue: title,
-      maxLength: MAX_TITLE_LENGTH,
-      submitLabel: 'Rename',
-      onSubmit: newTitle =>
-        library.renameDrawing(id, newTitle).catch(() => showToast("Couldn't rename the drawing", { tone: 'error' })),
-    });
-  }
-
   function showDrawingOptions(): void {
+    const { drawing } = session.store.getState();
     const { isPenOnly } = usePreferences.getState();
     showActionMenu({
-      title: session.store.getState().drawing.title,
+      title: drawing.title,
       items: [
-        { label: 'Rename', icon: 'pen-square', onPress: showRenamePrompt },
+        { label: 'Rename', icon: 'pen-square', onPress: () => showRenamePrompt(library, drawing) },
         layersItem,
         { label: 'Fit to screen', icon: 'aspect-ratio', onPress: () => editor.viewport.fitPage() },
         {

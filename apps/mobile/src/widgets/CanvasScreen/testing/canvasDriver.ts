@@ -1,11 +1,11 @@
+import { sampleColor } from '@/engine/color';
 import { createTestDevice } from '@test/createTestDevice';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { readPixels, renderImage, withDisposables } from '@/engine/raster';
-import { launchLibrary } from '@/entities/drawing/testing';
+import { launchLibrary, openSession } from '@/entities/drawing/testing';
 
 export const PAGE_SIZE = { width: 240, height: 320 };
 
@@ -86,10 +86,13 @@ export async function drawLasso(points) {
 /** Returns the color of a page pixel in the frame that the canvas shows, as #RRGGBB. */
 export function readPageColor({ x, y }) {
   const [pageNode] = screen.UNSAFE_getAllByType('skPicture');
-  const image = renderImage({ width: 1, height: 1 }, canvas => {
-    canvas.translate(-Math.floor(x), -Math.floor(y));
-    canvas.drawPicture(pageNode.props.picture.get());
-  });
-  const pixel = withDisposables(track => readPixels(track(image)));
-  return `#${Buffer.from(pixel).toString('hex', 0, 3).toUpperCase()}`;
+  return sampleColor({ x: Math.floor(x), y: Math.floor(y) }, canvas =>
+    canvas.drawPicture(pageNode.props.picture.get()),
+  );
+}
+
+/** Returns the session state that another launch of the app would read from the device's files. */
+export async function readSavedState({ device, drawingId }) {
+  const session = await openSession(launchLibrary(new Map(device.files)), drawingId);
+  return session.store.getState();
 }

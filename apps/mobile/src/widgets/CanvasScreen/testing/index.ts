@@ -7,5 +7,6 @@ export {
   pressControl,
   pressPage,
   readPageColor,
+  readSavedState,
   tapPage,
 } from './canvasDriver';

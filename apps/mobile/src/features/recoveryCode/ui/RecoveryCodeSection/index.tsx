@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useInstallId } from '@/entities/credits';
 import { ApiError } from '@/shared/api';
+import { formatCreditCount } from '@/shared/lib';
 import { showToast } from '@/shared/model';
 import { Button, Frame, IconButton, Text, TextField } from '@/shared/ui';
 
@@ -35,7 +36,7 @@ export function RecoveryCodeSection(): ReactElement {
   function reportTransfer(creditCount: number): void {
     if (creditCount > 0) {
       changeText('');
-      showToast(`${creditCount} ${creditCount === 1 ? 'credit' : 'credits'} moved to this device`, { tone: 'success' });
+      showToast(`${formatCreditCount(creditCount)} moved to this device`, { tone: 'success' });
     } else {
       setError('That code has no bought credits left.');
     }

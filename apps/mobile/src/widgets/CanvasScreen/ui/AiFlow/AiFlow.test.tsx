@@ -1,14 +1,15 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { createCirclePolygon } from '@/engine/geometry';
 import { renderImage } from '@/engine/raster';
 import { createTestDevice } from '@test/createTestDevice';
 import { interceptBackButton } from '@test/interceptBackButton';
-import { advanceTime, restartApp } from '@test/renderApp';
+import { advanceTime, pressControlAndSettle, restartApp, SETTLE_DURATION_MS } from '@test/renderApp';
 import { useKeepAwake } from 'expo-keep-awake';
 
-import { createCirclePolygon, drawPolygon } from '@/engine/raster/testing';
-import { launchLibrary, openSession, trackSkiaMemory } from '@/entities/drawing/testing';
+import { drawPolygon } from '@/engine/raster/testing';
+import { trackSkiaMemory } from '@/entities/drawing/testing';
 
-import { drawLasso, openCanvas, PAGE_SIZE, pressPage, readPageColor } from '../../testing';
+import { drawLasso, openCanvas, PAGE_SIZE, pressPage, readPageColor, readSavedState } from '../../testing';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
@@ -17,22 +18,15 @@ const PAPER_COLOR = '#FFFFFF';
 /** What the fake server paints inside the mask. */
 const VERSION_COLORS = ['#E03030', '#30A030', '#3030E0'];
 const OFFLINE_MESSAGE = "You're offline – AI needs a connection";
-/** Covers a sheet's animation and the delay before Compare takes input. */
-const SETTLE_DURATION_MS = 500;
+
 const PRECOMPUTE_DURATION_MS = 1000;
 
 let device;
 let drawingId;
 let url;
 
-async function press(name, role = 'button', container = screen) {
-  fireEvent.press(await container.findByRole(role, { name }));
-  await advanceTime(0);
-  await advanceTime(SETTLE_DURATION_MS);
-}
-
 const getPromptField = () => screen.getByLabelText('Describe the change');
-const pressSend = () => press(/send, \d credit/i);
+const pressSend = () => pressControlAndSettle(/send, \d credit/i);
 const findKeepButton = () => screen.findByRole('button', { name: 'Keep' });
 const listRequestFiles = () => device.services.fileStore.listDirectory('ai-requests');
 
@@ -47,7 +41,7 @@ async function openSheet({ balance = 5, strokes = renderRing(), changes, ...fiel
   const drawing = { ...fields, changes: { images: { strokes }, ...changes } };
   ({ device, drawingId, url } = await openCanvas({ device: createTestDevice({ balance }), drawing }));
   await drawLasso(createCirclePolygon(LASSO_CENTER, 30));
-  await press('AI on the circled part');
+  await pressControlAndSettle('AI on the circled part');
 }
 
 async function openCompare(options) {
@@ -63,18 +57,13 @@ async function openProgress() {
   return resumeModel;
 }
 
-async function readStoredDrawing() {
-  const session = await openSession(launchLibrary(new Map(device.files)), drawingId);
-  return session.store.getState();
-}
-
 describe('the AI Region sheet', () => {
   it.each([
     ['Add', 'Say what to add'],
     ['Replace', 'Say what goes here'],
   ])('requires a prompt for %s', async (modeLabel, expectedError) => {
     await openSheet();
-    await press(modeLabel, 'radio');
+    await pressControlAndSettle(modeLabel, 'radio');
     fireEvent.changeText(getPromptField(), '   ');
 
     await pressSend();
@@ -95,10 +84,10 @@ describe('the AI Region sheet', () => {
   it('keeps the lasso and the prompt during a visit to Credits', async () => {
     await openSheet({ balance: 1 });
     fireEvent.changeText(getPromptField(), 'even legs');
-    await press('3 versions', 'switch');
+    await pressControlAndSettle('3 versions', 'switch');
     await pressSend();
-    await press(/^Buy 10 credits/);
-    await press('Back');
+    await pressControlAndSettle(/^Buy 10 credits/);
+    await pressControlAndSettle('Back');
 
     await pressSend();
 
@@ -114,7 +103,10 @@ describe('the AI Region sheet', () => {
   it('shows hidden lines and fills when it sends', async () => {
     await openCompare({ changes: { visibility: { fill: false, strokes: false } } });
 
-    expect((await readStoredDrawing()).layers.visibility).toMatchObject({ fill: true, strokes: true });
+    expect((await readSavedState({ device, drawingId })).layers.visibility).toMatchObject({
+      fill: true,
+      strokes: true,
+    });
   });
 
   it('cannot send once the device is offline', async () => {
@@ -152,9 +144,9 @@ describe('consent', () => {
 
   it('is not asked twice', async () => {
     await openCompare();
-    await press('Discard');
+    await pressControlAndSettle('Discard');
 
-    await press('AI on the circled part');
+    await pressControlAndSettle('AI on the circled part');
 
     expect(screen.getByRole('button', { name: 'Send, 1 credit' })).toBeOnTheScreen();
   });
@@ -165,7 +157,7 @@ describe('consent', () => {
     await restartApp({ url, device });
     await advanceTime(SETTLE_DURATION_MS);
 
-    await press(/^Try again/);
+    await pressControlAndSettle(/^Try again/);
 
     expect(screen.getByText(/through our server to Other AI/)).toBeOnTheScreen();
     expect(device.getRequests('/ai/edit')).toHaveLength(1);
@@ -191,7 +183,7 @@ describe('Progress', () => {
   it('returns to the sheet with the credit after Cancel', async () => {
     await openProgress();
 
-    await press('Cancel');
+    await pressControlAndSettle('Cancel');
 
     expect(screen.getByText('Change this part')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Credits: 5' })).toBeOnTheScreen();
@@ -199,11 +191,11 @@ describe('Progress', () => {
 
   it('continues in the Gallery, which links to the result', async () => {
     const resumeModel = await openProgress();
-    await press('Back');
+    await pressControlAndSettle('Back');
 
     resumeModel();
     await screen.findByText('Your picture is ready');
-    await press('Open');
+    await pressControlAndSettle('Open');
 
     expect(await findKeepButton()).toBeOnTheScreen();
   });
@@ -231,35 +223,33 @@ describe('Compare', () => {
 
   it('keeps the chosen version as a new round', async () => {
     await openSheet();
-    await press('3 versions', 'switch');
+    await pressControlAndSettle('3 versions', 'switch');
     await pressSend();
-    await press('Version 2', 'radio');
+    await pressControlAndSettle('Version 2', 'radio');
 
-    await press('Keep');
+    await pressControlAndSettle('Keep');
     await waitFor(() => expect(listRequestFiles()).toEqual([]));
 
-    const { rounds } = await readStoredDrawing();
+    const { rounds } = await readSavedState({ device, drawingId });
     expect(rounds.map(({ source }) => source)).toEqual(['manual', 'aiFix']);
     expect(readPageColor(LASSO_CENTER)).toBe(VERSION_COLORS[1]);
   });
 
   it('shows progress while a version loads', async () => {
     await openCompare();
-    await press(/^Try again/);
+    await pressControlAndSettle(/^Try again/);
     jest.spyOn(device.services.backgroundWork, 'renderPicture').mockReturnValue(new Promise(() => {}));
 
-    await press('Version 1', 'radio');
+    await pressControlAndSettle('Version 1', 'radio');
 
     expect(screen.getByRole('progressbar', { name: 'Loading the result' })).toBeOnTheScreen();
   });
 
   it('stays open when Keep cannot write', async () => {
     await openCompare();
-    jest.spyOn(device.services.fileStore, 'writeFile').mockImplementation(() => {
-      throw new Error('no space left on device');
-    });
+    device.failFileWrites();
 
-    await press('Keep');
+    await pressControlAndSettle('Keep');
 
     expect(await screen.findByText(/^Couldn't save it/)).toBeOnTheScreen();
     expect(await findKeepButton()).toBeOnTheScreen();
@@ -268,21 +258,21 @@ describe('Compare', () => {
   it('adds no round and leaves no file after Discard', async () => {
     await openCompare();
 
-    await press('Discard');
+    await pressControlAndSettle('Discard');
 
-    expect((await readStoredDrawing()).rounds).toHaveLength(1);
+    expect((await readSavedState({ device, drawingId })).rounds).toHaveLength(1);
     expect(listRequestFiles()).toEqual([]);
   });
 
   it('releases its images after Discard', async () => {
     await openSheet();
     const memory = trackSkiaMemory();
-    await press('3 versions', 'switch');
+    await pressControlAndSettle('3 versions', 'switch');
     await pressSend();
-    await press('Version 2', 'radio');
+    await pressControlAndSettle('Version 2', 'radio');
     await advanceTime(PRECOMPUTE_DURATION_MS);
 
-    await press('Discard');
+    await pressControlAndSettle('Discard');
 
     memory.stopTracking();
     expect(memory.peakByteCount).toBeGreaterThan(0);
@@ -292,7 +282,7 @@ describe('Compare', () => {
   it('offers the earlier result beside the new one after Try again', async () => {
     await openCompare();
 
-    await press('Try again, 1 credit');
+    await pressControlAndSettle('Try again, 1 credit');
 
     expect(await screen.findByRole('radio', { name: 'Version 2' })).toBeChecked();
     expect(screen.getByRole('radio', { name: 'Version 1' })).toBeOnTheScreen();
@@ -302,7 +292,7 @@ describe('Compare', () => {
     await openCompare();
     device.server.modelOutcome = 'fail';
 
-    await press(/^Try again/);
+    await pressControlAndSettle(/^Try again/);
 
     expect(await screen.findByText('Something went wrong, not charged')).toBeOnTheScreen();
     expect(await findKeepButton()).toBeEnabled();
@@ -311,9 +301,9 @@ describe('Compare', () => {
   it('asks before Close discards', async () => {
     await openCompare();
 
-    await press('Close');
+    await pressControlAndSettle('Close');
     expect(listRequestFiles()).toHaveLength(1);
-    await press('Discard', 'button', within(screen.getByLabelText('Discard this result?')));
+    await pressControlAndSettle('Discard', 'button', within(screen.getByLabelText('Discard this result?')));
 
     expect(listRequestFiles()).toEqual([]);
   });
@@ -329,7 +319,7 @@ describe('Compare', () => {
   it('does not reopen when the app was killed right after Keep', async () => {
     await openCompare();
     const requestFiles = [...device.files].filter(([path]) => path.startsWith('ai-requests/'));
-    await press('Keep');
+    await pressControlAndSettle('Keep');
     await waitFor(() => expect(listRequestFiles()).toEqual([]));
     requestFiles.forEach(([path, content]) => device.files.set(path, content));
 
@@ -350,8 +340,8 @@ describe('Compare', () => {
   it('reports a result with its reason', async () => {
     await openCompare();
 
-    await press('Report');
-    await press('Violent');
+    await pressControlAndSettle('Report');
+    await pressControlAndSettle('Violent');
 
     const [{ requestId }] = device.getRequests('/ai/edit');
     expect(device.getRequests('/ai/report')).toMatchObject([{ requestId, reason: 'violent' }]);

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useAppRouter } from '@/shared/lib';
 import { IconButton, Text } from '@/shared/ui';
 
-import { useCanvasMenus, useCanvasScreen, useScreenState } from '../../model';
+import { useCanvasMenus, useCanvasScreen, useIsReadOnly } from '../../model';
 import { HistoryButtons } from '../HistoryButtons';
 import { useSlotNodes } from '../Slot';
 
@@ -17,7 +17,7 @@ type Props = {
 export function CanvasHeader({ children }: Props): ReactElement {
   const { session, setMode } = useCanvasScreen();
   const title = useStore(session.store, state => state.drawing.title);
-  const isReadOnly = useScreenState(state => state.mode !== 'draw');
+  const isReadOnly = useIsReadOnly();
   const headerNodes = useSlotNodes('header');
   const { showDrawingOptions } = useCanvasMenus();
   const router = useAppRouter();

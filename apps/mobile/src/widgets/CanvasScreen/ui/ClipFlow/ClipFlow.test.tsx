@@ -1,9 +1,10 @@
+import { createCirclePolygon, createRectPolygon } from '@/engine/geometry';
 import { advanceTime, restartApp } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 
 import { renderImage } from '@/engine/raster';
-import { createCirclePolygon, createRectPolygon, drawPolygon } from '@/engine/raster/testing';
+import { drawPolygon } from '@/engine/raster/testing';
 
 import { drawLasso, drawStroke, openCanvas, PAGE_SIZE, pressControl, readPageColor } from '../../testing';
 
@@ -113,9 +114,7 @@ it('starts from the clip whose id is on the system clipboard', async () => {
 it('keeps the lasso when the copy cannot be saved', async () => {
   const { device } = await copyDot();
   await drawStroke(LASSO);
-  jest.spyOn(device.services.fileStore, 'writeFile').mockImplementation(() => {
-    throw new Error('No space left on device');
-  });
+  device.failFileWrites();
 
   await pressControl('Copy');
 

@@ -2,7 +2,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { createRect, getBounds, intersectRects, type Rect, type Size } from '@/engine/geometry';
+import { createRect, createRectPolygon, getBounds, intersectRects, type Rect, type Size } from '@/engine/geometry';
 import { getImageSize } from '@/engine/raster';
 import { toPagePoint, type ViewportState } from '@/engine/viewport';
 import {
@@ -25,8 +25,7 @@ const MIN_CLIP_WIDTH = 16;
 type Props = { tray: ClipTrayState; clip: Clip; onPasted(): void };
 
 function getVisiblePageRect({ viewport, stage }: ViewportState, pageSize: Size): Rect {
-  const { width, height } = stage ?? pageSize;
-  const corners = [0, width].flatMap(x => [0, height].map(y => toPagePoint(viewport, { x, y })));
+  const corners = createRectPolygon(createRect(stage ?? pageSize)).map(corner => toPagePoint(viewport, corner));
   return intersectRects(getBounds(corners), createRect(pageSize)) ?? createRect(pageSize);
 }
 

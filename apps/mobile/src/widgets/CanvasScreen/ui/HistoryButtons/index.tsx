@@ -3,13 +3,13 @@ import { useStore } from 'zustand';
 
 import { IconButton } from '@/shared/ui';
 
-import { useCanvasScreen, useScreenState } from '../../model';
+import { useCanvasScreen, useIsReadOnly } from '../../model';
 
 export function HistoryButtons(): ReactElement {
   const { session } = useCanvasScreen();
   const canUndo = useStore(session.store, state => state.canUndo);
   const canRedo = useStore(session.store, state => state.canRedo);
-  const isReadOnly = useScreenState(state => state.mode !== 'draw');
+  const isReadOnly = useIsReadOnly();
   return (
     <>
       <IconButton icon="undo" label="Undo" disabled={isReadOnly || !canUndo} onPress={() => session.undo()} />

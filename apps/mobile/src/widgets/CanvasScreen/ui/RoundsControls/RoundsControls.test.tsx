@@ -79,9 +79,7 @@ it('keeps edits to an earlier round as a branch and restores that round', async 
 
 it('stays on the current round and shows an error when another cannot be opened', async () => {
   const device = await openThirdRound();
-  jest.spyOn(device.services.fileStore, 'writeFile').mockImplementation(() => {
-    throw new Error('No space left on device');
-  });
+  device.failFileWrites();
 
   await pressControl('Round 1', 'radio');
 

@@ -3,17 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { launchLibrary, openSession } from '@/entities/drawing/testing';
-
-import { openCanvas, pressControl, readPageColor, tapPage } from '../../testing';
+import { openCanvas, pressControl, readPageColor, readSavedState, tapPage } from '../../testing';
 
 const TEXT_CENTER = { x: 120, y: 150 };
 const SHEET_DURATION_MS = 300;
 
-/** Returns the text items that another launch of the app would find on disk now. */
-async function readSavedItems({ device, drawingId }) {
-  const session = await openSession(launchLibrary(new Map(device.files)), drawingId);
-  return session.store.getState().layers.textItems;
+async function readSavedItems(canvas) {
+  return (await readSavedState(canvas)).layers.textItems;
 }
 
 async function typeText(text, buttonName = 'Done') {

@@ -2,7 +2,7 @@ import { Canvas, Group } from '@shopify/react-native-skia';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Polygon } from '@/engine/geometry';
+import { createRect, createRectPolygon, type Polygon } from '@/engine/geometry';
 import type { NewPictureRequest } from '@/entities/aiRequest';
 import { BalanceChip } from '@/entities/credits';
 import { ProgressPanel, Shimmer } from '@/features/aiProgress';
@@ -15,14 +15,8 @@ import { PageWithPanel } from '../PageWithPanel';
 type Props = { request: NewPictureRequest };
 
 /** Returns a layout's loops, or the whole page. */
-function getDrawnPolygons({ regions, pageSize: { width, height } }: NewPictureRequest): Polygon[] {
-  const pageCorners = [
-    { x: 0, y: 0 },
-    { x: width, y: 0 },
-    { x: width, y: height },
-    { x: 0, y: height },
-  ];
-  return regions?.map(({ polygon }) => polygon) ?? [pageCorners];
+function getDrawnPolygons({ regions, pageSize }: NewPictureRequest): Polygon[] {
+  return regions?.map(({ polygon }) => polygon) ?? [createRectPolygon(createRect(pageSize))];
 }
 
 export function PictureProgress({ request }: Props): ReactElement {

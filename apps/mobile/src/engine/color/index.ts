@@ -1,0 +1,1 @@
+export { formatHexColor, hexColorSchema, sampleColor } from './hexColor';

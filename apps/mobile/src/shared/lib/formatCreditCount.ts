@@ -1,0 +1,3 @@
+export function formatCreditCount(creditCount: number): string {
+  return `${creditCount} ${creditCount === 1 ? 'credit' : 'credits'}`;
+}
