@@ -2,7 +2,7 @@ export { createEditor } from './model/createEditor';
 export { selectTool, useToolStore } from './model/toolStore';
 export { useSettledViewport } from './model/useSettledViewport';
 export { BrushPicker } from './ui/BrushPicker';
-export { CanvasStage } from './ui/CanvasStage';
+export { InputStage } from './ui/InputStage';
 export { ColorSheet } from './ui/ColorSheet';
 export { ColorSwatches } from './ui/ColorSwatches';
 export { LayerList } from './ui/LayerList';

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import type { Size } from '@/engine/geometry';
-import type { LayerChanges } from '@/engine/layers';
+import { disposeImages, type LayerChanges } from '@/engine/layers';
 import { triggerHaptic } from '@/shared/lib';
 import { runWithBusyOverlay, showToast } from '@/shared/model';
 
@@ -14,10 +14,6 @@ const PRECOMPUTE_DELAY_MS = 800;
 const MAX_PRECOMPUTE_PIXEL_COUNT = 2048 * 2048;
 
 type CommitChanges = (changes: LayerChanges) => Promise<unknown>;
-
-function disposeChanges({ images = {} }: LayerChanges): void {
-  Object.values(images).forEach(image => image?.dispose());
-}
 
 /**
  * Runs the slow, memoized `createChanges` while Compare is open, and returns the function that keeps its outcome and
@@ -44,7 +40,7 @@ export function useKeepResult(
       // Keep repeats a failed computation and reports its error.
       precomputedRef.current = createChanges().catch(() => null);
     }, PRECOMPUTE_DELAY_MS);
-    return () => void takePrecomputedChanges().then(changes => changes && disposeChanges(changes));
+    return () => void takePrecomputedChanges().then(changes => changes && disposeImages(changes));
   }, [createChanges, isPrecomputed]);
 
   return commitChanges =>
@@ -54,7 +50,7 @@ export function useKeepResult(
         changes ??= await createChanges();
         await commitChanges(changes);
       } catch {
-        if (changes !== null) disposeChanges(changes);
+        if (changes !== null) disposeImages(changes);
         showToast("Couldn't save it. Free up some space, then tap Keep again.", { tone: 'error' });
         return false;
       }

@@ -45,7 +45,7 @@ function createRulerSource(editor: CanvasEditor): PictureSource {
 
 /**
  * Shows the page. It covers the window behind the toolbars, so that their changes move the page without resizing the
- * GPU surface. `CanvasStage` takes the input.
+ * GPU surface. `InputStage` takes the input.
  */
 export function PageRenderer({ editor, session, selection, dimsOutsideSelection, children }: Props): ReactElement {
   const pagePicture = useRecordedPicture(useMemo(() => createPageSource(editor, session), [editor, session]));

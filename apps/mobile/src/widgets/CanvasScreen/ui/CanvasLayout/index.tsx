@@ -3,7 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { View as NativeView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CanvasStage } from '@/features/canvas';
+import { InputStage } from '@/features/canvas';
 import { colors, space } from '@/shared/config';
 import { usePreferences } from '@/shared/model';
 import { DottedBackdrop, useDockedSheetWidth } from '@/shared/ui';
@@ -70,9 +70,9 @@ export function CanvasLayout(): ReactElement {
         {hasTools && isTablet && <ToolRail />}
         {hasTools && layout === 'landscape' && <LandscapeTray />}
         <View sx={{ flex: 1, pb: hasBottomPanel ? 0 : insets.bottom }}>
-          <CanvasStage editor={editor} pageSize={session.store.getState().layers.size} containerRef={containerRef}>
+          <InputStage editor={editor} pageSize={session.store.getState().layers.size} containerRef={containerRef}>
             <StageOverlay hasCompactControls={isCollapsed} />
-          </CanvasStage>
+          </InputStage>
           {hasBottomPanel && <BottomPanel content={hasFlowTray ? 'flow' : 'tools'} isTablet={isTablet} />}
         </View>
         {hasTools && layout === 'wideTablet' && <TabletSidebar />}

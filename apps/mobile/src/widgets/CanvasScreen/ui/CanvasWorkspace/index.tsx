@@ -14,7 +14,7 @@ import { CanvasSheets } from '../CanvasSheets';
 import { ClipFlow } from '../ClipFlow';
 import { ExportFlow } from '../ExportFlow';
 import { ExtractFlow } from '../ExtractFlow';
-import { RoundsFlow } from '../RoundsControls';
+import { RoundsFlow } from '../RoundsFlow';
 import { TextFlow } from '../TextFlow';
 
 type Props = { session: DrawingSession };

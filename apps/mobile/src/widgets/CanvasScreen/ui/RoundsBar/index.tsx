@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AiButton } from '../AiButton';
 import { DrawModeOnly } from '../DrawModeOnly';
-import { RoundsRow } from '../RoundsControls';
+import { RoundsRow } from '../RoundsRow';
 import { TrayToggle } from '../TrayToggle';
 
 type Props = { sx?: Sx };

@@ -6,7 +6,7 @@ import { Text } from '@/shared/ui';
 
 import { useCanvasScreen } from '../../model';
 import { DrawModeOnly } from '../DrawModeOnly';
-import { RoundsSidebar } from '../RoundsControls';
+import { RoundsSidebar } from '../RoundsSidebar';
 import { SidePanel } from '../SidePanel';
 
 const WIDTH = 232;

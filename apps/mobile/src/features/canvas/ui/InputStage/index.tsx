@@ -18,7 +18,7 @@ type Props = {
 };
 
 /** Fills the space between the toolbars, takes the pointer input there and tells the editor where that space is. */
-export function CanvasStage({ editor, pageSize, containerRef, children }: Props): ReactElement {
+export function InputStage({ editor, pageSize, containerRef, children }: Props): ReactElement {
   const stageRef = useRef<View>(null);
   const gesture = useMemo(() => createCanvasGesture(editor.input), [editor]);
 
