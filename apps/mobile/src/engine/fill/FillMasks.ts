@@ -32,9 +32,9 @@ export class FillMasks {
     this.size = size;
     this.boundaryAlphas = new Uint8Array(size.width * size.height);
     this.boundary = new LazyMask(size, (mask, rows) => this.computeBoundary(mask, rows));
-    this.open = new LazyMask(size, (mask, rows) => this.computeOutOfReach(this.boundary, mask, rows));
+    this.open = new LazyMask(size, (mask, rows) => this.computeInverseDilation(this.boundary, mask, rows));
     this.wide = new LazyMask(size, (mask, rows) => this.computeWide(mask, rows));
-    this.narrow = new LazyMask(size, (mask, rows) => this.computeOutOfReach(this.wide, mask, rows));
+    this.narrow = new LazyMask(size, (mask, rows) => this.computeInverseDilation(this.wide, mask, rows));
   }
 
   /** Sets what rows are computed from. Cached rows stay valid for a new `strokes` until they are invalidated. */
@@ -74,7 +74,7 @@ export class FillMasks {
   }
 
   /** Sets the pixels that are not boundary and are farther than `gapTolerance` from every pixel of `source`. */
-  private computeOutOfReach(source: LazyMask, mask: BitMask, rows: RowRange): void {
+  private computeInverseDilation(source: LazyMask, mask: BitMask, rows: RowRange): void {
     source.prepareRows(inflateRows(rows, this.gapTolerance, this.size.height));
     mask.setDilated(source.mask, this.gapTolerance, rows);
     mask.invertUnion(this.boundary.mask, rows);

@@ -1,16 +1,9 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
 import { BRUSHES, drawStroke } from '@/engine/brushes';
-import { createRect, getDistance, isPointInPolygon } from '@/engine/geometry';
+import { createCirclePolygon, createRect, createRectPolygon, getDistance, isPointInPolygon } from '@/engine/geometry';
 import { createPaint, drawImageAt, drawPaper, readPixels, renderImage } from '@/engine/raster';
-import {
-  createCirclePolygon,
-  createRectPolygon,
-  drawPolygon,
-  findPixels,
-  getAlpha,
-  getPixel,
-} from '@/engine/raster/testing';
+import { drawPolygon, findPixels, getAlpha, getPixel } from '@/engine/raster/testing';
 
 import { DEFAULT_GAP_TOLERANCE, MAX_GAP_TOLERANCE, MIN_BOUNDARY_ALPHA } from './constants';
 import { drawFill } from './drawFill';

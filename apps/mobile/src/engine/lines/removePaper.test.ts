@@ -1,10 +1,8 @@
 import { BlendMode, Skia } from '@shopify/react-native-skia';
 
-import { getDistance } from '@/engine/geometry';
+import { createCirclePolygon, createRectPolygon, getDistance } from '@/engine/geometry';
 import { createPaint, drawImageAt, Pipeline, renderImage } from '@/engine/raster';
 import {
-  createCirclePolygon,
-  createRectPolygon,
   drawPolygon,
   findChangedPixels,
   findPixels,

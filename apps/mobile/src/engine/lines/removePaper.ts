@@ -8,8 +8,8 @@ import { findMainColors, type Rgb } from './mainColors';
 
 const WHITE: Rgb = [255, 255, 255];
 const OUTLINE_SAMPLE_SIDE = 128;
-/** A color can be the paper when it has this share of the outline's most common color. */
-const MIN_PAPER_SHARE = 0.25;
+/** A color can be the paper when it has this fraction of the outline's most common color. */
+const MIN_PAPER_FRACTION = 0.25;
 /** The surround is flooded in JavaScript, at this size at most. */
 const MAX_FLOOD_SIDE = 1024;
 /** Lets the gap-closing disc pass all the way around the clip. */
@@ -79,7 +79,7 @@ async function measurePaperColor(pipeline: Pipeline, clip: SkImage): Promise<Rgb
     uniforms: [size.width, size.height],
   });
   const clusters = findMainColors(readPixels(outline));
-  const minPixelCount = MIN_PAPER_SHARE * (clusters[0]?.pixelCount ?? 0);
+  const minPixelCount = MIN_PAPER_FRACTION * (clusters[0]?.pixelCount ?? 0);
   const commonColors = clusters.filter(({ pixelCount }) => pixelCount >= minPixelCount).map(({ color }) => color);
   return commonColors.sort((first, second) => getBrightness(second) - getBrightness(first))[0] ?? WHITE;
 }

@@ -1,14 +1,7 @@
-import { getDistance } from '@/engine/geometry';
+import { createCirclePolygon, getDistance } from '@/engine/geometry';
 import { applyPatch, drawLayers, RASTER_LAYER_KINDS } from '@/engine/layers';
 import { drawImageScaled, drawPaper, getImageSize, renderImage } from '@/engine/raster';
-import {
-  createCirclePolygon,
-  drawPolygon,
-  findChangedPixels,
-  getAlpha,
-  getPixel,
-  inlineBackgroundWork,
-} from '@/engine/raster/testing';
+import { drawPolygon, findChangedPixels, getAlpha, getPixel, inlineBackgroundWork } from '@/engine/raster/testing';
 
 import { copyClip, mergeClip } from './clip';
 import { createMeadow, createMeadowOnBackground, fillAt, flattenOnPaper, LASSO, PAGE_SIZE } from './testing/scene';

@@ -1,15 +1,8 @@
 import { BlendMode, Skia } from '@shopify/react-native-skia';
 
-import { createRect } from '@/engine/geometry';
+import { createRect, createRectPolygon } from '@/engine/geometry';
 import { drawPaper, renderImage } from '@/engine/raster';
-import {
-  createRectPolygon,
-  drawPolygon,
-  findChangedPixels,
-  findPixels,
-  getPixel,
-  inlineBackgroundWork,
-} from '@/engine/raster/testing';
+import { drawPolygon, findChangedPixels, findPixels, getPixel, inlineBackgroundWork } from '@/engine/raster/testing';
 
 import { compositeResult, drawComposite } from './composite';
 import {

@@ -1,4 +1,4 @@
-import { createCirclePolygon, createRectPolygon } from '@/engine/raster/testing';
+import { createCirclePolygon, createRectPolygon } from '@/engine/geometry';
 
 import { isLassoLargeEnough } from './lasso';
 

@@ -1,8 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { formatHexColor } from '@/engine/color';
 import { createRect, getBounds, limitSize, roundRectOutward, type Polygon, type Rect } from '@/engine/geometry';
 import type { Layers } from '@/engine/layers';
-import { findMainColors, type Rgb } from '@/engine/lines';
+import { findMainColors } from '@/engine/lines';
 import { drawImageScaled, getImageSize, readPixels, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
 
 import { measureLineWidth } from './lineWidth';
@@ -16,12 +17,8 @@ export type StyleHints = { lineWidth: number | null; palette: string[] };
 const NEIGHBORHOOD_MARGIN = 160;
 const MAX_PALETTE_SIZE = 5;
 const PALETTE_SAMPLE_SIDE = 160;
-const MIN_COLOR_SHARE = 0.01;
+const MIN_COLOR_FRACTION = 0.01;
 const PAPER_TOLERANCE = 12;
-
-function formatHexColor(color: Rgb): string {
-  return `#${color.map(channel => channel.toString(16).padStart(2, '0')).join('')}`.toUpperCase();
-}
 
 /** Samples `area` on a grid, leaving out paper and antialiasing: a color that lies between those of its neighbors. */
 const COLOR_SAMPLES_SKSL = `${SKSL_PRELUDE}
@@ -51,7 +48,7 @@ async function measurePalette(pipeline: Pipeline, upload: SkImage, area: Rect): 
   const clusters = findMainColors(readPixels(samples));
   const totalCount = clusters.reduce((sum, { pixelCount }) => sum + pixelCount, 0);
   return clusters
-    .filter(({ pixelCount }) => pixelCount >= MIN_COLOR_SHARE * totalCount)
+    .filter(({ pixelCount }) => pixelCount >= MIN_COLOR_FRACTION * totalCount)
     .slice(0, MAX_PALETTE_SIZE)
     .map(({ color }) => formatHexColor(color));
 }

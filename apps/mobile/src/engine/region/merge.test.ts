@@ -2,11 +2,10 @@ import { BlendMode, Skia } from '@shopify/react-native-skia';
 
 import { drawStroke } from '@/engine/brushes';
 import { DEFAULT_GAP_TOLERANCE, RegionFinder } from '@/engine/fill';
-import { createRect, getDistance } from '@/engine/geometry';
+import { createCirclePolygon, createRect, getDistance } from '@/engine/geometry';
 import { changeLayers, paintLayer, RASTER_LAYER_KINDS } from '@/engine/layers';
 import { decodeImage, renderImage } from '@/engine/raster';
 import {
-  createCirclePolygon,
   drawPolygon,
   findChangedPixels,
   findPixels,

@@ -1,12 +1,6 @@
+import { createCirclePolygon, createRectPolygon } from '@/engine/geometry';
 import { decodeImage, getImageSize, renderImage } from '@/engine/raster';
-import {
-  createCirclePolygon,
-  createRectPolygon,
-  drawPolygon,
-  findChangedPixels,
-  findPixels,
-  inlineBackgroundWork,
-} from '@/engine/raster/testing';
+import { drawPolygon, findChangedPixels, findPixels, inlineBackgroundWork } from '@/engine/raster/testing';
 
 import {
   createLayers,

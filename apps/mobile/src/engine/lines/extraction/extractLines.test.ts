@@ -1,9 +1,9 @@
 import { Skia, TileMode } from '@shopify/react-native-skia';
 
 import { DEFAULT_GAP_TOLERANCE, findOpaqueRuns, RegionFinder } from '@/engine/fill';
-import { createRect, getDistance, scaleSize } from '@/engine/geometry';
+import { createCirclePolygon, createRect, getDistance, scaleSize } from '@/engine/geometry';
 import { createPaint, getImageSize, readPixels, renderImage } from '@/engine/raster';
-import { createCirclePolygon, drawPolygon, findPixels, inlineBackgroundWork } from '@/engine/raster/testing';
+import { drawPolygon, findPixels, inlineBackgroundWork } from '@/engine/raster/testing';
 
 import { drawExtractedLines, extractLines, prepareExtraction } from './extractLines';
 

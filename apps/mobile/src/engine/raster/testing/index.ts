@@ -1,20 +1,15 @@
+import { createInlineBackgroundWork } from '@scribloop/dev/standIns/inlineBackgroundWork';
 import { PaintStyle, StrokeCap, StrokeJoin, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
-import type { Point, Polygon, Rect } from '@/engine/geometry';
-import type { BackgroundWork } from '@/shared/services';
+import type { Point, Polygon } from '@/engine/geometry';
 
 import { withDisposables } from '../disposalScope';
 import { createPaint, createPolygonPath } from '../draw';
 import { BYTES_PER_PIXEL, readPixels } from '../image';
-import { renderImage } from '../render';
 
 type ShapeStyle = { color?: string; strokeWidth?: number };
 
-/** Does the background work on the calling thread. */
-export const inlineBackgroundWork: BackgroundWork = {
-  encodePng: async image => image.encodeToBytes(),
-  renderPicture: async (picture, size) => renderImage(size, canvas => canvas.drawPicture(picture)),
-};
+export const inlineBackgroundWork = createInlineBackgroundWork();
 
 /** Returns the premultiplied `[red, green, blue, alpha]` at `point`. */
 export function getPixel(image: SkImage, point: Point): number[] {
@@ -53,23 +48,6 @@ export function findChangedPixels(first: SkImage, second: SkImage, tolerance = 0
     }
   }
   return [...changedIndices].map(index => ({ x: index % width, y: Math.floor(index / width) }));
-}
-
-export function createCirclePolygon(center: Point, radius: number): Point[] {
-  const vertexCount = 72;
-  return Array.from({ length: vertexCount }, (_, index) => {
-    const angle = (2 * Math.PI * index) / vertexCount;
-    return { x: center.x + radius * Math.cos(angle), y: center.y + radius * Math.sin(angle) };
-  });
-}
-
-export function createRectPolygon({ x, y, width, height }: Rect): Point[] {
-  return [
-    { x, y },
-    { x: x + width, y },
-    { x: x + width, y: y + height },
-    { x, y: y + height },
-  ];
 }
 
 /** Fills `polygon`, or outlines it when `strokeWidth` is set. Two points with a `strokeWidth` make a line. */

@@ -1,7 +1,7 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import { DEFAULT_GAP_TOLERANCE, drawFill, RegionFinder } from '@/engine/fill';
-import { isPointInPolygon, type Point, type Size } from '@/engine/geometry';
+import { createCirclePolygon, createRectPolygon, isPointInPolygon, type Point, type Size } from '@/engine/geometry';
 import {
   changeLayers,
   createEmptyLayers,
@@ -12,7 +12,7 @@ import {
   type Layers,
 } from '@/engine/layers';
 import { renderImage, type DrawCallback } from '@/engine/raster';
-import { createCirclePolygon, createRectPolygon, drawPolygon, inlineBackgroundWork } from '@/engine/raster/testing';
+import { drawPolygon, inlineBackgroundWork } from '@/engine/raster/testing';
 
 import { compositeResult, drawComposite } from '../composite';
 import { mergeResult } from '../merge';
