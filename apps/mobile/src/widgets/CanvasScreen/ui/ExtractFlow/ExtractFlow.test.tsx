@@ -1,12 +1,12 @@
 import { Skia } from '@shopify/react-native-skia';
+import { createCirclePolygon } from '@/engine/geometry';
 import { advanceTime } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 
 import { renderImage } from '@/engine/raster';
-import { createCirclePolygon, drawPolygon, getPixel } from '@/engine/raster/testing';
-import { launchLibrary, openSession } from '@/entities/drawing/testing';
+import { drawPolygon, getPixel } from '@/engine/raster/testing';
 
-import { openCanvas, PAGE_SIZE, pressControl, pressPage, readPageColor, tapPage } from '../../testing';
+import { openCanvas, PAGE_SIZE, pressControl, pressPage, readPageColor, readSavedState, tapPage } from '../../testing';
 
 const BALL_CENTER = { x: 120, y: 160 };
 const BALL_EDGE = { x: 61, y: 160 };
@@ -28,11 +28,6 @@ async function openExtractLines(background) {
   await advanceTime(300);
   await advanceTime(100);
   return canvas;
-}
-
-async function readSavedState({ device, drawingId }) {
-  const session = await openSession(launchLibrary(new Map(device.files)), drawingId);
-  return session.store.getState();
 }
 
 it('opens from the suggestion on an unedited photo', async () => {
@@ -91,7 +86,7 @@ it('fits a picture from the device to the page and keeps it as the hidden backgr
   expect(layers).toMatchObject({ backgroundKind: 'photo', visibility: { background: false } });
 });
 
-it('says so when a picture has no lines', async () => {
+it('shows a message when a picture has no lines', async () => {
   await openExtractLines(renderImage(PAGE_SIZE, canvas => canvas.drawColor(Skia.Color(SKY_COLOR))));
 
   expect(screen.getByText('No lines found. Turn up Detail or try another picture.')).toBeOnTheScreen();
@@ -100,9 +95,7 @@ it('says so when a picture has no lines', async () => {
 
 it('stays open when the round cannot be saved', async () => {
   const { device } = await openExtractLines(createBallPhoto());
-  jest.spyOn(device.services.fileStore, 'writeFile').mockImplementation(() => {
-    throw new Error('No space left on device');
-  });
+  device.failFileWrites();
 
   await pressControl('Keep lines');
 
