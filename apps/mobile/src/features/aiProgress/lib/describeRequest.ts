@@ -1,6 +1,6 @@
 import { type AiRequest, getTypedText } from '@/entities/aiRequest';
 
-/** Says in the user's words what a running request does. */
+/** Returns the user-facing description of a running `request`. */
 export function describeRequest(request: AiRequest): string {
   switch (request.mode) {
     case 'fix':

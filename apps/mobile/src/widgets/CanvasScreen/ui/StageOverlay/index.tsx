@@ -15,11 +15,11 @@ import { TrayToggle } from '../TrayToggle';
 const SAVE_ERROR_MESSAGE = "Couldn't save. Your work is still here and we keep trying. Free up some storage space.";
 
 type Props = {
-  /** Shows Undo, Redo and the way back to the tools while they are hidden. */
+  /** Shows Undo, Redo and the tray toggle while the tray is collapsed. */
   hasCompactControls: boolean;
 };
 
-/** Everything that floats over the page. */
+/** The controls and notices that overlay the stage. */
 export function StageOverlay({ hasCompactControls }: Props): ReactElement {
   const { session, viewport } = useCanvasScreen();
   const isDrawMode = useScreenState(state => state.mode === 'draw');
