@@ -10,7 +10,13 @@ export type RegionEditOptions = Pick<RegionEditInput, 'mode' | 'prompt' | 'versi
 /** The result replaces parts of these layers, so the user must see them. */
 const EDITED_LAYER_KINDS = ['fill', 'strokes'] as const;
 
-export function useSendRegionEdit(session: DrawingSession): (lasso: Polygon, options: RegionEditOptions) => void {
+type RegionEditActions = {
+  /** Rejects a Fix of a blank region with a message. */
+  sendEdit(lasso: Polygon, options: RegionEditOptions): void;
+  resendEdit(request: RegionEditInput): void;
+};
+
+export function useSendRegionEdit(session: DrawingSession): RegionEditActions {
   const manager = useAiRequestManager();
   const { backgroundWork } = useServices();
 
@@ -43,6 +49,9 @@ export function useSendRegionEdit(session: DrawingSession): (lasso: Polygon, opt
     else sendRequest(lasso, options);
   }
 
-  return (lasso, options) =>
-    options.mode === 'fix' ? void sendFixRequest(lasso, options) : sendRequest(lasso, options);
+  return {
+    sendEdit: (lasso, options) =>
+      options.mode === 'fix' ? void sendFixRequest(lasso, options) : sendRequest(lasso, options),
+    resendEdit: request => sendRequest(request.lasso, request),
+  };
 }

@@ -14,7 +14,7 @@ import { RegionCompare } from './RegionCompare';
 export function AiFlow(): ReactElement {
   const { session, setMode, setSelection } = useCanvasScreen();
   const manager = useAiRequestManager();
-  const sendRegionEdit = useSendRegionEdit(session);
+  const { sendEdit, resendEdit } = useSendRegionEdit(session);
   const isAiMode = useScreenState(({ mode }) => mode === 'ai');
   const selection = useScreenState(state => state.selection);
   const drawingId = useStore(session.store, ({ drawing }) => drawing.id);
@@ -68,7 +68,7 @@ export function AiFlow(): ReactElement {
         <RegionCompare
           job={job}
           onDiscard={closeFlow}
-          onTryAgain={() => sendRegionEdit(job.latestRequest.lasso, job.latestRequest)}
+          onTryAgain={() => resendEdit(job.latestRequest)}
           onKept={finishKeep}
         />
       )}
@@ -78,7 +78,7 @@ export function AiFlow(): ReactElement {
         isOpen={isSheetOpen}
         initialOptions={job?.latestRequest}
         errorMessage={job?.errorMessage ?? null}
-        onSend={options => isSheetOpen && sendRegionEdit(selection, options)}
+        onSend={options => isSheetOpen && sendEdit(selection, options)}
         onClose={closeFlow}
         onHeightChange={setSheetHeight}
       />
