@@ -10,7 +10,7 @@ export function BalanceHero(): ReactElement {
   const balance = useBalance();
 
   return (
-    <View sx={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', px: 'lg', pt: 'md', pb: 'xl' }}>
+    <View sx={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', px: 'lg', pt: 'xxl', pb: 'xl' }}>
       <DottedBackdrop />
       <View
         accessible

@@ -7,7 +7,7 @@ import { useBalance, useCredits, useLiveBalance } from '@/entities/credits';
 import { BalanceHero, PackList, PurchaseHistory, UnredeemedNotice } from '@/features/purchase';
 import { useIsOnline } from '@/shared/api';
 import { useAppRouter, useLayoutClass } from '@/shared/lib';
-import { LoadingState, Notice, Screen, ScreenHeader } from '@/shared/ui';
+import { Button, EmptyState, LoadingState, Notice, Screen, ScreenHeader } from '@/shared/ui';
 
 export function CreditsScreen(): ReactElement {
   const router = useAppRouter();
@@ -39,12 +39,21 @@ export function CreditsScreen(): ReactElement {
           <View sx={{ alignSelf: 'center', width: '100%', maxWidth: 'column', gap: 'sm', p: 'lg', pt: 'sm' }}>
             <UnredeemedNotice />
             {!isOnline && <Notice tone="warning" icon="wifi-off" message="You're offline. Connect to buy credits." />}
-            {isOnline && isError && (
+            {isOnline && isError && credits && (
               <Notice
                 tone="error"
-                message="Can't load your credits right now."
+                message="Can't refresh your credits right now."
                 action={{ label: 'Retry', onPress: refetch }}
               />
+            )}
+            {isOnline && isError && !credits && (
+              <EmptyState
+                isError
+                title="Can't load the packs"
+                message="Your credits are safe. Check your connection and try again."
+              >
+                <Button label="Retry" onPress={() => void refetch()} />
+              </EmptyState>
             )}
             {isLoading && <LoadingState label="Loading packs" />}
             {credits && <PackList packs={credits.packs} />}
