@@ -9,12 +9,14 @@ import { useSlotNodes } from '../Slot';
 export function FlowTray(): ReactElement {
   const trayNodes = useSlotNodes('tray');
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <ScrollView alwaysBounceVertical={false} style={styles.scrollView} contentContainerStyle={styles.content}>
       {trayNodes}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: space.md, paddingHorizontal: space.lg },
+  // With the default `flexGrow`, Yoga stretches the panel to its `maxHeight`.
+  scrollView: { flexGrow: 0 },
+  content: { gap: space.md, paddingHorizontal: space.lg },
 });

@@ -9,7 +9,11 @@ type Props = { width: number; children: ReactNode };
 export function SidePanel({ width, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Frame fill="surface" notch="card" sx={{ width, mx: 'sm', mb: Math.max(insets.bottom, space.sm), py: 'sm' }}>
+    <Frame
+      fill="surface"
+      notch="card"
+      sx={{ justifyContent: 'center', width, mx: 'sm', mb: Math.max(insets.bottom, space.sm), py: 'sm' }}
+    >
       {children}
     </Frame>
   );
