@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { sizes, space } from '@/shared/config';
-import { useLayoutClass } from '@/shared/lib';
 import { usePreferences } from '@/shared/model';
 
 const DOCKED_WIDTH = 340;
@@ -19,12 +18,12 @@ export function useDockedSheetWidth(): number {
   return useDockedSheetCount() > 0 ? DOCKED_WIDTH + DOCKED_MARGIN : 0;
 }
 
-/** Centers a sheet, except on a phone in landscape: there it would hide the page, so it docks at one side. */
+/** Centers a sheet, except in a wide window: there it and the keyboard would hide the page, so it docks at one side. */
 export function useSheetPlacement(isOpen: boolean): Placement {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLeftHanded = usePreferences(({ handedness }) => handedness === 'left');
-  const isDocked = useLayoutClass() === 'landscape';
+  const isDocked = width > height;
 
   useEffect(() => {
     if (!isOpen || !isDocked) {
