@@ -21,6 +21,8 @@ export type Props = {
 /** A card that closes on a tap outside it. It covers its parent, so render it last in a full-screen view. */
 export function Popover({ title, subtitle, headerAccessory, position, onClose, children }: Props): ReactElement {
   useBackHandler(onClose);
+  // With any `flexGrow` inside it, Yoga stretches the card to `maxHeight`.
+  const flexGrow = 'maxHeight' in position ? 0 : 1;
   return (
     <View accessibilityViewIsModal onAccessibilityEscape={onClose} sx={{ position: 'absolute', inset: 0 }}>
       <Pressable aria-hidden tabIndex={-1} haptic={null} onPress={() => onClose()} sx={{ flex: 1 }} />
@@ -31,7 +33,7 @@ export function Popover({ title, subtitle, headerAccessory, position, onClose, c
           fill="surface"
           border="border"
           notch="card"
-          sx={{ flexGrow: 1, flexShrink: 1, py: 'xs' }}
+          sx={{ flexGrow, flexShrink: 1, py: 'xs' }}
         >
           <View sx={{ flexDirection: 'row', alignItems: 'center', gap: 'xs', pl: 'lg', pr: 'xs' }}>
             <Text role="heading" variant="heading" sx={{ flex: 1 }}>
@@ -40,7 +42,7 @@ export function Popover({ title, subtitle, headerAccessory, position, onClose, c
             {headerAccessory}
             <IconButton icon="close" label="Close" color="textMuted" onPress={() => onClose()} />
           </View>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView alwaysBounceVertical={false} style={{ flexGrow }} contentContainerStyle={styles.content}>
             {subtitle && <Text variant="caption">{subtitle}</Text>}
             {children}
           </ScrollView>

@@ -77,7 +77,10 @@ export function CanvasLayout(): ReactElement {
         </View>
         {hasTools && layout === 'wideTablet' && <TabletSidebar />}
         {hasFlowTray && isWide && (
-          <SidePanel width={FLOW_PANEL_WIDTH}>
+          <SidePanel
+            width={FLOW_PANEL_WIDTH}
+            sx={isTablet ? { alignSelf: 'center', py: 'lg' } : { justifyContent: 'center' }}
+          >
             <FlowTray />
           </SidePanel>
         )}

@@ -17,7 +17,7 @@ export function TabletSidebar(): ReactElement {
     <SidePanel width={WIDTH}>
       <DrawModeOnly sx={{ flex: 1, gap: 'sm' }}>
         <RoundsSidebar />
-        <View sx={{ px: 'lg' }}>
+        <View sx={{ gap: 'xs', px: 'lg' }}>
           <Text role="heading" variant="subheading">
             Layers
           </Text>
