@@ -23,7 +23,7 @@ export function CompareHeader({ request, resultCount, onDiscard }: Props): React
   function confirmDiscard(): void {
     showDialog({
       title: resultCount === 1 ? 'Discard this result?' : `Discard all ${resultCount} versions?`,
-      message: "You won't get the credits back. If you decide later, it waits for you in the Gallery.",
+      message: "You won't get the credits back. You can also decide later, from the Gallery.",
       buttons: [
         { label: 'Discard', variant: 'danger', onPress: onDiscard },
         { label: 'Decide later', variant: 'secondary', onPress: router.goBack },

@@ -75,7 +75,7 @@ export function RecoveryCodeSection(): ReactElement {
       <TextField
         label="Code from another device"
         placeholder="Code from another device"
-        hint="Its unspent, bought credits move here."
+        hint="Credits bought on that device move here."
         error={error}
         value={text}
         autoCapitalize="none"
