@@ -11,7 +11,7 @@ const MIN_DURATION_MS = 2500;
 const MIN_ACTION_DURATION_MS = 6000;
 const DURATION_PER_CHARACTER_MS = 65;
 /** Keeps the toast below a screen's header, where neither the tray nor the keyboard covers it. */
-const TOP_OFFSET = 50;
+const TOP_OFFSET = 48;
 
 export function ToastOverlay(): ReactElement | null {
   const toast = useActiveToast(state => state.toast);
