@@ -1,7 +1,11 @@
+import sharp from 'sharp';
+
 import { findAccessibilityViolations } from './support/accessibility';
-import { getKeepButton, getSendButton, openAiSheet } from './support/ai';
-import { createCircle, drawStroke, openBlankDrawing } from './support/canvas';
-import { clickButton, openDrawingMenu } from './support/gallery';
+import { getKeepButton, getSendButton, keepResult, openAiSheet } from './support/ai';
+import { createCircle, drawStroke, openBlankDrawing, selectTool, tapPage } from './support/canvas';
+import { copyPart, openPaste } from './support/clips';
+import { clickButton, importPhoto, openDrawingMenu } from './support/gallery';
+import { setModelOutcome } from './support/servers';
 import { expect, test } from './support/test';
 
 const SHAPE_CENTER = { x: 500, y: 600 };
@@ -32,7 +36,7 @@ test('the Canvas, its sheets and the Gallery grid are accessible', async ({ page
   await openBlankDrawing(page);
   await expectAccessibleScreen(page, page.getByRole('toolbar', { name: 'Tools' }));
 
-  for (const buttonName of ['All colors', 'Save or share']) {
+  for (const buttonName of ['Draw', 'All colors', 'Save or share']) {
     await clickButton(page, buttonName);
     await expectAccessibleScreen(page, closeButton);
     await closeButton.click();
@@ -44,13 +48,57 @@ test('the Canvas, its sheets and the Gallery grid are accessible', async ({ page
   await expectAccessibleScreen(page, page.getByRole('dialog'));
 });
 
-test('the AI Region sheet and Compare are accessible', async ({ page }) => {
+test('the AI Region sheet, Progress, Compare and the Rounds panel are accessible', async ({ page, servers }) => {
   await openBlankDrawing(page);
   await drawStroke(page, createCircle(SHAPE_CENTER, 100));
 
   await openAiSheet(page, createCircle(SHAPE_CENTER, 200));
   await expectAccessibleScreen(page, getSendButton(page));
 
+  await setModelOutcome(servers, 'hang');
+  await getSendButton(page).click();
+  await expectAccessibleScreen(page, page.getByRole('button', { name: 'Cancel' }));
+  await clickButton(page, 'Cancel');
+
+  await setModelOutcome(servers, 'succeed');
   await getSendButton(page).click();
   await expectAccessibleScreen(page, getKeepButton(page));
+
+  await keepResult(page);
+  await clickButton(page, 'Rounds');
+  await expectAccessibleScreen(page, page.getByText('Go back to any round'));
+});
+
+test('Text is accessible', async ({ page }) => {
+  const field = page.getByRole('textbox', { name: 'Your text' });
+  await openBlankDrawing(page);
+
+  await selectTool(page, 'Text');
+  await tapPage(page, SHAPE_CENTER);
+  await field.fill('Hello');
+  await expectAccessibleScreen(page, field);
+
+  await clickButton(page, 'Done');
+  await page.getByRole('radio', { name: 'Bubble' }).click();
+  await expectAccessibleScreen(page, page.getByRole('radio', { name: 'Bubble', checked: true }));
+});
+
+test('Paste is accessible', async ({ page }) => {
+  await openBlankDrawing(page);
+  await drawStroke(page, createCircle(SHAPE_CENTER, 100));
+  await copyPart(page, createCircle(SHAPE_CENTER, 200));
+
+  await openPaste(page);
+
+  await expectAccessibleScreen(page, page.getByRole('switch', { name: 'Remove paper' }));
+});
+
+test('Extract lines is accessible', async ({ page }) => {
+  const disc = '<svg width="240" height="320"><circle cx="120" cy="160" r="60" fill="teal"/></svg>';
+  await page.goto('/');
+  await importPhoto(page, await sharp(Buffer.from(disc)).png().toBuffer(), 'disc.png');
+
+  await clickButton(page, 'Make a coloring page');
+
+  await expectAccessibleScreen(page, page.getByRole('button', { name: 'Keep lines', disabled: false }));
 });
