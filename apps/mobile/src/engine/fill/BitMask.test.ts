@@ -78,7 +78,7 @@ it('keeps the pixels that belong to a 2x2 block', () => {
   const property = fc.property(sampleArbitrary, ({ size, flags }) => {
     const mask = new BitMask(size);
 
-    mask.addBlocks(createMask(flags, size), { top: 0, bottom: size.height });
+    mask.setBlocks(createMask(flags, size), { top: 0, bottom: size.height });
 
     expect(getFlags(mask.getRuns(), size)).toEqual(keepBlocks(flags, size));
   });

@@ -72,7 +72,7 @@ export class BitMask {
       words[firstIndex]! |= getBitsFrom(left) & getBitsBefore(right);
     } else {
       words[firstIndex]! |= getBitsFrom(left);
-      words.fill(FULL_WORD, firstIndex + 1, lastIndex);
+      if (lastIndex > firstIndex + 1) words.fill(FULL_WORD, firstIndex + 1, lastIndex);
       words[lastIndex]! |= getBitsBefore(right);
     }
     this.markRowsUsed(y, y + 1);
@@ -96,75 +96,45 @@ export class BitMask {
   /** Replaces `rows` with the pixels whose distance to a pixel of `source` is at most `radius` (0..31). */
   setDilated(source: BitMask, radius: number, rows: RowRange): void {
     const { wordsPerRow } = this;
-    const sourceWords = source.words;
-    this.words.set(sourceWords.subarray(rows.top * wordsPerRow, rows.bottom * wordsPerRow), rows.top * wordsPerRow);
-
-    const halfWidths = getDiscHalfWidths(radius);
-    const nextRowByColumn = new Int32Array(wordsPerRow).fill(rows.top);
-    const dilateAround = (column: number, y: number): void => {
-      const bottom = Math.min(y + radius + 1, rows.bottom);
-      for (let targetY = Math.max(y - radius, nextRowByColumn[column]!); targetY < bottom; targetY++) {
-        this.dilateWord(sourceWords, column, targetY, halfWidths);
-      }
-      nextRowByColumn[column] = bottom;
-    };
-
+    this.copyRows(source, rows);
     // The copy is already right inside empty and full areas, so only the words near their edges need work.
-    const sourceRows = inflateRows(rows, radius + 1, this.height);
-    for (let y = sourceRows.top; y < sourceRows.bottom; y++) {
-      const aboveOffset = y > 0 ? wordsPerRow : 0;
-      const rowStart = y * wordsPerRow;
-      let previousWord = sourceWords[rowStart]!;
-      for (let index = rowStart, end = rowStart + wordsPerRow; index < end; index++) {
-        const word = sourceWords[index]!;
-        if (word === previousWord && word === sourceWords[index - aboveOffset] && (word === 0 || word === FULL_WORD))
-          continue;
-        if (previousWord === FULL_WORD && word !== FULL_WORD) dilateAround(index - rowStart - 1, y);
-        if (word !== 0 || sourceWords[index - aboveOffset] === FULL_WORD) dilateAround(index - rowStart, y);
-        previousWord = word;
+    const halfWidths = getDiscHalfWidths(radius);
+    for (let column = 0; column < wordsPerRow; column++) {
+      for (const edgeRows of source.findRowsNearEdges(column, radius, rows)) {
+        this.dilateColumn(source, column, edgeRows, halfWidths);
       }
     }
     this.clearPadding(rows);
-    this.markRowsUsed(rows.top, rows.bottom);
   }
 
-  /** Adds the pixels of `rows` that belong to a 2x2 block of pixels of `source`. */
-  addBlocks(source: BitMask, rows: RowRange): void {
+  /** Replaces `rows` with the pixels that belong to a 2x2 block of pixels of `source`. */
+  setBlocks(source: BitMask, rows: RowRange): void {
     const { words, wordsPerRow } = this;
     const sourceWords = source.words;
-    for (let y = Math.max(0, rows.top - 1); y < Math.min(rows.bottom, this.height - 1); y++) {
-      // A pair is a pixel and the one below it, and a block is two pairs side by side.
-      let previousPairs = 0;
-      let pairs = sourceWords[y * wordsPerRow]! & sourceWords[(y + 1) * wordsPerRow]!;
-      for (let index = y * wordsPerRow, end = index + wordsPerRow; index < end; index++) {
-        const nextPairs = index + 1 < end ? sourceWords[index + 1]! & sourceWords[index + 1 + wordsPerRow]! : 0;
-        const blocks = pairs & ((pairs << 1) | (previousPairs >>> 31) | (pairs >>> 1) | (nextPairs << 31));
-        if (y >= rows.top) words[index]! |= blocks;
-        if (y + 1 < rows.bottom) words[index + wordsPerRow]! |= blocks;
-        previousPairs = pairs;
-        pairs = nextPairs;
-      }
+    this.copyRows(source, rows);
+    for (let index = rows.top * wordsPerRow, end = rows.bottom * wordsPerRow; index < end; index++) {
+      const word = sourceWords[index]!;
+      if (word === 0 || (word & sourceWords[index + wordsPerRow]!) === FULL_WORD) continue;
+      const lowerBlocks = source.findBlocks(index, wordsPerRow);
+      if (lowerBlocks !== word) words[index] = lowerBlocks | source.findBlocks(index, -wordsPerRow);
     }
-    this.markRowsUsed(rows.top, rows.bottom);
   }
 
   /** Adds the connected component of `passable` that contains `seed`. Returns its runs, or none if it was there. */
   addComponent(passable: BitMask, seed: Point, { connectivity, prepareRow }: FloodOptions): Run[] {
     const reach = connectivity === 8 ? 1 : 0;
+    const { width, height } = this;
     const runs: Run[] = [];
-    const pendingSeeds = passable.hasPixel(seed.x, seed.y) ? [seed] : [];
-    for (let next = pendingSeeds.pop(); next !== undefined; next = pendingSeeds.pop()) {
-      if (this.hasPixel(next.x, next.y)) continue;
-      const { x, y } = next;
-      const run = { y, left: passable.findRunStart(x, y), right: passable.findRunEnd(x, y) };
-      this.addRun(y, run.left, run.right);
-      runs.push(run);
-      const left = Math.max(0, run.left - reach);
-      const right = Math.min(this.width, run.right + reach);
-      for (let neighborY = y - 1; neighborY <= y + 1; neighborY += 2) {
-        if (neighborY < 0 || neighborY >= this.height) continue;
+    this.addOverlappingRuns(passable, seed.y, seed.x, seed.x + 1, runs);
+    // The list is also the queue of the search.
+    for (let runIndex = 0; runIndex < runs.length; runIndex++) {
+      const run = runs[runIndex]!;
+      const left = run.left > 0 ? run.left - reach : 0;
+      const right = run.right < width ? run.right + reach : width;
+      for (let neighborY = run.y - 1; neighborY <= run.y + 1; neighborY += 2) {
+        if (neighborY < 0 || neighborY >= height) continue;
         prepareRow?.(neighborY);
-        this.collectSeeds(passable, { y: neighborY, left, right }, pendingSeeds);
+        this.addOverlappingRuns(passable, neighborY, left, right, runs);
       }
     }
     return runs;
@@ -196,7 +166,7 @@ export class BitMask {
     for (let y = this.usedRows.top; y < this.usedRows.bottom; y++) {
       let left = this.findNextPixel(0, y, true);
       while (left < this.width) {
-        const right = this.findRunEnd(left, y);
+        const right = this.findNextPixel(left, y, false);
         runs.push({ y, left, right });
         left = right < this.width ? this.findNextPixel(right, y, true) : right;
       }
@@ -209,6 +179,23 @@ export class BitMask {
     if (bottom > this.usedRows.bottom) this.usedRows.bottom = bottom;
   }
 
+  private copyRows(source: BitMask, { top, bottom }: RowRange): void {
+    this.words.set(source.words.subarray(top * this.wordsPerRow, bottom * this.wordsPerRow), top * this.wordsPerRow);
+    this.markRowsUsed(top, bottom);
+  }
+
+  /** Returns the bits of word `index` that form a 2x2 block with those of the adjacent row, `rowOffset` words away. */
+  private findBlocks(index: number, rowOffset: number): number {
+    const { words, wordsPerRow } = this;
+    const pairs = words[index]! & words[index + rowOffset]!;
+    let adjacentPairs = (pairs << 1) | (pairs >>> 1);
+    if ((pairs & adjacentPairs) === pairs) return pairs;
+    const column = index % wordsPerRow;
+    if (column > 0) adjacentPairs |= (words[index - 1]! & words[index - 1 + rowOffset]!) >>> 31;
+    if (column < wordsPerRow - 1) adjacentPairs |= (words[index + 1]! & words[index + 1 + rowOffset]!) << 31;
+    return pairs & adjacentPairs;
+  }
+
   private clearPadding({ top, bottom }: RowRange): void {
     const lastWordBits = getBitsBefore(this.width);
     for (let y = top; y < bottom; y++) {
@@ -216,49 +203,81 @@ export class BitMask {
     }
   }
 
-  /**
-   * Adds to row `y` the discs around the source pixels in one column of words. The rows are merged from the nearest,
-   * which reaches farthest to the sides, outward. A row off the page reads as undefined, which `|` takes as 0.
-   */
-  private dilateWord(sourceWords: Int32Array, column: number, y: number, halfWidths: number[]): void {
+  /** Returns the parts of `rows` within `radius` rows of an edge of the mask, in one column of words. */
+  private findRowsNearEdges(column: number, radius: number, rows: RowRange): RowRange[] {
     const { words, wordsPerRow } = this;
-    const index = y * wordsPerRow + column;
-    let mergedRows = sourceWords[index]!;
-    let distance = 1;
-    let centerBits = 0;
-    let leftBits = 0;
-    let rightBits = 0;
-    for (let shift = halfWidths[0]!; shift >= 0; shift--) {
-      for (; halfWidths[distance] === shift; distance++) {
-        mergedRows |= sourceWords[index - distance * wordsPerRow]! | sourceWords[index + distance * wordsPerRow]!;
+    const leftOffset = column > 0 ? 1 : 0;
+    const rightOffset = column < wordsPerRow - 1 ? 1 : 0;
+    const { top, bottom } = inflateRows(rows, radius, this.height);
+    const ranges: RowRange[] = [];
+    let range = { top: 0, bottom: -radius - 1 };
+    let aboveWord = words[top * wordsPerRow + column]!;
+    for (let y = top, index = top * wordsPerRow + column; y < bottom; y++, index += wordsPerRow) {
+      const word = words[index]!;
+      if (word === aboveWord) {
+        if (word === 0 || (word & words[index - leftOffset]! & words[index + rightOffset]!) === FULL_WORD) continue;
       }
-      centerBits |= (mergedRows << shift) | (mergedRows >>> shift);
-      if (shift === 0) break;
-      leftBits |= mergedRows << (32 - shift);
-      rightBits |= mergedRows >>> (32 - shift);
+      aboveWord = word;
+      if (y - radius > range.bottom) {
+        range = { top: Math.max(rows.top, y - radius), bottom: 0 };
+        ranges.push(range);
+      }
+      range.bottom = y + radius + 1;
     }
-    words[index]! |= centerBits;
-    if (leftBits !== 0 && column > 0) words[index - 1]! |= leftBits;
-    if (rightBits !== 0 && column < wordsPerRow - 1) words[index + 1]! |= rightBits;
+    range.bottom = Math.min(range.bottom, rows.bottom);
+    return ranges;
   }
 
-  /** Pushes one pixel, at least, of each run of `passable` that overlaps the given run and is not in this mask. */
-  private collectSeeds(passable: BitMask, { y, left, right }: Run, seeds: Point[]): void {
+  /**
+   * Adds to `rows` the discs around the source pixels in one column of words. Source rows are merged from the nearest,
+   * which reaches farthest to the sides, outward. A row off the page reads as undefined, which `|` takes as 0.
+   */
+  private dilateColumn(source: BitMask, column: number, rows: RowRange, halfWidths: number[]): void {
+    const { words, wordsPerRow } = this;
+    const sourceWords = source.words;
+    const radius = halfWidths[0]!;
+    const end = rows.bottom * wordsPerRow;
+    for (let index = rows.top * wordsPerRow + column; index < end; index += wordsPerRow) {
+      let mergedRows = sourceWords[index]!;
+      let centerBits = 0;
+      let leftBits = 0;
+      let rightBits = 0;
+      for (let distance = 1, shift = radius; distance <= radius; distance++) {
+        for (const halfWidth = halfWidths[distance]!; shift > halfWidth; shift--) {
+          centerBits |= (mergedRows << shift) | (mergedRows >>> shift);
+          leftBits |= mergedRows << (32 - shift);
+          rightBits |= mergedRows >>> (32 - shift);
+        }
+        if (mergedRows === FULL_WORD) continue;
+        const offset = distance * wordsPerRow;
+        mergedRows |= sourceWords[index - offset]! | sourceWords[index + offset]!;
+      }
+      words[index]! |= centerBits | mergedRows;
+      if (leftBits !== 0 && column > 0) words[index - 1]! |= leftBits;
+      if (rightBits !== 0 && column < wordsPerRow - 1) words[index + 1]! |= rightBits;
+    }
+  }
+
+  /** Adds each run of `passable` in row `y` that overlaps `left..right` and is new to this mask, also to `runs`. */
+  private addOverlappingRuns(passable: BitMask, y: number, left: number, right: number, runs: Run[]): void {
     const { words } = this;
     const passableWords = passable.words;
     const rowStart = y * this.wordsPerRow;
     const firstIndex = rowStart + (left >> 5);
     const lastIndex = rowStart + ((right - 1) >> 5);
-    let previousBits = 0;
     for (let index = firstIndex; index <= lastIndex; index++) {
       let bits = passableWords[index]! & ~words[index]!;
-      if (bits === previousBits && (bits === 0 || bits === FULL_WORD)) continue;
+      if (bits === 0) continue;
       if (index === firstIndex) bits &= getBitsFrom(left);
       if (index === lastIndex) bits &= getBitsBefore(right);
-      for (let starts = bits & ~((bits << 1) | (previousBits >>> 31)); starts !== 0; starts &= starts - 1) {
-        seeds.push({ x: (index - rowStart) * BITS_PER_WORD + getLowestBitIndex(starts), y });
-      }
-      previousBits = bits;
+      if (bits === 0) continue;
+      const x = (index - rowStart) * BITS_PER_WORD + getLowestBitIndex(bits);
+      const run = { y, left: x > left ? x : passable.findRunStart(x, y), right: passable.findNextPixel(x, y, false) };
+      this.addRun(y, run.left, run.right);
+      runs.push(run);
+      if (run.right >= right) return;
+      // Continues with the word in which the run ends.
+      index = rowStart + (run.right >> 5) - 1;
     }
   }
 
@@ -271,10 +290,6 @@ export class BitMask {
       clearBits = ~words[--index]!;
     }
     return (index - rowStart + 1) * BITS_PER_WORD - Math.clz32(clearBits);
-  }
-
-  private findRunEnd(x: number, y: number): number {
-    return this.findNextPixel(x, y, false);
   }
 
   /** Returns the first pixel of row `y`, from `x` on, whose state is `isSet`, or `width` when there is none. */

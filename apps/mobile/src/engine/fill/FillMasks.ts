@@ -70,7 +70,7 @@ export class FillMasks {
 
   private computeWide(mask: BitMask, rows: RowRange): void {
     this.open.prepareRows(inflateRows(rows, 1, this.size.height));
-    mask.addBlocks(this.open.mask, rows);
+    mask.setBlocks(this.open.mask, rows);
   }
 
   /** Sets the pixels that are not boundary and are farther than `gapTolerance` from every pixel of `source`. */

@@ -14,11 +14,17 @@ export function findOpaqueRuns(rgba: Uint8Array, width: number, minAlpha: number
     const rowEnd = rowStart + width;
     const lastSkipIndex = rowEnd - 4;
     for (let index = rowStart; index < rowEnd; index++) {
-      while (index < lastSkipIndex && !(pixels[index]! | second[index]! | third[index]! | fourth[index]!)) index += 4;
-      if (pixels[index]! >>> 24 < minAlpha) continue;
-      const left = index - rowStart;
+      while (
+        index < lastSkipIndex &&
+        (pixels[index]! | second[index]! | third[index]! | fourth[index]!) >>> 24 < minAlpha
+      ) {
+        index += 4;
+      }
+      const groupEnd = index < lastSkipIndex ? index + 4 : rowEnd;
+      while (index < groupEnd && pixels[index]! >>> 24 < minAlpha) index++;
+      const runStart = index;
       while (index < rowEnd && pixels[index]! >>> 24 >= minAlpha) index++;
-      runs.push({ y, left, right: index - rowStart });
+      if (index > runStart) runs.push({ y, left: runStart - rowStart, right: index - rowStart });
     }
   }
   return runs;
