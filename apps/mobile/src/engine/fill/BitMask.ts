@@ -1,5 +1,6 @@
 import type { Point, Size } from '@/engine/geometry';
 
+import { dilateEdges } from './dilateEdges';
 import { inflateRows, type RowRange } from './rowRange';
 
 const BITS_PER_WORD = 32;
@@ -27,11 +28,6 @@ function getBitsFrom(left: number): number {
 /** Returns the bits of the word that holds pixel `right - 1`, up to that pixel. */
 function getBitsBefore(right: number): number {
   return (FULL_WORD >>> (-right & 31)) | 0;
-}
-
-/** Returns, for each vertical distance from the center of a disc, how far the disc extends to each side. */
-function getDiscHalfWidths(radius: number): number[] {
-  return Array.from({ length: radius + 1 }, (_, distance) => Math.floor(Math.sqrt(radius ** 2 - distance ** 2)));
 }
 
 /**
@@ -95,15 +91,8 @@ export class BitMask {
 
   /** Replaces `rows` with the pixels whose distance to a pixel of `source` is at most `radius` (0..31). */
   setDilated(source: BitMask, radius: number, rows: RowRange): void {
-    const { wordsPerRow } = this;
     this.copyRows(source, rows);
-    // The copy is already right inside empty and full areas, so only the words near their edges need work.
-    const halfWidths = getDiscHalfWidths(radius);
-    for (let column = 0; column < wordsPerRow; column++) {
-      for (const edgeRows of source.findRowsNearEdges(column, radius, rows)) {
-        this.dilateColumn(source, column, edgeRows, halfWidths);
-      }
-    }
+    dilateEdges({ sourceWords: source.words, words: this.words, wordsPerRow: this.wordsPerRow }, radius, rows);
     this.clearPadding(rows);
   }
 
@@ -200,61 +189,6 @@ export class BitMask {
     const lastWordBits = getBitsBefore(this.width);
     for (let y = top; y < bottom; y++) {
       this.words[(y + 1) * this.wordsPerRow - 1]! &= lastWordBits;
-    }
-  }
-
-  /** Returns the parts of `rows` within `radius` rows of an edge of the mask, in one column of words. */
-  private findRowsNearEdges(column: number, radius: number, rows: RowRange): RowRange[] {
-    const { words, wordsPerRow } = this;
-    const leftOffset = column > 0 ? 1 : 0;
-    const rightOffset = column < wordsPerRow - 1 ? 1 : 0;
-    const { top, bottom } = inflateRows(rows, radius, this.height);
-    const ranges: RowRange[] = [];
-    let range = { top: 0, bottom: -radius - 1 };
-    let aboveWord = words[top * wordsPerRow + column]!;
-    for (let y = top, index = top * wordsPerRow + column; y < bottom; y++, index += wordsPerRow) {
-      const word = words[index]!;
-      if (word === aboveWord) {
-        if (word === 0 || (word & words[index - leftOffset]! & words[index + rightOffset]!) === FULL_WORD) continue;
-      }
-      aboveWord = word;
-      if (y - radius > range.bottom) {
-        range = { top: Math.max(rows.top, y - radius), bottom: 0 };
-        ranges.push(range);
-      }
-      range.bottom = y + radius + 1;
-    }
-    range.bottom = Math.min(range.bottom, rows.bottom);
-    return ranges;
-  }
-
-  /**
-   * Adds to `rows` the discs around the source pixels in one column of words. Source rows are merged from the nearest,
-   * which reaches farthest to the sides, outward. A row off the page reads as undefined, which `|` takes as 0.
-   */
-  private dilateColumn(source: BitMask, column: number, rows: RowRange, halfWidths: number[]): void {
-    const { words, wordsPerRow } = this;
-    const sourceWords = source.words;
-    const radius = halfWidths[0]!;
-    const end = rows.bottom * wordsPerRow;
-    for (let index = rows.top * wordsPerRow + column; index < end; index += wordsPerRow) {
-      let mergedRows = sourceWords[index]!;
-      let centerBits = 0;
-      let leftBits = 0;
-      let rightBits = 0;
-      for (let distance = 1, shift = radius; distance <= radius; distance++) {
-        for (const halfWidth = halfWidths[distance]!; shift > halfWidth; shift--) {
-          centerBits |= (mergedRows << shift) | (mergedRows >>> shift);
-          leftBits |= mergedRows << (32 - shift);
-          rightBits |= mergedRows >>> (32 - shift);
-        }
-        if (mergedRows === FULL_WORD) continue;
-        const offset = distance * wordsPerRow;
-        mergedRows |= sourceWords[index - offset]! | sourceWords[index + offset]!;
-      }
-      words[index]! |= centerBits | mergedRows;
-      if (leftBits !== 0 && column > 0) words[index - 1]! |= leftBits;
-      if (rightBits !== 0 && column < wordsPerRow - 1) words[index + 1]! |= rightBits;
     }
   }
 

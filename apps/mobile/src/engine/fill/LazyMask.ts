@@ -3,7 +3,7 @@ import type { Size } from '@/engine/geometry';
 import { BitMask } from './BitMask';
 import type { RowRange } from './rowRange';
 
-const ROWS_PER_BAND = 32;
+const ROWS_PER_BAND = 64;
 
 /** A mask that is computed one band of rows at a time, on first use, and cached until those rows are invalidated. */
 export class LazyMask {
