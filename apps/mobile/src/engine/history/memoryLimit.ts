@@ -1,2 +1,2 @@
-/** The Skia memory for the layers and the undo cache of an open drawing. With thumbnails it stays under 450 MB. */
-export const MAX_DRAWING_BYTES = 440e6;
+/** Skia memory for a drawing's layers and undo cache. The rest of 450 MB is for Keep's upload-size images. */
+export const MAX_DRAWING_BYTES = 430e6;

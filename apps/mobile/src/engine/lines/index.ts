@@ -5,6 +5,6 @@ export {
   type ExtractionPreset,
   type ExtractionSettings,
 } from './extraction/extractLines';
-export { findMainColors, type Rgb } from './mainColors';
+export { findMainColors } from './mainColors';
 export { removePaper } from './removePaper';
 export { separateLines } from './separation/separateLines';

@@ -12,4 +12,4 @@ export {
 } from './image';
 export { Pipeline } from './Pipeline';
 export { createSurface, recordPicture, renderImage, renderImageAsync, type DrawCallback } from './render';
-export { compileShader, SKSL_PRELUDE } from './shader';
+export { compileShader, drawShader, SKSL_PRELUDE } from './shader';

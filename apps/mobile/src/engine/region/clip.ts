@@ -1,13 +1,32 @@
 import { ClipOp, type SkImage } from '@shopify/react-native-skia';
 
 import { getBounds, type Polygon, type Rect } from '@/engine/geometry';
-import { drawLayers, type LayerPatch, type Layers } from '@/engine/layers';
-import { createPolygonPath, drawImageAt, drawImageScaled, drawPaper, withDisposables } from '@/engine/raster';
+import { drawLayers, type LayerPatch, type Layers, type RasterLayerKind } from '@/engine/layers';
+import {
+  createPolygonPath,
+  drawImageAt,
+  drawImageScaled,
+  drawPaper,
+  SKSL_PRELUDE,
+  withDisposables,
+  type DrawCallback,
+} from '@/engine/raster';
 import type { BackgroundWork } from '@/shared/services';
 
-import { detachImages, drawLayerImage, replaceInMask, separateIntoLayers, type RenderedLayers } from './layerContents';
+import { detachImages, drawLayerImage, separateIntoLayers } from './layerContents';
 import { drawSource, getBackgroundKind, runLayerPipeline } from './sourceLayers';
 import { getWorkBounds, SEPARATION_MARGIN } from './workBounds';
+
+/** Takes `replacement` where the alpha of `mask` is at least `minAlpha` (of 255), and exactly `kept` elsewhere. */
+const REPLACE_SKSL = `${SKSL_PRELUDE}
+  uniform shader kept, replacement, mask;
+  uniform float minAlpha;
+
+  half4 main(float2 position) {
+    if (mask.eval(position).a > (minAlpha - 0.5) * LEVEL) return replacement.eval(position);
+    return kept.eval(position);
+  }
+`;
 
 /** Returns what is visible inside `lasso`, on paper, and transparent outside it. The caller disposes the image. */
 export function copyClip(layers: Layers, lasso: Polygon, backgroundWork: BackgroundWork): Promise<SkImage> {
@@ -45,15 +64,21 @@ export function mergeClip(
     });
     // A photo must not be baked into other layers, so over one the translucent pixels of the clip stay as they are.
     const minAlpha = getBackgroundKind(layers) === 'photo' ? 255 : 1;
-    const images: RenderedLayers = {};
-    for (const [kind, content] of await separateIntoLayers(pipeline, layers, { image: composite, bounds })) {
-      if (content === null) continue;
-      const kept = await pipeline.renderRect(bounds, canvas => {
-        drawLayerImage(canvas, layers.images[kind]);
-        if (kind === 'strokes') drawImageAt(canvas, placedClip, bounds);
+    const renderLayer = (kind: RasterLayerKind, drawContent: DrawCallback): Promise<SkImage> =>
+      pipeline.runStage(async stage => {
+        const kept = await stage.renderRect(bounds, canvas => {
+          drawLayerImage(canvas, layers.images[kind]);
+          if (kind === 'strokes') drawImageAt(canvas, placedClip, bounds);
+        });
+        const inputs = [kept, await stage.renderRect(bounds, drawContent), placedClip];
+        return stage.renderShader(bounds, { source: REPLACE_SKSL, inputs, uniforms: [minAlpha] });
       });
-      images[kind] = await replaceInMask(pipeline, kept, content, { mask: placedClip, minAlpha });
-    }
+    const images = await separateIntoLayers(
+      pipeline,
+      layers,
+      { image: composite, bounds },
+      { renderLayer, origin: bounds },
+    );
     return { bounds, images: detachImages(pipeline, images) };
   });
 }

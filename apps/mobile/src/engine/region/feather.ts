@@ -3,8 +3,10 @@ import { BlendMode, ClipOp, type SkCanvas, type SkPath } from '@shopify/react-na
 import type { Polygon } from '@/engine/geometry';
 import { createPaint, createPolygonPath, withDisposables } from '@/engine/raster';
 
-/** The distances from the lasso at which the mask steps up. The first keeps a pixel centered on the lasso outside. */
-const FEATHER_INSETS = [0.25, 1, 2, 3, 4];
+/** Keeps a pixel that is centered on the lasso outside it. */
+const MIN_INSET = 0.25;
+/** The distances from the lasso at which the mask steps up. */
+const FEATHER_INSETS = [MIN_INSET, 1, 2, 3, 4];
 const DIRECTION_COUNT = 8;
 
 /** Clips to the points that stay inside `path` when it moves by `inset` in any direction. */
@@ -16,6 +18,11 @@ function clipToInsetPath(canvas: SkCanvas, path: SkPath, inset: number): void {
     canvas.clipPath(path, ClipOp.Intersect, false);
     canvas.translate(-offsetX, -offsetY);
   }
+}
+
+/** Clips to the pixels whose centers lie strictly inside `lasso`. */
+export function clipToLasso(canvas: SkCanvas, lasso: Polygon): void {
+  withDisposables(track => clipToInsetPath(canvas, track(createPolygonPath(lasso)), MIN_INSET));
 }
 
 /** Draws a mask whose alpha is exactly 0 on and outside `lasso` and rises to 1 over the first 4 px inside it. */

@@ -1,5 +1,5 @@
 export { copyClip, mergeClip } from './clip';
-export { compositeResult, drawComposite } from './composite';
+export { compositeResult, drawComposite, type Composite } from './composite';
 export { isLassoBlank } from './isLassoBlank';
 export { isLassoLargeEnough } from './lasso';
 export { mergeResult, separatePicture } from './merge';

@@ -1,66 +1,53 @@
-import { BlendMode } from '@shopify/react-native-skia';
+import { Skia, type SkImage } from '@shopify/react-native-skia';
 
-import { createRect, type Polygon, type Size } from '@/engine/geometry';
-import type { LayerChanges, Layers } from '@/engine/layers';
+import { createRect, getBounds, type Size } from '@/engine/geometry';
+import type { LayerChanges, Layers, RasterLayerKind } from '@/engine/layers';
 import { separateLines } from '@/engine/lines';
-import { drawImageAt, drawImageScaled, drawPaper, openEncodedImage, Pipeline, type ImagePatch } from '@/engine/raster';
+import { drawImageScaled, drawPaper, openEncodedImage, Pipeline, type DrawCallback } from '@/engine/raster';
 import type { BackgroundWork } from '@/shared/services';
 
-import { drawFeatheredMask } from './feather';
-import {
-  detachImages,
-  drawLayerImage,
-  replaceInMask,
-  separateIntoLayers,
-  type LayerContents,
-  type RenderedLayers,
-} from './layerContents';
+import { drawComposite, type Composite } from './composite';
+import { clipToLasso } from './feather';
+import { detachImages, drawLayerImage, separateIntoLayers, type RenderedLayers } from './layerContents';
 import { getBackgroundKind, runLayerPipeline } from './sourceLayers';
 import { getUploadScale } from './uploadSpace';
+import { getWorkBounds, SEPARATION_MARGIN } from './workBounds';
 
-/** A photo has no lines to separate, so it takes the whole composite. */
-async function splitComposite(pipeline: Pipeline, layers: Layers, composite: ImagePatch): Promise<LayerContents> {
+/** Only the first pass reads the image of `composite`, and it is recorded before this function returns. */
+async function renderMergedLayers(pipeline: Pipeline, layers: Layers, composite: Composite): Promise<RenderedLayers> {
+  const renderLayer = (kind: RasterLayerKind, drawContent?: DrawCallback): Promise<SkImage> =>
+    pipeline.renderImage(layers.size, canvas => {
+      drawLayerImage(canvas, layers.images[kind]);
+      clipToLasso(canvas, composite.lasso);
+      canvas.clear(Skia.Color('transparent'));
+      drawContent?.(canvas);
+    });
+  const drawPicture: DrawCallback = canvas => drawComposite(canvas, layers, composite);
+
   if (getBackgroundKind(layers) === 'photo') {
-    return [
-      ['background', composite.image],
-      ['fill', null],
-      ['strokes', null],
-    ];
+    // A photo has no lines to separate, so it takes the whole composite.
+    const images: RenderedLayers = { background: await renderLayer('background', drawPicture) };
+    for (const kind of ['fill', 'strokes'] as const) {
+      if (layers.images[kind] !== null) images[kind] = await renderLayer(kind);
+    }
+    return images;
   }
-  return separateIntoLayers(pipeline, layers, composite);
+  const bounds = getWorkBounds(getBounds(composite.lasso), layers.size, SEPARATION_MARGIN);
+  const image = await pipeline.renderRect(bounds, drawPicture);
+  return separateIntoLayers(pipeline, layers, { image, bounds }, { renderLayer, origin: { x: 0, y: 0 } });
 }
 
 /**
- * Writes a composite from `compositeResult` into the layers as lines and colors, so that every tool works on it.
- * No byte outside `lasso` changes. The caller owns the returned images.
+ * Writes `composite` into the layers as lines and colors, so that every tool works on it. No byte outside its lasso
+ * changes. The caller owns the returned images, and may dispose that of `composite` at any time.
  */
 export function mergeResult(
   layers: Layers,
-  lasso: Polygon,
-  composite: ImagePatch,
+  composite: Composite,
   backgroundWork: BackgroundWork,
 ): Promise<LayerChanges> {
   return runLayerPipeline(layers, backgroundWork, async pipeline => {
-    const { bounds } = composite;
-    // A copy, made before the first await, lets the caller dispose the composite at any time.
-    const image = await pipeline.copyImage(composite.image);
-    const contents = await splitComposite(pipeline, layers, { image, bounds });
-    const mask = await pipeline.renderRect(bounds, canvas => drawFeatheredMask(canvas, lasso));
-    const images: RenderedLayers = {};
-    for (const [kind, content] of contents) {
-      const previous = layers.images[kind];
-      if (previous === null && content === null) continue;
-      images[kind] = await pipeline.runStage(async stage => {
-        const kept = await stage.renderRect(bounds, canvas => drawLayerImage(canvas, previous));
-        const patch = await replaceInMask(stage, kept, content, { mask, minAlpha: 1 });
-        stage.disposeImage(kept);
-        if (content !== null) pipeline.disposeImage(content);
-        return stage.renderImage(layers.size, canvas => {
-          drawLayerImage(canvas, previous);
-          drawImageAt(canvas, patch, bounds, { blendMode: BlendMode.Src });
-        });
-      });
-    }
+    const images = await renderMergedLayers(pipeline, layers, composite);
     return { images: detachImages(pipeline, images), visibility: { fill: true, strokes: true } };
   });
 }
@@ -77,7 +64,11 @@ export function separatePicture(
       drawPaper(canvas);
       drawImageScaled(canvas, encodedResult, createRect(pageSize));
     });
-    const { lines, colors } = await separateLines(pipeline, picture, getUploadScale(pageSize));
+    const renderPage = (draw: DrawCallback): Promise<SkImage> => pipeline.renderImage(pageSize, draw);
+    const { lines, colors } = await separateLines(pipeline, picture, getUploadScale(pageSize), {
+      renderLines: renderPage,
+      renderColors: renderPage,
+    });
     return { images: detachImages(pipeline, { background: colors, strokes: lines }), backgroundKind: 'generated' };
   });
 }

@@ -2,13 +2,16 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { MIN_BOUNDARY_ALPHA } from '@/engine/fill';
 import { scaleSize } from '@/engine/geometry';
-import { getImageSize, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
+import { drawShader, getImageSize, SKSL_PRELUDE, type DrawCallback, type Pipeline } from '@/engine/raster';
 
 import { findColorEdges } from './colorEdges';
 import { removeLines } from './removeLines';
 
 /** Drawing `lines` over `colors` over white paper gives the separated picture back. */
 type Separation = { lines: SkImage; colors: SkImage };
+
+/** Each renders one part of a separation into the image that is to hold it. `draw` works in the picture's pixels. */
+type PartRenderers = Record<'renderLines' | 'renderColors', (draw: DrawCallback) => Promise<SkImage>>;
 
 /**
  * Solves `picture = line + (1 - alpha) * colors` for the smallest alpha. Any larger alpha solves it too. So the core of
@@ -43,13 +46,24 @@ const COLORS_SKSL = `${SKSL_PRELUDE}
 /**
  * Splits an opaque picture into what a person would have drawn and what they would have filled.
  * `analysisScale` (at most 1) maps its pixels to those of a page whose long side is at most 1536 px.
+ * Disposes `picture` as early as it can, so that at most three images of its size exist at a time.
  */
-export async function separateLines(pipeline: Pipeline, picture: SkImage, analysisScale: number): Promise<Separation> {
+export async function separateLines(
+  pipeline: Pipeline,
+  picture: SkImage,
+  analysisScale: number,
+  { renderLines, renderColors }: PartRenderers,
+): Promise<Separation> {
   const size = getImageSize(picture);
   const opaqueColors = await removeLines(pipeline, picture, analysisScale);
   const colorEdges = await findColorEdges(pipeline, opaqueColors, scaleSize(size, analysisScale));
-  const lines = await pipeline.renderShader(size, { source: LINES_SKSL, inputs: [picture, opaqueColors, colorEdges] });
-  const colors = await pipeline.renderShader(size, { source: COLORS_SKSL, inputs: [opaqueColors] });
-  [opaqueColors, colorEdges].forEach(image => pipeline.disposeImage(image));
+  const lines = await renderLines(canvas =>
+    drawShader(canvas, size, { source: LINES_SKSL, inputs: [picture, opaqueColors, colorEdges] }),
+  );
+  [picture, colorEdges].forEach(image => pipeline.disposeImage(image));
+  const colors = await renderColors(canvas =>
+    drawShader(canvas, size, { source: COLORS_SKSL, inputs: [opaqueColors] }),
+  );
+  pipeline.disposeImage(opaqueColors);
   return { lines, colors };
 }

@@ -66,7 +66,7 @@ export function createResultPng(layers: Layers, draw: DrawCallback): Uint8Array 
 export async function keepResult(layers: Layers, draw: DrawCallback, lasso = LASSO) {
   const composite = await compositeResult(layers, lasso, createResultPng(layers, draw), inlineBackgroundWork);
   const compared = renderImage(layers.size, canvas => drawComposite(canvas, layers, composite));
-  const changes = await mergeResult(layers, lasso, composite, inlineBackgroundWork);
+  const changes = await mergeResult(layers, composite, inlineBackgroundWork);
   return { compared, kept: retainLayers(changeLayers(layers, changes)) };
 }
 

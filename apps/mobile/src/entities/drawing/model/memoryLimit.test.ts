@@ -14,7 +14,7 @@ import {
 const PAGE_SIZE = { width: 1024, height: 1024 };
 
 // `PAGE_SIZE` has a sixteenth of the pixels of a 4096 x 4096 page.
-jest.mock('@/engine/history/memoryLimit', () => ({ MAX_DRAWING_BYTES: 440e6 / 16 }));
+jest.mock('@/engine/history/memoryLimit', () => ({ MAX_DRAWING_BYTES: 430e6 / 16 }));
 jest.useFakeTimers();
 
 let memory;

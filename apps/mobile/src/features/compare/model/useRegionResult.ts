@@ -1,8 +1,7 @@
-import { useCallback } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 
 import { type LayerChanges, type Layers, withRetainedLayers } from '@/engine/layers';
-import type { ImagePatch } from '@/engine/raster';
-import { compositeResult, mergeResult } from '@/engine/region';
+import { type Composite, compositeResult, mergeResult } from '@/engine/region';
 import type { AiResult, RegionEditRequest } from '@/entities/aiRequest';
 import { useAsyncResource } from '@/shared/lib';
 import { useServices } from '@/shared/services';
@@ -11,7 +10,7 @@ import { renderThumbnail } from '../lib/renderThumbnail';
 
 type RegionResult = {
   /** What Compare shows inside the lasso. Only the selected result is in memory. */
-  composite: ImagePatch | null;
+  composite: Composite | null;
   /** While it is true, `composite` is still null or that of the previous selection. */
   isLoading: boolean;
   isUnreadable: boolean;
@@ -19,7 +18,7 @@ type RegionResult = {
   loadThumbnailUri(path: string): Promise<string>;
 };
 
-function disposeComposite({ image }: ImagePatch): void {
+function disposeComposite({ image }: Composite): void {
   image.dispose();
 }
 
@@ -32,12 +31,23 @@ export function useRegionResult(layers: Layers, { request, path }: AiResult<Regi
     async () => compositeResult(layers, lasso, fileStore.readBytes(path), backgroundWork),
     [backgroundWork, fileStore, lasso, layers, path],
   );
+  const { value, status } = useAsyncResource(loadComposite, disposeComposite);
+
+  // A ref, since a new `createChanges` would discard what the previous one has computed.
+  const readyCompositeRef = useRef<Composite>(null);
+  useLayoutEffect(() => {
+    readyCompositeRef.current = status === 'ready' ? value : null;
+    return () => {
+      readyCompositeRef.current = null;
+    };
+  }, [status, value]);
+
   const createChanges = useCallback(
     () =>
       withRetainedLayers(layers, async () => {
-        // The displayed composite can still be that of the previous selection.
+        if (readyCompositeRef.current !== null) return mergeResult(layers, readyCompositeRef.current, backgroundWork);
         const composite = await loadComposite();
-        return mergeResult(layers, lasso, composite, backgroundWork).finally(() => disposeComposite(composite));
+        return mergeResult(layers, composite, backgroundWork).finally(() => disposeComposite(composite));
       }),
     [backgroundWork, lasso, layers, loadComposite],
   );
@@ -45,7 +55,6 @@ export function useRegionResult(layers: Layers, { request, path }: AiResult<Regi
     async (resultPath: string) => renderThumbnail(layers, lasso, fileStore.readBytes(resultPath), backgroundWork),
     [backgroundWork, fileStore, lasso, layers],
   );
-  const { value, status } = useAsyncResource(loadComposite, disposeComposite);
 
   return {
     composite: value,
