@@ -16,7 +16,7 @@ async function writeImages(): Promise<void> {
     .resize({ width: PHONE_ROW_WIDTH })
     .png(PNG_OPTIONS)
     .toFile(path.join(OUTPUT_DIRECTORY, 'phone-screens.png'));
-  await sharp(path.join(SCREENSHOT_DIRECTORY, 'canvas-lasso/tablet.png'))
+  await sharp(path.join(SCREENSHOT_DIRECTORY, 'rounds-strip/tablet.png'))
     .png(PNG_OPTIONS)
     .toFile(path.join(OUTPUT_DIRECTORY, 'tablet-canvas.png'));
 }
