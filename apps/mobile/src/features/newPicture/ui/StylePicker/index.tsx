@@ -49,7 +49,12 @@ export function StylePicker({ value, onChange }: Props): ReactElement {
           >
             <Image source={previewSource} style={StyleSheet.absoluteFill} />
           </PictureFrame>
-          <Text variant={style === value ? 'captionStrong' : 'caption'} sx={{ mx: -HALF_GAP, textAlign: 'center' }}>
+          <Text
+            variant={style === value ? 'captionStrong' : 'caption'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            sx={{ mx: -HALF_GAP, textAlign: 'center' }}
+          >
             {label}
           </Text>
         </Pressable>

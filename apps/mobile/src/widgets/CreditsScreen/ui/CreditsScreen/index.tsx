@@ -50,7 +50,8 @@ export function CreditsScreen(): ReactElement {
               <EmptyState
                 isError
                 title="Can't load the packs"
-                message="Your credits are safe. Check your connection and try again."
+                message="Check your connection and try again."
+                sx={{ p: 0 }}
               >
                 <Button label="Retry" onPress={() => void refetch()} />
               </EmptyState>
