@@ -1,6 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
 export const TABLET_MIN_SHORT_SIDE = 600;
+/** In a narrower window, such as half of a phone's screen, controls beside the page would leave it no room. */
+const LANDSCAPE_MIN_WIDTH = 560;
 
 export type LayoutClass = 'phone' | 'landscape' | 'tablet';
 
@@ -10,5 +12,5 @@ export function useLayoutClass(): LayoutClass {
   if (Math.min(width, height) >= TABLET_MIN_SHORT_SIDE) {
     return 'tablet';
   }
-  return width > height ? 'landscape' : 'phone';
+  return width > height && width >= LANDSCAPE_MIN_WIDTH ? 'landscape' : 'phone';
 }

@@ -136,6 +136,7 @@ describe('Sheet', () => {
     { width: 844, height: 390, expectedWidth: 348 },
     { width: 1180, height: 820, expectedWidth: 348 },
     { width: 390, height: 844, expectedWidth: 0 },
+    { width: 422, height: 390, expectedWidth: 0 },
   ])('has a docked width of $expectedWidth at $width x $height', async ({ expectedWidth, ...windowSize }) => {
     await renderScreen(<OpenSheet />, windowSize);
 

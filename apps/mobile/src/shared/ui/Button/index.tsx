@@ -72,7 +72,7 @@ export function Button({
           {label}
         </Text>
         {creditCost !== undefined && (
-          <View sx={{ flexDirection: 'row', alignItems: 'center', gap: icon ? 6 : 'xs', ml: icon ? 'xs' : 0 }}>
+          <View sx={{ flexDirection: 'row', alignItems: 'center', gap: icon ? 6 : 'xs', ml: icon ? 2 : 0 }}>
             <Sprite name="coin" scale={2} />
             <Text variant={textVariant} sx={{ color: labelColor }}>
               {creditCost}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { sizes, space } from '@/shared/config';
+import { useLayoutClass } from '@/shared/lib';
 import { usePreferences } from '@/shared/model';
 
 const DOCKED_WIDTH = 340;
@@ -23,7 +24,7 @@ export function useSheetPlacement(isOpen: boolean): Placement {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLeftHanded = usePreferences(({ handedness }) => handedness === 'left');
-  const isDocked = width > height;
+  const isDocked = useLayoutClass() !== 'phone' && width > height;
 
   useEffect(() => {
     if (!isOpen || !isDocked) {
