@@ -10,6 +10,7 @@ import {
   tapPage,
 } from './support/canvas';
 import { confirmPaste, copyPart, dragClipControl, openPaste, removeClipPaper } from './support/clips';
+import { waitForFileWrites } from './support/device';
 import { expect, test } from './support/test';
 
 const WHITE = '#FFFFFF';
@@ -18,6 +19,7 @@ test('12. A resized clip on another drawing has no white surround', { tag: '@acc
   await openBlankDrawing(page);
   await drawStroke(page, createCircle({ x: 400, y: 400 }, 100));
   await copyPart(page, createCircle({ x: 400, y: 400 }, 200));
+  await waitForFileWrites(page);
   await openBlankDrawing(page);
   await selectTool(page, 'Fill');
   await selectColor(page, 'Blue');

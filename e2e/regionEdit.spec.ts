@@ -9,7 +9,7 @@ import {
   openBlankDrawing,
   readPageColor,
 } from './support/canvas';
-import { addCredits, listAppDirectory, readAppFile } from './support/device';
+import { addCredits, listAppDirectory, readAppFile, waitForFileWrites } from './support/device';
 import { setModelOutcome } from './support/servers';
 import { expect, test } from './support/test';
 
@@ -114,6 +114,20 @@ test('6. Offline, AI shows its message and drawing works', { tag: '@acceptance' 
   await expect(page.getByText("You're offline – AI needs a connection")).toBeVisible();
   await drawStroke(page, [{ ...CENTER, x: 300 }, CENTER, { ...CENTER, x: 850 }], { pressure: 1 });
   await expect.poll(() => readPageColor(page, CENTER)).not.toBe('#FFFFFF');
+});
+
+test('a kept result is in the Gallery after a restart, with the same pixels', async ({ page }) => {
+  await openSheetOnSketch(page);
+  await fillAiSheet(page, { mode: 'Replace', prompt: 'a puppy' });
+  await getSendButton(page).click();
+  await keepResult(page);
+  const expectedPixels = await exportPixels(page);
+
+  await waitForFileWrites(page);
+  await page.goto('/');
+  await page.getByRole('button', { name: /^Untitled,/ }).click();
+
+  expect((await exportPixels(page)).data.equals(expectedPixels.data)).toBe(true);
 });
 
 test('holding the page in Compare shows the original', async ({ page }) => {

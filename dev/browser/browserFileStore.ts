@@ -1,4 +1,4 @@
-import { createStore, del, entries, set } from 'idb-keyval';
+import { createStore, entries } from 'idb-keyval';
 
 import type { FileStore } from '@/shared/services';
 
@@ -12,7 +12,12 @@ export async function loadBrowserFileStore(): Promise<FileStore> {
 
   const fileStore = createMemoryFileStore(files, path => {
     const content = files.get(path);
-    void (content === undefined ? del(path, database) : set(path, content, database));
+    void database('readwrite', store => {
+      if (content === undefined) store.delete(path);
+      else store.put(content, path);
+      // A reload aborts a transaction that is still waiting to commit by itself.
+      store.transaction.commit();
+    });
     objectUrls.delete(path);
   });
 

@@ -25,3 +25,16 @@ export function listAppDirectory(page, directoryPath) {
 export async function readAppFile(page, filePath) {
   return Buffer.from(await page.evaluate(path => globalThis.scribloopDev.fileStore.readBytes(path), filePath));
 }
+
+/** Call it before a reload. A phone writes files synchronously, but the preview copies them to IndexedDB afterward. */
+export function waitForFileWrites(page) {
+  return page.evaluate(
+    () =>
+      new Promise(resolve => {
+        indexedDB.open('scribloop').onsuccess = event => {
+          // A transaction starts only after every earlier write has finished.
+          event.target.result.transaction('files').objectStore('files').count().onsuccess = () => resolve();
+        };
+      }),
+  );
+}
