@@ -4,7 +4,7 @@ import { scaleSize } from '@/engine/geometry';
 import { getImageSize, readPixels, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
 
 import { closeImage } from '../closing';
-import { THRESHOLD_RESPONSE, type DetectionOptions } from './detection';
+import { MIN_DRAWN_RESPONSE, THRESHOLD_RESPONSE, type DetectionOptions } from './detection';
 
 const NOISE_SIGMA = 1;
 const OUTLINE_SIGMA = 6;
@@ -34,7 +34,8 @@ const LINES_SKSL = `${SKSL_PRELUDE}
     float3 paperColor = paper.eval(position).rgb;
     float threshold = thresholdScale * INK_THRESHOLD + INK_INHIBITION * max(0, getContrast(meanColor, paperColor));
     float ratio = max(getContrast(color, paperColor) / threshold, getContrast(color, meanColor) / OUTLINE_THRESHOLD);
-    return half4(0, 0, 0, step(0.5, ratio) * saturate(ratio * ${THRESHOLD_RESPONSE} * LEVEL));
+    float response = ratio * ${THRESHOLD_RESPONSE};
+    return half4(0, 0, 0, step(${MIN_DRAWN_RESPONSE}, response) * saturate(response * LEVEL));
   }
 `;
 

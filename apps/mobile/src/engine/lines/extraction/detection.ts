@@ -11,7 +11,7 @@ export type DetectionOptions = {
 
 /** The response of a pixel whose contrast equals its threshold. */
 export const THRESHOLD_RESPONSE = 64;
-/** Fainter pixels are not drawn: they would join specks to each other and to the lines near them. */
+/** Detectors return 0 for fainter pixels, which would join specks to each other and to the lines near them. */
 export const MIN_DRAWN_RESPONSE = 48;
 
 /** Returns RGBA bytes, of the size of the opaque `picture`, whose alpha is a response in proportion to contrast. */

@@ -22,7 +22,7 @@ const STRENGTH_BY_RESPONSE = createRamp(0.9, 3.3);
 /**
  * Draws, in black, the connected components of a detector's `responses` whose strength adds up to that of
  * `minStrength` full pixels. A long faint outline and a small dark eye both pass; a speck of texture does not.
- * Returns null when no component passes.
+ * Returns null when no component passes. Overwrites `responses`.
  */
 export async function removeSpecks(responses: Uint8Array, size: Size, minStrength: number): Promise<SkImage | null> {
   const { width } = size;
@@ -31,7 +31,8 @@ export async function removeSpecks(responses: Uint8Array, size: Size, minStrengt
   const labels = labelComponents(runs);
   await yieldToEventLoop();
 
-  const lines = new Uint8Array(responses.length);
+  // Another buffer of this size would bring on a full garbage collection much sooner.
+  const lines = responses;
   const strengthsByLabel = new Int32Array(runs.length);
   for (let index = 0; index < runs.length; index++) {
     const { y, left, right } = runs[index]!;
