@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { findAccessibilityViolations } from './support/accessibility';
 import { getKeepButton, getSendButton, keepResult, openAiSheet } from './support/ai';
 import { createCircle, drawStroke, openBlankDrawing, selectTool, tapPage } from './support/canvas';
-import { copyPart, openPaste } from './support/clips';
+import { copySelection, openPaste } from './support/clips';
 import { clickButton, importPhoto, openDrawingMenu } from './support/gallery';
 import { setModelOutcome } from './support/servers';
 import { expect, test } from './support/test';
@@ -86,7 +86,7 @@ test('Text is accessible', async ({ page }) => {
 test('Paste is accessible', async ({ page }) => {
   await openBlankDrawing(page);
   await drawStroke(page, createCircle(SHAPE_CENTER, 100));
-  await copyPart(page, createCircle(SHAPE_CENTER, 200));
+  await copySelection(page, createCircle(SHAPE_CENTER, 200));
 
   await openPaste(page);
 

@@ -9,7 +9,7 @@ import {
   selectTool,
   tapPage,
 } from './support/canvas';
-import { confirmPaste, copyPart, dragClipControl, openPaste, removeClipPaper } from './support/clips';
+import { confirmPaste, copySelection, dragClipControl, openPaste, removeClipPaper } from './support/clips';
 import { waitForFileWrites } from './support/device';
 import { expect, test } from './support/test';
 
@@ -18,7 +18,7 @@ const WHITE = '#FFFFFF';
 test('12. A resized clip on another drawing has no white surround', { tag: '@acceptance' }, async ({ page }) => {
   await openBlankDrawing(page);
   await drawStroke(page, createCircle({ x: 400, y: 400 }, 100));
-  await copyPart(page, createCircle({ x: 400, y: 400 }, 200));
+  await copySelection(page, createCircle({ x: 400, y: 400 }, 200));
   await waitForFileWrites(page);
   await openBlankDrawing(page);
   await selectTool(page, 'Fill');

@@ -1,6 +1,6 @@
 import { createCircle, measurePage } from '../support/canvas';
 import { captureScreen } from '../support/captureScreen';
-import { confirmPaste, copyPart, dragClipControl, openPaste, removeClipPaper } from '../support/clips';
+import { confirmPaste, copySelection, dragClipControl, openPaste, removeClipPaper } from '../support/clips';
 import { clickButton } from '../support/gallery';
 import { openHouseSample } from '../support/sampleDrawings';
 import { test } from '../support/test';
@@ -12,8 +12,8 @@ test('copy and paste', async ({ page, servers }) => {
   await clickButton(page, 'Circle a part');
 
   const { width } = await measurePage(page);
-  await copyPart(page, createCircle({ x: 0.8 * width, y: 0.2 * width }, 0.19 * width));
-  await copyPart(page, createCircle({ x: 0.23 * width, y: 0.21 * width }, 0.19 * width));
+  await copySelection(page, createCircle({ x: 0.8 * width, y: 0.2 * width }, 0.19 * width));
+  await copySelection(page, createCircle({ x: 0.23 * width, y: 0.21 * width }, 0.19 * width));
   await captureScreen(page, 'copied');
 
   await openPaste(page);

@@ -16,11 +16,11 @@ test('credits', async ({ page, context }) => {
   }
 
   await forceOutcomes(page, { purchase: 'paid' });
-  const heldRoutes = [];
-  await page.route('**/credits/redeem', route => heldRoutes.push(route));
+  const pendingRoutes = [];
+  await page.route('**/credits/redeem', route => pendingRoutes.push(route));
   await buyButton.click();
   await captureScreen(page, 'credits-buying');
-  await Promise.all(heldRoutes.map(route => route.abort()));
+  await Promise.all(pendingRoutes.map(route => route.abort()));
   await captureScreen(page, 'credits-unredeemed');
 
   await context.setOffline(true);
@@ -28,14 +28,14 @@ test('credits', async ({ page, context }) => {
 });
 
 test('credits before the server answers', async ({ page }) => {
-  const heldRoutes = [];
-  await page.route('**/credits?*', route => heldRoutes.push(route));
+  const pendingRoutes = [];
+  await page.route('**/credits?*', route => pendingRoutes.push(route));
   await page.goto('/credits');
   await page.getByText('Loading packs').waitFor();
   await captureScreen(page, 'credits-loading');
 
   await page.route('**/credits?*', route => route.abort());
-  await Promise.all(heldRoutes.map(route => route.abort()));
+  await Promise.all(pendingRoutes.map(route => route.abort()));
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(page, 'credits-error');
 });

@@ -1,7 +1,7 @@
 import { drawLasso, measurePage } from './canvas';
 import { clickButton } from './gallery';
 
-export async function copyPart(page, lasso) {
+export async function copySelection(page, lasso) {
   await drawLasso(page, lasso);
   await clickButton(page, 'Copy');
   await page.getByRole('toolbar', { name: 'Circled part', includeHidden: true }).waitFor({ state: 'detached' });

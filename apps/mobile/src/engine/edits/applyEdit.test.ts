@@ -1,7 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
 
 import { RegionFinder } from '@/engine/fill';
-import { changeLayers, createEmptyLayers, flattenLayers } from '@/engine/layers';
+import { changeLayers, createEmptyLayers } from '@/engine/layers';
+import { flattenLayers } from '@/engine/layers/testing';
 import { renderImage } from '@/engine/raster';
 import { getAlpha, getPixel } from '@/engine/raster/testing';
 import { createTestTextItem } from '@/engine/text/testing';

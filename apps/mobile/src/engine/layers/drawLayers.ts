@@ -1,7 +1,7 @@
-import { FilterMode, MipmapMode, type SkCanvas, type SkImage, type SkPicture } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
 
 import type { Size } from '@/engine/geometry';
-import { createPaint, drawPaper, recordPicture, renderImage, withDisposables } from '@/engine/raster';
+import { createPaint, drawPaper, recordPicture, withDisposables } from '@/engine/raster';
 import { drawTextItem } from '@/engine/text';
 
 import { LAYER_KINDS, type LayerKind, type Layers } from './layers';
@@ -42,9 +42,4 @@ function drawPage(canvas: SkCanvas, layers: Layers, { hasPaper, size = layers.si
 /** Records the visible layers into a picture, which the caller disposes. */
 export function recordLayers(layers: Layers, options: FlattenOptions): SkPicture {
   return recordPicture(options.size ?? layers.size, canvas => drawPage(canvas, layers, options));
-}
-
-/** Renders the visible layers into one image, which the caller disposes. */
-export function flattenLayers(layers: Layers, options: FlattenOptions): SkImage {
-  return renderImage(options.size ?? layers.size, canvas => drawPage(canvas, layers, options));
 }

@@ -1,4 +1,4 @@
-export { drawLayer, drawLayers, flattenLayers, recordLayers } from './drawLayers';
+export { drawLayer, drawLayers, recordLayers } from './drawLayers';
 export { applyPatch, createReversePatch, type LayerPatch } from './layerPatch';
 export {
   BACKGROUND_KINDS,

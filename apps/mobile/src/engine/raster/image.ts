@@ -1,10 +1,8 @@
-import { AlphaType, BlendMode, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
+import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
 
 import { createRect, type Rect, type Size } from '@/engine/geometry';
 
 import { withDisposables } from './disposalScope';
-import { drawImageAt } from './draw';
-import { renderImage } from './render';
 
 /** An image and the page rect of the same size that it covers. */
 export type ImagePatch = { image: SkImage; bounds: Rect };
@@ -59,14 +57,4 @@ export function openEncodedImage(bytes: Uint8Array): SkImage {
     throw new Error(`Failed to decode an image from ${bytes.length} bytes`);
   }
   return image;
-}
-
-/** Decodes an image file now, so that drawing it later never decodes again. */
-export function decodeImage(bytes: Uint8Array): SkImage {
-  return withDisposables(track => {
-    const encoded = track(openEncodedImage(bytes));
-    return renderImage(getImageSize(encoded), canvas =>
-      drawImageAt(canvas, encoded, { x: 0, y: 0 }, { blendMode: BlendMode.Src }),
-    );
-  });
 }

@@ -4,7 +4,6 @@ export {
   BYTES_PER_PIXEL,
   createAlphaImage,
   createImageFromPixels,
-  decodeImage,
   getImageSize,
   openEncodedImage,
   readPixels,

@@ -4,7 +4,7 @@ import { drawImageScaled, drawPaper, getImageSize, renderImage } from '@/engine/
 import { drawPolygon, findChangedPixels, getAlpha, getPixel, inlineBackgroundWork } from '@/engine/raster/testing';
 
 import { copyClip, mergeClip } from './clip';
-import { createMeadow, createMeadowOnBackground, fillAt, flattenOnPaper, LASSO, PAGE_SIZE } from './testing/scene';
+import { createMeadow, createMeadowOnBackground, fillRegion, flattenOnPaper, LASSO, PAGE_SIZE } from './testing/scene';
 
 /** The clip is an outlined ball, pasted at twice its size across the horizon. */
 const DESTINATION = { x: 60, y: 70, width: 80, height: 80 };
@@ -59,7 +59,7 @@ describe.each([
   });
 
   it('lets Fill recolor the clip, also across a line that it covers', () => {
-    const page = flattenOnPaper(fillAt(pasted, BALL_CENTER, '#0000FF'));
+    const page = flattenOnPaper(fillRegion(pasted, BALL_CENTER, '#0000FF'));
 
     expect(getPixel(page, { x: 100, y: 133 })).toEqual([0, 0, 255, 255]);
     expect(findChangedPixels(page, flattenOnPaper(pasted)).filter(isOutsideBall)).toEqual([]);

@@ -66,7 +66,7 @@ it('leaves no seam where the lasso overlaps itself', async () => {
   expect(getPixel(compared, { x: 110, y: 80 })).toEqual([0, 0, 0, 255]);
 });
 
-it('leaves no ghost of a line that the result removed', async () => {
+it('leaves no residue of a line that the result removed', async () => {
   const layers = createLayers({ images: { strokes: renderImage(PAGE_SIZE, drawPuppy) } });
 
   const compared = await renderCompared(layers, LASSO, drawPaper);

@@ -23,7 +23,7 @@ import { getWorkBounds } from './workBounds';
  */
 export type Composite = { image: SkImage; destination: Rect; lasso: Polygon };
 
-/** Spreads a change over its antialiased edge, so that no faint ghost of an erased line remains. */
+/** Spreads a change over its antialiased edge, so that no residue of an erased line remains. */
 const CHANGE_SIGMA = 1.5;
 /** Covers that blur around the lasso, in upload pixels. */
 const CHANGE_MARGIN = 4 * CHANGE_SIGMA;

@@ -4,8 +4,9 @@ import { drawStroke } from '@/engine/brushes';
 import { DEFAULT_GAP_TOLERANCE, RegionFinder } from '@/engine/fill';
 import { createCirclePolygon, createRect, getDistance } from '@/engine/geometry';
 import { changeLayers, paintLayer, RASTER_LAYER_KINDS } from '@/engine/layers';
-import { decodeImage, renderImage } from '@/engine/raster';
+import { renderImage } from '@/engine/raster';
 import {
+  decodeImage,
   drawPolygon,
   findChangedPixels,
   findPixels,
@@ -22,7 +23,7 @@ import {
   createResultPng,
   drawPuppy,
   EAR,
-  fillAt,
+  fillRegion,
   flattenOnPaper,
   HEAD,
   HORIZON_Y,
@@ -81,7 +82,7 @@ describe.each([
   });
 
   it('recolors the whole ear with Fill', () => {
-    const page = flattenOnPaper(fillAt(kept, EAR.center, '#0000FF'));
+    const page = flattenOnPaper(fillRegion(kept, EAR.center, '#0000FF'));
 
     // Neither blue nor the ink has this much red.
     const isBrown = ([red], point) => red > 56 && getDistanceToEarCenter(point) < EAR.radius;
@@ -90,13 +91,13 @@ describe.each([
   });
 
   it('does not flood past the outline of the ear', () => {
-    const page = flattenOnPaper(fillAt(kept, EAR.center, '#0000FF'));
+    const page = flattenOnPaper(fillRegion(kept, EAR.center, '#0000FF'));
 
     expect(findChangedPixels(page, flattenOnPaper(kept)).filter(isOutsideEar)).toEqual([]);
   });
 
   it('does not cover the outline of the ear', () => {
-    const page = flattenOnPaper(fillAt(kept, EAR.center, '#FFFFFF'));
+    const page = flattenOnPaper(fillRegion(kept, EAR.center, '#FFFFFF'));
 
     const isOnOutline = point => Math.abs(getDistanceToEarCenter(point) - EAR.radius) < 1;
     expect(findPixels(page, ([red], point) => red > 56 && isOnOutline(point))).toEqual([]);
@@ -123,7 +124,7 @@ describe.each([
   });
 
   it('fills across the seam without a trace of it', () => {
-    const page = flattenOnPaper(fillAt(kept, { x: 5, y: 155 }, '#0000FF'));
+    const page = flattenOnPaper(fillRegion(kept, { x: 5, y: 155 }, '#0000FF'));
 
     expect(findPixels(page, ([, , blue], { y }) => y > HORIZON_Y + 3 && blue < 250)).toEqual([]);
   });
@@ -144,7 +145,7 @@ it('keeps bare paper transparent', async () => {
 it('bounds a fill by the border of a shape that has no outline', async () => {
   const { kept } = await keepResult(createMeadow(), canvas => drawPuppy(canvas, { hasOutline: false }));
 
-  const page = flattenOnPaper(fillAt(kept, EAR.center, '#0000FF'));
+  const page = flattenOnPaper(fillRegion(kept, EAR.center, '#0000FF'));
 
   // Where three colors meet, smoothing moves the border by a pixel or two.
   const isBeyondBorder = point => getDistanceToEarCenter(point) > EAR.radius + 3;

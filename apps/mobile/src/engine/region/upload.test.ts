@@ -1,6 +1,6 @@
 import { createCirclePolygon, createRectPolygon } from '@/engine/geometry';
-import { decodeImage, getImageSize, renderImage } from '@/engine/raster';
-import { drawPolygon, findChangedPixels, findPixels, inlineBackgroundWork } from '@/engine/raster/testing';
+import { getImageSize, renderImage } from '@/engine/raster';
+import { decodeImage, drawPolygon, findChangedPixels, findPixels, inlineBackgroundWork } from '@/engine/raster/testing';
 
 import {
   createLayers,
@@ -60,8 +60,8 @@ describe('on a page over 1536 px', () => {
   it('draws the mask at the same scale, white inside and black outside', () => {
     const getExpectedLevel = ({ x, y }) => (x >= 20 && x < 80 && y >= 10 && y < 60 ? 255 : 0);
 
-    const isWrong = ([red, , , alpha], point) => red !== getExpectedLevel(point) || alpha !== 255;
-    expect(findPixels(decodeImage(upload.maskPng), isWrong)).toEqual([]);
+    const isMismatch = ([red, , , alpha], point) => red !== getExpectedLevel(point) || alpha !== 255;
+    expect(findPixels(decodeImage(upload.maskPng), isMismatch)).toEqual([]);
   });
 
   it('gives the line width in upload pixels', () => {

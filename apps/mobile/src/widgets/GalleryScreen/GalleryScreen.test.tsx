@@ -2,8 +2,8 @@ import { createTestDevice } from '@test/createTestDevice';
 import { advanceTime, renderApp, restartApp } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { decodeImage, renderImage } from '@/engine/raster';
-import { getPixel } from '@/engine/raster/testing';
+import { renderImage } from '@/engine/raster';
+import { decodeImage, getPixel } from '@/engine/raster/testing';
 import { DrawingLibrary } from '@/entities/drawing';
 
 const PAGE_SIZE = { width: 30, height: 40 };

@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { BYTES_PER_PIXEL, createImageFromPixels, decodeImage, getImageSize, readPixels } from '@/engine/raster';
+import { BYTES_PER_PIXEL, createImageFromPixels, getImageSize, readPixels } from '@/engine/raster';
+import { decodeImage } from '@/engine/raster/testing';
 
 const MAX_LINE_LUMA = 0.7 * 255;
 

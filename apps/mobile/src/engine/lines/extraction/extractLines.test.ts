@@ -12,7 +12,7 @@ const CENTER = { x: 120, y: 100 };
 const RADIUS = 60;
 const CIRCLE = createCirclePolygon(CENTER, RADIUS);
 
-async function extractFrom(draw, preset, detail = 0.5) {
+async function extractSceneLines(draw, preset, detail = 0.5) {
   const picture = await prepareExtraction(renderImage(SIZE, draw), inlineBackgroundWork);
   return extractLines(picture, { preset, detail }, inlineBackgroundWork);
 }
@@ -51,7 +51,7 @@ describe.each([
 ])('%s', (_, draw, preset) => {
   let lines;
   beforeAll(async () => {
-    lines = await extractFrom(draw, preset);
+    lines = await extractSceneLines(draw, preset);
   });
 
   it('gives a single line on each side', () => {
@@ -70,20 +70,20 @@ describe.each([
 });
 
 it('outlines a large inked area of a drawing', async () => {
-  const lines = await extractFrom(canvas => drawPolygon(canvas, CIRCLE), 'drawing');
+  const lines = await extractSceneLines(canvas => drawPolygon(canvas, CIRCLE), 'drawing');
 
   expect(countLinesInMiddleRow(lines)).toBe(2);
 });
 
 it('finds more at a higher detail', async () => {
   const countLinePixels = async detail =>
-    findPixels(await extractFrom(drawBallPhoto, 'photo', detail), pixel => pixel[3] > 128).length;
+    findPixels(await extractSceneLines(drawBallPhoto, 'photo', detail), pixel => pixel[3] > 128).length;
 
   expect(await countLinePixels(1)).toBeGreaterThan(1.5 * (await countLinePixels(0)));
 });
 
 it.each(['photo', 'drawing'])('finds no lines in a flat picture with the %s preset', async preset => {
-  expect(await extractFrom(canvas => canvas.drawColor(Skia.Color('#654321')), preset)).toBeNull();
+  expect(await extractSceneLines(canvas => canvas.drawColor(Skia.Color('#654321')), preset)).toBeNull();
 });
 
 it.each([
@@ -100,7 +100,7 @@ it.each([
 });
 
 it('keeps the edges of enlarged lines crisp', async () => {
-  const lines = await extractFrom(drawPenCircleInShadow, 'drawing');
+  const lines = await extractSceneLines(drawPenCircleInShadow, 'drawing');
   const size = scaleSize(getImageSize(lines), 3);
 
   const enlarged = renderImage(size, canvas => drawExtractedLines(canvas, lines, createRect(size)));

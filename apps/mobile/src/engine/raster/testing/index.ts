@@ -1,15 +1,26 @@
 import { createInlineBackgroundWork } from '@scribloop/dev/standIns/inlineBackgroundWork';
-import { PaintStyle, StrokeCap, StrokeJoin, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import { BlendMode, PaintStyle, StrokeCap, StrokeJoin, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
 import type { Point, Polygon } from '@/engine/geometry';
 
 import { withDisposables } from '../disposalScope';
-import { createPaint, createPolygonPath } from '../draw';
-import { BYTES_PER_PIXEL, readPixels } from '../image';
+import { createPaint, createPolygonPath, drawImageAt } from '../draw';
+import { BYTES_PER_PIXEL, getImageSize, openEncodedImage, readPixels } from '../image';
+import { renderImage } from '../render';
 
 type ShapeStyle = { color?: string; strokeWidth?: number };
 
 export const inlineBackgroundWork = createInlineBackgroundWork();
+
+/** Decodes an image file now, so that drawing it later never decodes again. */
+export function decodeImage(bytes: Uint8Array): SkImage {
+  return withDisposables(track => {
+    const encoded = track(openEncodedImage(bytes));
+    return renderImage(getImageSize(encoded), canvas =>
+      drawImageAt(canvas, encoded, { x: 0, y: 0 }, { blendMode: BlendMode.Src }),
+    );
+  });
+}
 
 /** Returns the premultiplied `[red, green, blue, alpha]` at `point`. */
 export function getPixel(image: SkImage, point: Point): number[] {

@@ -5,12 +5,12 @@ import { createCirclePolygon, createRectPolygon, isPointInPolygon, type Point, t
 import {
   changeLayers,
   createEmptyLayers,
-  flattenLayers,
   paintLayer,
   retainLayers,
   type LayerChanges,
   type Layers,
 } from '@/engine/layers';
+import { flattenLayers } from '@/engine/layers/testing';
 import { renderImage, type DrawCallback } from '@/engine/raster';
 import { drawPolygon, inlineBackgroundWork } from '@/engine/raster/testing';
 
@@ -74,7 +74,7 @@ export function flattenOnPaper(layers: Layers): SkImage {
   return flattenLayers(layers, { hasPaper: true });
 }
 
-export function fillAt(layers: Layers, point: Point, color: string): Layers {
+export function fillRegion(layers: Layers, point: Point, color: string): Layers {
   const region = new RegionFinder(layers.size).findRegion(layers.images.strokes, point, DEFAULT_GAP_TOLERANCE)!;
   return paintLayer(layers, 'fill', region.bounds, canvas => drawFill(canvas, region, color));
 }

@@ -1,6 +1,6 @@
-import { flattenLayers } from '@/engine/layers';
-import { decodeImage, getImageSize } from '@/engine/raster';
-import { findChangedPixels, getPixel } from '@/engine/raster/testing';
+import { flattenLayers } from '@/engine/layers/testing';
+import { getImageSize } from '@/engine/raster';
+import { decodeImage, findChangedPixels, getPixel } from '@/engine/raster/testing';
 
 import {
   createSolidImage,

@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { changeLayers, flattenLayers } from '@/engine/layers';
-import { decodeImage } from '@/engine/raster';
-import { findChangedPixels } from '@/engine/raster/testing';
+import { changeLayers } from '@/engine/layers';
+import { flattenLayers } from '@/engine/layers/testing';
+import { decodeImage, findChangedPixels } from '@/engine/raster/testing';
 
 import { launchLibrary, openSession } from '../testing';
 

@@ -27,7 +27,7 @@ export function useKeepResult(
   const precomputedRef = useRef<Promise<LayerChanges | null>>(null);
   const isPrecomputed = pageSize.width * pageSize.height <= MAX_PRECOMPUTE_PIXEL_COUNT;
 
-  function takePrecomputedChanges(): Promise<LayerChanges | null> {
+  function consumePrecomputedChanges(): Promise<LayerChanges | null> {
     const precomputed = precomputedRef.current;
     clearTimeout(timerRef.current);
     precomputedRef.current = null;
@@ -40,12 +40,12 @@ export function useKeepResult(
       // Keep repeats a failed computation and reports its error.
       precomputedRef.current = createChanges().catch(() => null);
     }, PRECOMPUTE_DELAY_MS);
-    return () => void takePrecomputedChanges().then(changes => changes && disposeImages(changes));
+    return () => void consumePrecomputedChanges().then(changes => changes && disposeImages(changes));
   }, [createChanges, isPrecomputed]);
 
   return commitChanges =>
     runWithBusyOverlay('Making it yours', async () => {
-      let changes = await takePrecomputedChanges();
+      let changes = await consumePrecomputedChanges();
       try {
         changes ??= await createChanges();
         await commitChanges(changes);

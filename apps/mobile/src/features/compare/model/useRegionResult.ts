@@ -49,7 +49,7 @@ export function useRegionResult(layers: Layers, { request, path }: AiResult<Regi
         const composite = await loadComposite();
         return mergeResult(layers, composite, backgroundWork).finally(() => disposeComposite(composite));
       }),
-    [backgroundWork, lasso, layers, loadComposite],
+    [backgroundWork, layers, loadComposite],
   );
   const loadThumbnailUri = useCallback(
     async (resultPath: string) => renderThumbnail(layers, lasso, fileStore.readBytes(resultPath), backgroundWork),

@@ -3,8 +3,8 @@ import { createMemoryFileStore } from '@scribloop/dev/standIns/memoryFileStore';
 
 import { createRectPolygon } from '@/engine/geometry';
 import { changeLayers, createEmptyLayers } from '@/engine/layers';
-import { decodeImage, getImageSize, renderImage } from '@/engine/raster';
-import { drawPolygon, getPixel } from '@/engine/raster/testing';
+import { getImageSize, renderImage } from '@/engine/raster';
+import { decodeImage, drawPolygon, getPixel } from '@/engine/raster/testing';
 
 import { createExportFileName, writeExportFile } from './exportFile';
 

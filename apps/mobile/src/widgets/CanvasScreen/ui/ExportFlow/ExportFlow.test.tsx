@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { decodeImage } from '@/engine/raster';
-import { getAlpha } from '@/engine/raster/testing';
+import { decodeImage, getAlpha } from '@/engine/raster/testing';
 
 import { openCanvas, pressControl } from '../../testing';
 
