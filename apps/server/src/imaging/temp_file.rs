@@ -6,6 +6,7 @@ use std::sync::Arc;
 
 use bytes::Bytes;
 use futures_util::{Stream, StreamExt, stream};
+use tokio::io::AsyncWriteExt;
 
 const CHUNK_BYTES: usize = 64 * 1024;
 
@@ -23,8 +24,8 @@ pub enum SpoolError<E> {
 ///
 /// Reads are positional: clones share one descriptor and can be streamed concurrently.
 ///
-/// Streams read and write on the polling thread. The file is never synced, and copying a chunk to or from the page
-/// cache takes less time than handing it to another thread.
+/// A stream reads on the polling thread. The file was just written, and copying a chunk from the page cache takes less
+/// time than handing it to another thread.
 #[derive(Clone, Debug)]
 pub struct TempFile {
     file: Arc<File>,
@@ -36,7 +37,8 @@ impl TempFile {
         chunks: impl Stream<Item = Result<Bytes, E>>,
         max_bytes: u64,
     ) -> Result<Self, SpoolError<E>> {
-        let mut file = tempfile::tempfile()?;
+        let mut file = tokio::fs::File::from_std(tempfile::tempfile()?);
+        file.set_max_buf_size(CHUNK_BYTES);
         let mut byte_count = 0;
         let mut chunks = pin!(chunks);
         while let Some(chunk) = chunks.next().await.transpose().map_err(SpoolError::Source)? {
@@ -44,10 +46,11 @@ impl TempFile {
             if byte_count > max_bytes {
                 return Err(SpoolError::TooLarge);
             }
-            file.write_all(&chunk)?;
+            file.write_all(&chunk).await?;
         }
+        file.flush().await?;
         Ok(Self {
-            file: Arc::new(file),
+            file: Arc::new(file.into_std().await),
             byte_count,
         })
     }
