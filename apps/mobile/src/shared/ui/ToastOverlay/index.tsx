@@ -50,7 +50,7 @@ export function ToastOverlay(): ReactElement | null {
         pointerEvents: 'box-none',
       }}
     >
-      <FadeIn key={message} offsetY={-8} sx={{ flexShrink: 1, maxWidth: 'column' }}>
+      <FadeIn key={message} offsetY={-8} sx={{ flex: 1, maxWidth: 'column' }}>
         <Notice message={message} tone={tone} action={action && { label: action.label, onPress: handleActionPress }} />
       </FadeIn>
     </View>
