@@ -33,7 +33,7 @@ test('draw the samples', async ({ page, context }) => {
   }
   await generateWatercolor(page, 'a lighthouse at dusk');
   await createSample(page, house);
-  await expect(page.getByRole('button', { name: `${house.title},` }).locator('img')).toBeAttached();
+  await expect(page.getByRole('button', { name: `${house.title},` }).locator('img')).toHaveCount(1);
   await page.waitForTimeout(CHECKPOINT_DURATION_MS);
 
   // Without the installId, consent and seen hints, each scenario starts as a fresh install.
