@@ -51,9 +51,10 @@ export function StylePicker({ value, onChange }: Props): ReactElement {
           </PictureFrame>
           <Text
             variant={style === value ? 'captionStrong' : 'caption'}
-            numberOfLines={1}
+            // One line per word, so that a name wraps between its words and never inside one.
+            numberOfLines={label.split(' ').length}
             adjustsFontSizeToFit
-            sx={{ mx: -HALF_GAP, textAlign: 'center' }}
+            sx={{ textAlign: 'center' }}
           >
             {label}
           </Text>
