@@ -1,0 +1,1 @@
+export { TimeSlicer } from './TimeSlicer';
