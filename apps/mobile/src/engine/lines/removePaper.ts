@@ -94,7 +94,7 @@ async function findSurround(pipeline: Pipeline, clip: SkImage, paper: number[]):
     inputs: [[await pipeline.resizeImage(clip, size), clipRect]],
     uniforms: [...paper, clipRect.x, clipRect.y, clipRect.x + size.width, clipRect.y + size.height],
   });
-  const region = new RegionFinder(paddedSize).findRegion(boundary, { x: 0, y: 0 }, DEFAULT_GAP_TOLERANCE);
+  const region = await new RegionFinder(paddedSize).findRegion(boundary, { x: 0, y: 0 }, DEFAULT_GAP_TOLERANCE);
   return pipeline.renderRect(clipRect, canvas => {
     if (region !== null) drawImageAt(canvas, pipeline.trackImage(region.image), region.bounds);
   });

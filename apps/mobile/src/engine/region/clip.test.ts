@@ -58,8 +58,8 @@ describe.each([
     expect(changedPixels.filter(isOutsideBall)).toEqual([]);
   });
 
-  it('lets Fill recolor the clip, also across a line that it covers', () => {
-    const page = flattenOnPaper(fillRegion(pasted, BALL_CENTER, '#0000FF'));
+  it('lets Fill recolor the clip, also across a line that it covers', async () => {
+    const page = flattenOnPaper(await fillRegion(pasted, BALL_CENTER, '#0000FF'));
 
     expect(getPixel(page, { x: 100, y: 133 })).toEqual([0, 0, 255, 255]);
     expect(findChangedPixels(page, flattenOnPaper(pasted)).filter(isOutsideBall)).toEqual([]);

@@ -81,8 +81,8 @@ describe.each([
     ({ kept } = await keepResult(createPage(), drawPuppy));
   });
 
-  it('recolors the whole ear with Fill', () => {
-    const page = flattenOnPaper(fillRegion(kept, EAR.center, '#0000FF'));
+  it('recolors the whole ear with Fill', async () => {
+    const page = flattenOnPaper(await fillRegion(kept, EAR.center, '#0000FF'));
 
     // Neither blue nor the ink has this much red.
     const isBrown = ([red], point) => red > 56 && getDistanceToEarCenter(point) < EAR.radius;
@@ -90,21 +90,21 @@ describe.each([
     expect(findPixels(page, isBrown)).toEqual([]);
   });
 
-  it('does not flood past the outline of the ear', () => {
-    const page = flattenOnPaper(fillRegion(kept, EAR.center, '#0000FF'));
+  it('does not flood past the outline of the ear', async () => {
+    const page = flattenOnPaper(await fillRegion(kept, EAR.center, '#0000FF'));
 
     expect(findChangedPixels(page, flattenOnPaper(kept)).filter(isOutsideEar)).toEqual([]);
   });
 
-  it('does not cover the outline of the ear', () => {
-    const page = flattenOnPaper(fillRegion(kept, EAR.center, '#FFFFFF'));
+  it('does not cover the outline of the ear', async () => {
+    const page = flattenOnPaper(await fillRegion(kept, EAR.center, '#FFFFFF'));
 
     const isOnOutline = point => Math.abs(getDistanceToEarCenter(point) - EAR.radius) < 1;
     expect(findPixels(page, ([red], point) => red > 56 && isOnOutline(point))).toEqual([]);
   });
 
-  it('keeps a Stay-in-lines stroke inside the ear', () => {
-    const region = new RegionFinder(PAGE_SIZE).findRegion(kept.images.strokes, EAR.center, DEFAULT_GAP_TOLERANCE);
+  it('keeps a Stay-in-lines stroke inside the ear', async () => {
+    const region = await new RegionFinder(PAGE_SIZE).findRegion(kept.images.strokes, EAR.center, DEFAULT_GAP_TOLERANCE);
 
     const paint = renderImage(PAGE_SIZE, canvas => drawStroke(canvas, createWideStroke('monoline'), region));
 
@@ -123,8 +123,8 @@ describe.each([
     expect(findPixels(flattenOnPaper(erased), isDark)).toEqual([]);
   });
 
-  it('fills across the seam without a trace of it', () => {
-    const page = flattenOnPaper(fillRegion(kept, { x: 5, y: 155 }, '#0000FF'));
+  it('fills across the seam without a trace of it', async () => {
+    const page = flattenOnPaper(await fillRegion(kept, { x: 5, y: 155 }, '#0000FF'));
 
     expect(findPixels(page, ([, , blue], { y }) => y > HORIZON_Y + 3 && blue < 250)).toEqual([]);
   });
@@ -145,7 +145,7 @@ it('keeps bare paper transparent', async () => {
 it('bounds a fill by the border of a shape that has no outline', async () => {
   const { kept } = await keepResult(createMeadow(), canvas => drawPuppy(canvas, { hasOutline: false }));
 
-  const page = flattenOnPaper(fillRegion(kept, EAR.center, '#0000FF'));
+  const page = flattenOnPaper(await fillRegion(kept, EAR.center, '#0000FF'));
 
   // Where three colors meet, smoothing moves the border by a pixel or two.
   const isBeyondBorder = point => getDistanceToEarCenter(point) > EAR.radius + 3;

@@ -62,8 +62,8 @@ describe.each([
     expect(findStrayPixels(lines)).toEqual([]);
   });
 
-  it('gives an outline that holds a fill', () => {
-    const region = new RegionFinder(SIZE).findRegion(lines, CENTER, DEFAULT_GAP_TOLERANCE);
+  it('gives an outline that holds a fill', async () => {
+    const region = await new RegionFinder(SIZE).findRegion(lines, CENTER, DEFAULT_GAP_TOLERANCE);
 
     expect(Math.abs(region.bounds.width - 2 * RADIUS)).toBeLessThan(8);
   });

@@ -74,8 +74,8 @@ export function flattenOnPaper(layers: Layers): SkImage {
   return flattenLayers(layers, { hasPaper: true });
 }
 
-export function fillRegion(layers: Layers, point: Point, color: string): Layers {
-  const region = new RegionFinder(layers.size).findRegion(layers.images.strokes, point, DEFAULT_GAP_TOLERANCE)!;
+export async function fillRegion(layers: Layers, point: Point, color: string): Promise<Layers> {
+  const region = (await new RegionFinder(layers.size).findRegion(layers.images.strokes, point, DEFAULT_GAP_TOLERANCE))!;
   return paintLayer(layers, 'fill', region.bounds, canvas => drawFill(canvas, region, color));
 }
 
