@@ -16,9 +16,9 @@ function parseNumbers(expectation, pattern) {
   return match.slice(1).map(Number);
 }
 
-function doesFillReach(strokes, start, target, gapTolerance) {
+async function doesFillReach(strokes, start, target, gapTolerance) {
   const size = getImageSize(strokes);
-  const region = new RegionFinder(size).findRegion(strokes, start, gapTolerance);
+  const region = await new RegionFinder(size).findRegion(strokes, start, gapTolerance);
   return (
     region !== null &&
     getAlpha(
@@ -37,7 +37,7 @@ describe('line-art', () => {
   for (const { fileName, bytes, expectation } of readSourceRows('line-art')) {
     const defineTest = /Gap pair: none/i.test(expectation) ? it.skip : it;
 
-    defineTest(`${fileName}: a fill crosses the gap at tolerance 0 and not at 4`, () => {
+    defineTest(`${fileName}: a fill crosses the gap at tolerance 0 and not at 4`, async () => {
       const [startX, startY, targetX, targetY] = parseNumbers(
         expectation,
         /Gap pair: \((\d+), (\d+)\) and \((\d+), (\d+)\)/,
@@ -48,8 +48,8 @@ describe('line-art', () => {
       ];
       const strokes = loadLineArt(bytes);
 
-      expect(doesFillReach(strokes, start, target, 0)).toBe(true);
-      expect(doesFillReach(strokes, start, target, 4)).toBe(false);
+      expect(await doesFillReach(strokes, start, target, 0)).toBe(true);
+      expect(await doesFillReach(strokes, start, target, 4)).toBe(false);
     });
   }
 });

@@ -42,33 +42,33 @@ function getAlphas(image) {
   return [...readPixels(image)].filter((_, offset) => offset % 4 === 3);
 }
 
-function findMismatches(finder, strokes, { size, point, gapTolerance }) {
-  const region = finder.findRegion(strokes, point, gapTolerance);
+async function findMismatches(finder, strokes, { size, point, gapTolerance }) {
+  const region = await finder.findRegion(strokes, point, gapTolerance);
   const alphas = getAlphas(renderImage(size, canvas => region && drawFill(canvas, region, 'red')));
   const expected = findReferenceRegion(getAlphas(strokes), size, point, gapTolerance);
   return expected.flatMap((isFilled, index) => (alphas[index] === (isFilled ? 255 : 0) ? [] : [index]));
 }
 
-it('equals the per-pixel reference at any page width', () => {
-  const property = fc.property(sceneArbitrary, scene => {
+it('equals the per-pixel reference at any page width', async () => {
+  const property = fc.asyncProperty(sceneArbitrary, async scene => {
     const strokes = renderOutlines(scene.outlines, scene.size);
 
-    expect(findMismatches(new RegionFinder(scene.size), strokes, scene)).toEqual([]);
+    expect(await findMismatches(new RegionFinder(scene.size), strokes, scene)).toEqual([]);
   });
-  fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_OPTIONS);
 });
 
-it('equals the reference after an edit invalidates some cached rows', () => {
-  const property = fc.property(sceneArbitrary, fc.boolean(), (scene, isOutlineErased) => {
+it('equals the reference after an edit invalidates some cached rows', async () => {
+  const property = fc.asyncProperty(sceneArbitrary, fc.boolean(), async (scene, isOutlineErased) => {
     const [editedOutline, ...otherOutlines] = scene.outlines;
     const versions = [renderOutlines(otherOutlines, scene.size), renderOutlines(scene.outlines, scene.size)];
     const [before, after] = isOutlineErased ? versions.reverse() : versions;
     const finder = new RegionFinder(scene.size);
-    finder.findRegion(before, scene.point, scene.gapTolerance);
+    await finder.findRegion(before, scene.point, scene.gapTolerance);
 
     finder.invalidate(inflateRect(getBounds(editedOutline.polygon), editedOutline.strokeWidth));
 
-    expect(findMismatches(finder, after, scene)).toEqual([]);
+    expect(await findMismatches(finder, after, scene)).toEqual([]);
   });
-  fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_OPTIONS);
 });

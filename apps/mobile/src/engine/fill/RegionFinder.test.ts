@@ -21,12 +21,13 @@ function renderCircle({ gapWidth }) {
   });
 }
 
-function renderFill(strokes, point, gapTolerance, finder = new RegionFinder(PAGE_SIZE)) {
-  return renderImage(PAGE_SIZE, canvas => drawFill(canvas, finder.findRegion(strokes, point, gapTolerance), 'red'));
+async function renderFill(strokes, point, gapTolerance, finder = new RegionFinder(PAGE_SIZE)) {
+  const region = await finder.findRegion(strokes, point, gapTolerance);
+  return renderImage(PAGE_SIZE, canvas => drawFill(canvas, region, 'red'));
 }
 
-it('fills only the interior of a circle with a 2 px gap', () => {
-  const fill = renderFill(renderCircle({ gapWidth: 2 }), CENTER, DEFAULT_GAP_TOLERANCE);
+it('fills only the interior of a circle with a 2 px gap', async () => {
+  const fill = await renderFill(renderCircle({ gapWidth: 2 }), CENTER, DEFAULT_GAP_TOLERANCE);
 
   expect(getPixel(fill, CENTER)).toEqual([255, 0, 0, 255]);
   expect(findPixels(fill, (pixel, point) => pixel[3] > 0 && getDistance(point, CENTER) > CIRCLE_RADIUS + 4)).toEqual(
@@ -34,20 +35,22 @@ it('fills only the interior of a circle with a 2 px gap', () => {
   );
 });
 
-it('leaks through the gap when the tolerance is lowered to 0', () => {
+it('leaks through the gap when the tolerance is lowered to 0', async () => {
   const strokes = renderCircle({ gapWidth: 2 });
   const finder = new RegionFinder(PAGE_SIZE);
-  finder.findRegion(strokes, CENTER, DEFAULT_GAP_TOLERANCE);
+  await finder.findRegion(strokes, CENTER, DEFAULT_GAP_TOLERANCE);
 
-  expect(getAlpha(renderFill(strokes, CENTER, 0, finder), CORNER)).toBe(255);
+  expect(getAlpha(await renderFill(strokes, CENTER, 0, finder), CORNER)).toBe(255);
 });
 
-it('leaves no paper between the fill and an antialiased line', () => {
+it('leaves no paper between the fill and an antialiased line', async () => {
   const strokes = renderCircle({ gapWidth: 0 });
+
+  const fill = await renderFill(strokes, CENTER, MAX_GAP_TOLERANCE);
 
   const page = renderImage(PAGE_SIZE, canvas => {
     drawPaper(canvas);
-    drawImageAt(canvas, renderFill(strokes, CENTER, MAX_GAP_TOLERANCE), CORNER);
+    drawImageAt(canvas, fill, CORNER);
     drawImageAt(canvas, strokes, CORNER);
   });
 
@@ -63,13 +66,13 @@ describe.each([
 ])('inside a %s circle drawn at pressure %d', (brush, pressure) => {
   const { defaultSize: size, defaultOpacity: opacity } = BRUSHES[brush];
   let strokes, fill;
-  beforeAll(() => {
+  beforeAll(async () => {
     const circle = createCirclePolygon(CENTER, CIRCLE_RADIUS);
     const points = [...circle, ...circle.slice(0, 4)].map(({ x, y }) => [x, y, pressure]);
     strokes = renderImage(PAGE_SIZE, canvas =>
       drawStroke(canvas, { brush, color: '#000000', size, opacity, seed: 1, points }),
     );
-    fill = renderFill(strokes, CENTER, DEFAULT_GAP_TOLERANCE);
+    fill = await renderFill(strokes, CENTER, DEFAULT_GAP_TOLERANCE);
   });
 
   it('does not leak through the grain', () => {
@@ -90,15 +93,17 @@ describe.each([
   });
 });
 
-it('fills the tips of a star at the largest tolerance', () => {
+it('fills the tips of a star at the largest tolerance', async () => {
   const star = Array.from({ length: 10 }, (_, index) => {
     const [radius, angle] = [index % 2 === 0 ? 95 : 24, (index * Math.PI) / 5];
     return { x: CENTER.x + radius * Math.sin(angle), y: CENTER.y - radius * Math.cos(angle) };
   });
   const strokes = renderImage(PAGE_SIZE, canvas => drawPolygon(canvas, star, { strokeWidth: 3 }));
 
+  const fill = await renderFill(strokes, CENTER, MAX_GAP_TOLERANCE);
+
   const page = renderImage(PAGE_SIZE, canvas => {
-    drawImageAt(canvas, renderFill(strokes, CENTER, MAX_GAP_TOLERANCE), CORNER);
+    drawImageAt(canvas, fill, CORNER);
     drawImageAt(canvas, strokes, CORNER);
   });
 
@@ -106,21 +111,27 @@ it('fills the tips of a star at the largest tolerance', () => {
   expect(findPixels(page, (pixel, point) => pixel[3] < MIN_BOUNDARY_ALPHA && isInStar(point))).toEqual([]);
 });
 
-it('fills a cell that is smaller than the gap-closing disc', () => {
+it('fills a cell that is smaller than the gap-closing disc', async () => {
   const cell = { x: 96, y: 96, width: 8, height: 8 };
   const strokes = renderImage(PAGE_SIZE, canvas => drawPolygon(canvas, createRectPolygon(cell), { strokeWidth: 2 }));
 
-  expect(new RegionFinder(PAGE_SIZE).findRegion(strokes, CENTER, MAX_GAP_TOLERANCE).bounds).toEqual(cell);
+  const region = await new RegionFinder(PAGE_SIZE).findRegion(strokes, CENTER, MAX_GAP_TOLERANCE);
+
+  expect(region.bounds).toEqual(cell);
 });
 
-it('covers the whole page when there are no strokes', () => {
-  const region = new RegionFinder(PAGE_SIZE).findRegion(null, CENTER, DEFAULT_GAP_TOLERANCE);
+it('covers the whole page when there are no strokes', async () => {
+  const region = await new RegionFinder(PAGE_SIZE).findRegion(null, CENTER, DEFAULT_GAP_TOLERANCE);
 
   expect(region.bounds).toEqual(createRect(PAGE_SIZE));
 });
 
-it('replaces the color of an earlier fill', () => {
-  const region = new RegionFinder(PAGE_SIZE).findRegion(renderCircle({ gapWidth: 0 }), CENTER, DEFAULT_GAP_TOLERANCE);
+it('replaces the color of an earlier fill', async () => {
+  const region = await new RegionFinder(PAGE_SIZE).findRegion(
+    renderCircle({ gapWidth: 0 }),
+    CENTER,
+    DEFAULT_GAP_TOLERANCE,
+  );
 
   const fill = renderImage(PAGE_SIZE, canvas => {
     drawFill(canvas, region, '#FF0000');
@@ -133,10 +144,10 @@ it('replaces the color of an earlier fill', () => {
 it.each([
   ['off the page', { x: -1, y: 20 }],
   ['on a line', { x: CENTER.x + CIRCLE_RADIUS, y: CENTER.y }],
-])('finds no region for a point %s', (_, point) => {
-  expect(new RegionFinder(PAGE_SIZE).findRegion(renderCircle({ gapWidth: 0 }), point, 3)).toBeNull();
+])('finds no region for a point %s', async (_, point) => {
+  expect(await new RegionFinder(PAGE_SIZE).findRegion(renderCircle({ gapWidth: 0 }), point, 3)).toBeNull();
 });
 
-it('rejects a gap tolerance out of range', () => {
-  expect(() => new RegionFinder(PAGE_SIZE).findRegion(null, CENTER, 12)).toThrow('0..8, got 12');
+it('rejects a gap tolerance out of range', async () => {
+  await expect(new RegionFinder(PAGE_SIZE).findRegion(null, CENTER, 12)).rejects.toThrow('0..8, got 12');
 });

@@ -21,8 +21,10 @@ export class RegionFinder {
   /**
    * Returns the region around `point` as an alpha-only image, which the caller disposes. Gaps in `strokes` up to twice
    * `gapTolerance` wide count as closed. Returns null when `point` is off the page or on a line.
+   *
+   * Until the promise settles, the caller keeps `strokes` alive and calls neither `findRegion` nor `invalidate`.
    */
-  findRegion(strokes: SkImage | null, point: Point, gapTolerance: number): ImagePatch | null {
+  async findRegion(strokes: SkImage | null, point: Point, gapTolerance: number): Promise<ImagePatch | null> {
     if (!Number.isInteger(gapTolerance) || gapTolerance < 0 || gapTolerance > MAX_GAP_TOLERANCE) {
       throw new RangeError(`gapTolerance must be an integer in 0..${MAX_GAP_TOLERANCE}, got ${gapTolerance}`);
     }
