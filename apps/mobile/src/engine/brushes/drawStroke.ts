@@ -13,25 +13,46 @@ import type { Segment } from './types';
 /** The segments that touch a tile, and the part of the tile that each can mark. */
 type TileContent = { tile: Tile; segments: Segment[]; areas: Rect[] };
 
-function listSegments(stroke: Stroke): Segment[] {
+/** Bounds the duration of a step in a tile that a scribble crosses many times. */
+const SEGMENTS_PER_STEP = 32;
+
+function* iterateSegments(stroke: Stroke): Generator<Segment> {
   const [firstPoint, ...laterPoints] = stroke.points;
-  return firstPoint ? createCenterline(firstPoint, stroke).getRemainingSegments(laterPoints) : [];
+  if (firstPoint === undefined) return;
+  const centerline = createCenterline(firstPoint, stroke);
+  for (const point of laterPoints) yield* centerline.addPoint(point);
+  yield* centerline.getRemainingSegments([]);
 }
 
-function groupSegmentsByTile(stroke: Stroke): TileContent[] {
-  const contentsByKey = new Map<string, TileContent>();
-  for (const segment of listSegments(stroke)) {
-    const bounds = getMarkBounds(segment.points, stroke);
-    for (const tile of listTiles(bounds)) {
-      const area = intersectRects(bounds, tile.cell);
-      if (area === null) continue;
-      const content = contentsByKey.get(tile.key) ?? { tile, segments: [], areas: [] };
-      content.segments.push(segment);
-      content.areas.push(area);
-      contentsByKey.set(tile.key, content);
-    }
+function addSegment(contentsByKey: Map<string, TileContent>, segment: Segment, stroke: Stroke): void {
+  const bounds = getMarkBounds(segment.points, stroke);
+  for (const tile of listTiles(bounds)) {
+    const area = intersectRects(bounds, tile.cell);
+    if (area === null) continue;
+    const content = contentsByKey.get(tile.key) ?? { tile, segments: [], areas: [] };
+    content.segments.push(segment);
+    content.areas.push(area);
+    contentsByKey.set(tile.key, content);
   }
-  return [...contentsByKey.values()];
+}
+
+/** Does the work of `drawStroke` in steps of at most one tile, for `TimeSlicer.runSteps`. */
+export function* drawStrokeInSteps(canvas: SkCanvas, stroke: Stroke, mask?: ImagePatch): Generator<void, void> {
+  const contentsByKey = new Map<string, TileContent>();
+  for (const segment of iterateSegments(stroke)) {
+    addSegment(contentsByKey, segment, stroke);
+    yield;
+  }
+  for (const { tile, segments, areas } of contentsByKey.values()) {
+    let image = renderMarks(tile, segments.splice(0, SEGMENTS_PER_STEP), stroke);
+    yield;
+    while (segments.length > 0) {
+      image = withDisposables(track => renderMarks(tile, segments.splice(0, SEGMENTS_PER_STEP), stroke, track(image)));
+      yield;
+    }
+    withDisposables(track => drawPigment(canvas, { image: track(image), bounds: tile.bounds }, areas, stroke, mask));
+    yield;
+  }
 }
 
 /**
@@ -39,10 +60,5 @@ function groupSegmentsByTile(stroke: Stroke): TileContent[] {
  * by the mask's alpha. The cost grows with the stroke's length, not with its bounds or the size of the page.
  */
 export function drawStroke(canvas: SkCanvas, stroke: Stroke, mask?: ImagePatch): void {
-  for (const { tile, segments, areas } of groupSegmentsByTile(stroke)) {
-    withDisposables(track => {
-      const image = track(renderMarks(tile, segments, stroke));
-      drawPigment(canvas, { image, bounds: tile.bounds }, areas, stroke, mask);
-    });
-  }
+  Array.from(drawStrokeInSteps(canvas, stroke, mask));
 }

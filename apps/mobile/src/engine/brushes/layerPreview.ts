@@ -1,17 +1,9 @@
-import {
-  BlendMode,
-  ClipOp,
-  FilterMode,
-  MipmapMode,
-  Skia,
-  type SkCanvas,
-  type SkImage,
-} from '@shopify/react-native-skia';
+import { ClipOp, FilterMode, MipmapMode, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
 import { createRect, intersectRects, uniteRects, type Rect, type Size } from '@/engine/geometry';
-import { drawImageAt } from '@/engine/raster';
+import { copyPixels, renderImage } from '@/engine/raster';
 
-import { listTiles, renderTile, TileImages, type Tile } from './tiles';
+import { listPageTiles, renderTile, TileImages, type Tile } from './tiles';
 
 /** Blends the stroke into `canvas` inside `area`, which lies in `tile`. */
 type DrawStrokeArea = (canvas: SkCanvas, tile: Tile, area: Rect) => void;
@@ -32,7 +24,7 @@ export class LayerPreview {
     private readonly drawStrokeArea: DrawStrokeArea,
   ) {
     this.pageRect = createRect(pageSize);
-    this.pageTiles = listTiles(this.pageRect).filter(tile => intersectRects(tile.cell, this.pageRect) !== null);
+    this.pageTiles = listPageTiles(this.pageRect, pageSize);
   }
 
   invalidateRect(rect: Rect): void {
@@ -46,9 +38,22 @@ export class LayerPreview {
     });
   }
 
-  writeChangedTiles(canvas: SkCanvas): void {
-    this.drawEachCell(canvas, (tile, tileImage) => {
-      if (tileImage !== undefined) drawImageAt(canvas, tileImage, tile.bounds, { blendMode: BlendMode.Src });
+  /** Brings the changed tiles up to date with the stroke. */
+  renderDirtyTiles(): void {
+    for (const tile of this.pageTiles) {
+      const area = this.dirtyRect && intersectRects(this.dirtyRect, tile.bounds);
+      if (area !== null) this.changedTiles.set(tile, this.renderArea(tile, area));
+    }
+    this.dirtyRect = null;
+  }
+
+  /** Returns the layer with the stroke as one image, which the caller owns. */
+  renderLayerImage(): SkImage {
+    return renderImage(this.pageRect, canvas => {
+      this.copyLayer(canvas);
+      this.drawEachCell(canvas, (tile, tileImage) => {
+        if (tileImage !== undefined) copyPixels(canvas, tileImage, tile.bounds);
+      });
     });
   }
 
@@ -67,12 +72,8 @@ export class LayerPreview {
     }
   }
 
-  private renderDirtyTiles(): void {
-    for (const tile of this.pageTiles) {
-      const area = this.dirtyRect && intersectRects(this.dirtyRect, tile.bounds);
-      if (area !== null) this.changedTiles.set(tile, this.renderArea(tile, area));
-    }
-    this.dirtyRect = null;
+  private copyLayer(canvas: SkCanvas): void {
+    if (this.layerImage !== null) copyPixels(canvas, this.layerImage);
   }
 
   /** Returns a copy of `tile` in which `area` is rendered again from the layer and the stroke. */
@@ -80,13 +81,11 @@ export class LayerPreview {
     return renderTile(tile, canvas => {
       const previousImage = this.changedTiles.get(tile);
       if (previousImage !== undefined) {
-        drawImageAt(canvas, previousImage, tile.bounds, { blendMode: BlendMode.Src });
+        copyPixels(canvas, previousImage, tile.bounds);
         canvas.clipRect(area, ClipOp.Intersect, false);
         canvas.clear(Skia.Color('transparent'));
       }
-      if (this.layerImage !== null) {
-        drawImageAt(canvas, this.layerImage, this.pageRect, { blendMode: BlendMode.Src });
-      }
+      this.copyLayer(canvas);
       this.drawStrokeArea(canvas, tile, area);
     });
   }

@@ -85,7 +85,7 @@ describe('createLiveStroke', () => {
     const liveStroke = createTestLiveStroke(createTestStyle(brush, { size: 20 }));
     drawLoop(liveStroke, [layerImage]);
 
-    const image = renderOverLayer(layerImage, canvas => liveStroke.writeChangedTiles(canvas, layerImage));
+    const [image] = liveStroke.renderLayerImages([layerImage]);
 
     expect(findChangedPixels(image, renderReplay(liveStroke, layerImage))).toEqual([]);
   });

@@ -11,7 +11,7 @@ import { renderMarks } from './renderMarks';
 import { SampleFilter, type StrokeSample } from './sampleFilter';
 import type { Stroke, StrokeStyle } from './stroke';
 import { createCenterline, getMarkBounds, getStrokeBounds } from './strokeGeometry';
-import { listTiles, TileImages, type Tile } from './tiles';
+import { listPageTiles, TileImages, type Tile } from './tiles';
 import type { Segment, StrokePoint } from './types';
 
 type LiveStrokeOptions = {
@@ -21,22 +21,22 @@ type LiveStrokeOptions = {
   smoothing: number;
   /** Screen points per page pixel. */
   viewScale: number;
-  /** As for `drawStroke`. The caller disposes it. */
-  mask?: ImagePatch;
 };
 
 export type LiveStroke = {
   addSample(sample: StrokeSample): void;
+  /** As for `drawStroke`. Call it before the stroke is first drawn. The stroke owns `mask`, even after `dispose`. */
+  setMask(mask: ImagePatch): void;
   /**
    * Draws `layerImage` (null for an empty layer) with the stroke applied: the pixels that `drawStroke` would leave
    * if the stroke ended now. The caller clips to the page. Results are cached by the identity of `layerImage`.
    */
   drawLayer(canvas: SkCanvas, layerImage: SkImage | null): void;
   /**
-   * On a canvas that holds a copy of `layerImage`, has the effect of `drawStroke`, but only copies pixels that are
-   * already rendered. With it, committing a long stroke costs no more than committing a short one.
+   * Returns what `drawLayer` draws for each of `layerImages`, as new images that the caller owns. It only copies pixels
+   * that are already rendered, and frees them as it goes, so the stroke cannot be drawn afterward.
    */
-  writeChangedTiles(canvas: SkCanvas, layerImage: SkImage | null): void;
+  renderLayerImages(layerImages: (SkImage | null)[]): SkImage[];
   /** Returns the stroke to commit. Requires at least one sample. */
   finish(): Stroke;
   dispose(): void;
@@ -46,7 +46,7 @@ export type LiveStroke = {
  * Renders a stroke while it is drawn. Completed segments are rasterized once; a frame redraws only the tail between
  * them and the pointer, so its cost does not depend on the stroke's length.
  */
-export function createLiveStroke({ style, pageSize, smoothing, viewScale, mask }: LiveStrokeOptions): LiveStroke {
+export function createLiveStroke({ style, pageSize, smoothing, viewScale }: LiveStrokeOptions): LiveStroke {
   const seededStyle = { ...style, seed: createSeed() };
   const sampleFilter = new SampleFilter(smoothing, viewScale);
   const completedMarks = new TileImages();
@@ -55,6 +55,13 @@ export function createLiveStroke({ style, pageSize, smoothing, viewScale, mask }
   let finalPoints: StrokePoint[] = [];
   let centerline: Centerline | null = null;
   let tailSegments: Segment[] = [];
+  let mask: ImagePatch | undefined;
+  let isDisposed = false;
+
+  function setMask(newMask: ImagePatch): void {
+    if (isDisposed) newMask.image.dispose();
+    else mask = newMask;
+  }
 
   function invalidateSegment(segment: Segment): void {
     const bounds = getMarkBounds(segment.points, style);
@@ -62,7 +69,7 @@ export function createLiveStroke({ style, pageSize, smoothing, viewScale, mask }
   }
 
   function completeSegment(segment: Segment): void {
-    for (const tile of listTiles(getMarkBounds(segment.points, style))) {
+    for (const tile of listPageTiles(getMarkBounds(segment.points, style), pageSize)) {
       completedMarks.set(tile, renderMarks(tile, [segment], seededStyle, completedMarks.get(tile)));
     }
     invalidateSegment(segment);
@@ -110,14 +117,19 @@ export function createLiveStroke({ style, pageSize, smoothing, viewScale, mask }
     getPreview(layerImage).draw(canvas);
   }
 
-  function writeChangedTiles(canvas: SkCanvas, layerImage: SkImage | null): void {
-    getPreview(layerImage).writeChangedTiles(canvas);
+  function renderLayerImages(layerImages: (SkImage | null)[]): SkImage[] {
+    const previews = layerImages.map(getPreview);
+    previews.forEach(preview => preview.renderDirtyTiles());
+    completedMarks.dispose();
+    return previews.map(preview => withDisposables(track => track(preview).renderLayerImage()));
   }
 
   function dispose(): void {
+    isDisposed = true;
+    mask?.image.dispose();
     completedMarks.dispose();
     previewsByLayerImage.forEach(preview => preview.dispose());
   }
 
-  return { addSample, drawLayer, writeChangedTiles, finish, dispose };
+  return { addSample, setMask, drawLayer, renderLayerImages, finish, dispose };
 }

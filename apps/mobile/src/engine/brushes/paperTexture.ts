@@ -1,10 +1,20 @@
-import { MipmapMode, Skia, TileMode, type FilterMode, type SkImage, type SkShader } from '@shopify/react-native-skia';
+import {
+  MipmapMode,
+  Skia,
+  TileMode,
+  type FilterMode,
+  type SkCanvas,
+  type SkImage,
+  type SkShader,
+} from '@shopify/react-native-skia';
 
-import { compileShader, createPaint, renderImage, withDisposables } from '@/engine/raster';
+import { compileShader, createPaint, renderImage, renderImageAsync, withDisposables } from '@/engine/raster';
+import type { BackgroundWork } from '@/shared/services';
 
 import { createRandomGenerator } from './random';
 
-const TEXTURE_SIZE = 256;
+const TEXTURE_SIDE = 256;
+const TEXTURE_SIZE = { width: TEXTURE_SIDE, height: TEXTURE_SIDE };
 
 /** One Perlin noise for each color channel, with `frequency` in cycles per pixel. */
 const NOISE_CHANNELS = [
@@ -30,15 +40,19 @@ const TEXTURE_SHADER = `
 let texture: SkImage | undefined;
 const shadersByFilterMode: Partial<Record<FilterMode, SkShader>> = {};
 
-function renderTexture(): SkImage {
-  return withDisposables(track => {
+function drawTexture(canvas: SkCanvas): void {
+  withDisposables(track => {
     const noiseShaders = NOISE_CHANNELS.map(({ frequency, octaveCount }, index) =>
-      track(Skia.Shader.MakeFractalNoise(frequency, frequency, octaveCount, index + 1, TEXTURE_SIZE, TEXTURE_SIZE)),
+      track(Skia.Shader.MakeFractalNoise(frequency, frequency, octaveCount, index + 1, TEXTURE_SIDE, TEXTURE_SIDE)),
     );
     const shader = track(compileShader(TEXTURE_SHADER).makeShaderWithChildren([], noiseShaders));
-    const paint = track(createPaint({ shader }));
-    return renderImage({ width: TEXTURE_SIZE, height: TEXTURE_SIZE }, canvas => canvas.drawPaint(paint));
+    canvas.drawPaint(track(createPaint({ shader })));
   });
+}
+
+/** Renders the texture off the JavaScript thread, so that the first textured stroke does not have to. */
+export async function preloadPaperTexture(backgroundWork: BackgroundWork): Promise<void> {
+  texture ??= await renderImageAsync(backgroundWork, TEXTURE_SIZE, drawTexture);
 }
 
 /**
@@ -46,7 +60,7 @@ function renderTexture(): SkImage {
  * variation in blue. It is shared and must not be disposed.
  */
 export function getPaperShader(filterMode: FilterMode): SkShader {
-  texture ??= renderTexture();
+  texture ??= renderImage(TEXTURE_SIZE, drawTexture);
   return (shadersByFilterMode[filterMode] ??= texture.makeShaderOptions(
     TileMode.Repeat,
     TileMode.Repeat,
@@ -58,5 +72,5 @@ export function getPaperShader(filterMode: FilterMode): SkShader {
 /** Returns a position in the texture, so that each stroke samples different noise. */
 export function getNoiseOffset(seed: number): [x: number, y: number] {
   const getRandom = createRandomGenerator(seed);
-  return [getRandom() * TEXTURE_SIZE, getRandom() * TEXTURE_SIZE];
+  return [getRandom() * TEXTURE_SIDE, getRandom() * TEXTURE_SIDE];
 }

@@ -1,6 +1,6 @@
-import { BlendMode, type SkImage } from '@shopify/react-native-skia';
+import { type SkImage } from '@shopify/react-native-skia';
 
-import { createPaint, drawImageAt, withDisposables } from '@/engine/raster';
+import { createPaint, copyPixels, withDisposables } from '@/engine/raster';
 
 import { BRUSHES } from './brushTable';
 import type { SeededStrokeStyle } from './stroke';
@@ -19,7 +19,7 @@ export function renderMarks(
   const getRadius = (pressure: number): number => getMarkRadius(style, pressure);
   return renderTile(tile, canvas => {
     if (earlierMarks !== undefined) {
-      drawImageAt(canvas, earlierMarks, tile.bounds, { blendMode: BlendMode.Src });
+      copyPixels(canvas, earlierMarks, tile.bounds);
     }
     for (const segment of segments) {
       withDisposables(track =>

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { inflateRect, type Rect } from '@/engine/geometry';
+import { createRect, inflateRect, intersectRects, type Rect, type Size } from '@/engine/geometry';
 import { renderImage, type DrawCallback } from '@/engine/raster';
 
 /** A changed tile is uploaded to the GPU, 256 kB at this size, and each tile of the page is one draw call a frame. */
@@ -23,6 +23,11 @@ export function listTiles(rect: Rect): Tile[] {
     }
   }
   return tiles;
+}
+
+/** Like `listTiles`, without the tiles whose cell lies outside the page. */
+export function listPageTiles(rect: Rect, pageSize: Size): Tile[] {
+  return listTiles(rect).filter(tile => intersectRects(tile.cell, createRect(pageSize)) !== null);
 }
 
 /** Runs `draw` in page coordinates and returns the tile's pixels, which the caller disposes. */

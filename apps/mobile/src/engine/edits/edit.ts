@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { strokeSchema } from '@/engine/brushes';
 import { hexColorSchema } from '@/engine/color';
 import { MAX_GAP_TOLERANCE } from '@/engine/fill';
-import { LAYER_KINDS, RASTER_LAYER_KINDS } from '@/engine/layers';
+import type { Rect } from '@/engine/geometry';
+import { LAYER_KINDS, RASTER_LAYER_KINDS, type Layers } from '@/engine/layers';
 import { textItemSchema } from '@/engine/text';
 
 const regionFields = {
@@ -31,3 +32,14 @@ export const editSchema = z.discriminatedUnion('type', [
 
 /** One undo step. It is plain data, and applying it to the same layers always gives the same pixels. */
 export type Edit = z.infer<typeof editSchema>;
+export type EditOfType<Type extends Edit['type']> = Extract<Edit, { type: Type }>;
+export type StrokeEdit = Extract<Edit, { stroke: unknown }>;
+/** An edit that paints no pixels. */
+export type PropertyEdit = Exclude<Edit, StrokeEdit | EditOfType<'fill' | 'paste'>>;
+
+/** The page after an edit, which is the same value as before when the edit has no effect. */
+export type EditResult = {
+  layers: Layers;
+  /** Contains every changed pixel. Null when no layer image changed. */
+  changedBounds: Rect | null;
+};

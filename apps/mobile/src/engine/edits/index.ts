@@ -1,3 +1,4 @@
-export { applyEdit, type EditResult, type ImageFileReader } from './applyEdit';
-export { editSchema, type Edit } from './edit';
-export { isSlowEdit } from './isSlowEdit';
+export { applyEdit } from './applyEdit';
+export { editSchema, type Edit, type EditResult, type StrokeEdit } from './edit';
+export { renderEdit, type EditServices } from './renderEdit';
+export { STROKE_LAYER_KINDS } from './strokeTarget';

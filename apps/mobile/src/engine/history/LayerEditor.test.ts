@@ -1,14 +1,23 @@
 import { createEmptyLayers } from '@/engine/layers';
+import { inlineBackgroundWork } from '@/engine/raster/testing';
 
 import { LayerEditor } from './LayerEditor';
 
+const SMALL_PAGE_SIZE = { width: 80, height: 60 };
 const FILL_POINT = { x: 5, y: 5 };
+const verticalLine = {
+  type: 'stroke',
+  stroke: { brush: 'monoline', color: '#000000', size: 6, opacity: 1, seed: 1, points: [-10, 70].map(y => [40, y, 1]) },
+};
 
-it('caches only as many undo steps as fit in its memory budget', () => {
-  const editor = new LayerEditor(createEmptyLayers({ width: 2048, height: 1536 }), jest.fn());
-  for (const color of ['#FF0000', '#00FF00', '#0000FF', '#FFFF00']) {
-    editor.applyEdit({ type: 'fill', point: FILL_POINT, color, gapTolerance: 0 });
-  }
+function replayEdits(pageSize, edits) {
+  return LayerEditor.replayEdits(createEmptyLayers(pageSize), edits, { backgroundWork: inlineBackgroundWork });
+}
+
+it('caches only as many undo steps as fit in its memory budget', async () => {
+  const colors = ['#FF0000', '#00FF00', '#0000FF', '#FFFF00'];
+  const fills = colors.map(color => ({ type: 'fill', point: FILL_POINT, color, gapTolerance: 0 }));
+  const editor = await replayEdits({ width: 2048, height: 1536 }, fills);
 
   const results = [editor.revertEdit(), editor.revertEdit(), editor.revertEdit()];
 
@@ -16,16 +25,22 @@ it('caches only as many undo steps as fit in its memory budget', () => {
   editor.dispose();
 });
 
-it('no longer bounds a fill by a line that was undone', () => {
-  const editor = new LayerEditor(createEmptyLayers({ width: 80, height: 60 }), jest.fn());
-  const points = [-10, 70].map(y => [40, y, 1]);
-  editor.applyEdit({
-    type: 'stroke',
-    stroke: { brush: 'monoline', color: '#000000', size: 6, opacity: 1, seed: 1, points },
-  });
-  expect(editor.findFillRegion(FILL_POINT, 3).bounds.width).toBeLessThan(80);
+it.each([
+  ['keeps', 'a quarter of the page', { width: 40, height: 30 }, true],
+  ['frees', 'half of the page', { width: 80, height: 30 }, false],
+])('%s the undo cache to reserve memory for %s', async (_verb, _areaName, area, isExpectedInCache) => {
+  const editor = await replayEdits(SMALL_PAGE_SIZE, [verticalLine]);
+
+  editor.reserveMemory(area);
+
+  expect(editor.revertEdit()).toBe(isExpectedInCache);
+});
+
+it('no longer bounds a fill by a line that was undone', async () => {
+  const editor = await replayEdits(SMALL_PAGE_SIZE, [verticalLine]);
+  expect((await editor.findFillRegion(FILL_POINT, 3)).bounds.width).toBeLessThan(80);
 
   editor.revertEdit();
 
-  expect(editor.findFillRegion(FILL_POINT, 3).bounds.width).toBe(80);
+  expect((await editor.findFillRegion(FILL_POINT, 3)).bounds.width).toBe(80);
 });

@@ -1,41 +1,47 @@
-import type { LiveStroke } from '@/engine/brushes';
-import { applyEdit, type Edit, type EditResult, type ImageFileReader } from '@/engine/edits';
+import { renderEdit, type Edit, type EditResult, type EditServices } from '@/engine/edits';
 import { RegionFinder } from '@/engine/fill';
-import type { Point } from '@/engine/geometry';
+import type { Point, Size } from '@/engine/geometry';
 import { releaseLayers, retainLayers, type Layers } from '@/engine/layers';
 import type { ImagePatch } from '@/engine/raster';
+import { TimeSlicer } from '@/engine/scheduling';
 
+import { getOperationByteCount, getReplayByteCount, getUndoCacheCapacity, isLargeArea } from './memoryBudget';
 import { UndoCache } from './UndoCache';
 
-/** A replay yields to the event loop after running for this long, so that the interface stays responsive. */
-const REPLAY_TIME_SLICE_MS = 32;
-
-/** Applies edits to a page and reverts the latest ones. It retains its current layers until it is disposed. */
+/**
+ * Applies edits to a page and reverts the latest ones. It retains its current layers until it is disposed. The page
+ * must not change while the promise of one of its methods is pending.
+ */
 export class LayerEditor {
   private currentLayers: Layers;
   private readonly regionFinder: RegionFinder;
-  private readonly undoCache: UndoCache;
+  private readonly undoCache = new UndoCache();
 
   constructor(
     layers: Layers,
-    private readonly readImageFile: ImageFileReader,
+    private readonly services: EditServices,
   ) {
     this.currentLayers = retainLayers(layers);
     this.regionFinder = new RegionFinder(layers.size);
-    this.undoCache = new UndoCache(layers.size);
   }
 
-  /** Returns an editor whose page is `layers` with `edits` applied. */
-  static async replayEdits(layers: Layers, edits: Edit[], readImageFile: ImageFileReader): Promise<LayerEditor> {
-    const editor = new LayerEditor(layers, readImageFile);
-    let sliceStartMs = Date.now();
+  /** Returns an editor whose page is `layers` with `edits` applied, while another page holds `retainedByteCount`. */
+  static async replayEdits(
+    layers: Layers,
+    edits: Edit[],
+    services: EditServices,
+    retainedByteCount = 0,
+  ): Promise<LayerEditor> {
+    const editor = new LayerEditor(layers, services);
+    const reservedByteCount = Math.max(
+      retainedByteCount + getReplayByteCount(layers.size, edits),
+      getOperationByteCount(layers.size),
+    );
+    const slicer = new TimeSlicer();
     try {
       for (const edit of edits) {
-        if (Date.now() - sliceStartMs > REPLAY_TIME_SLICE_MS) {
-          await new Promise(resolve => setTimeout(resolve, 0));
-          sliceStartMs = Date.now();
-        }
-        editor.replayEdit(edit);
+        await slicer.yieldIfExpired();
+        editor.addUndoStep(await editor.renderEdit(edit, slicer), reservedByteCount);
       }
     } catch (error) {
       editor.dispose();
@@ -48,17 +54,15 @@ export class LayerEditor {
     return this.currentLayers;
   }
 
-  /** Applies a new edit. Returns false, and adds no undo step, when the edit has no effect. */
-  applyEdit(edit: Edit, liveStroke?: LiveStroke): boolean {
-    const result = this.renderEdit(edit, liveStroke);
-    if (result.layers === this.layers) return false;
-    this.addUndoStep(result);
-    return true;
+  /** Returns the page with `edit` applied, for `addUndoStep`. */
+  renderEdit(edit: Edit, slicer = new TimeSlicer()): Promise<EditResult> {
+    return renderEdit(this.layers, edit, { ...this.services, regionFinder: this.regionFinder, slicer });
   }
 
-  /** Applies an edit from the history, which always counts as an undo step. */
-  replayEdit(edit: Edit): void {
-    this.addUndoStep(this.renderEdit(edit));
+  /** Makes `result`, which an edit of the current page gave, the current page. */
+  addUndoStep(result: EditResult, reservedByteCount = getOperationByteCount(this.layers.size)): void {
+    this.undoCache.recordEdit(this.layers, result, getUndoCacheCapacity(result.layers, reservedByteCount));
+    this.setLayers(result);
   }
 
   /** Reverts the last applied edit. Returns false, and changes nothing, when that edit is no longer cached. */
@@ -69,23 +73,18 @@ export class LayerEditor {
   }
 
   /** Returns the region that Fill would paint. The caller disposes its image. */
-  findFillRegion(point: Point, gapTolerance: number): ImagePatch | null {
+  findFillRegion(point: Point, gapTolerance: number): Promise<ImagePatch | null> {
     return this.regionFinder.findRegion(this.layers.images.strokes, point, gapTolerance);
   }
 
+  /** Empties the undo cache if processing an image of the size `area` needs its memory. */
+  reserveMemory(area: Size): void {
+    if (isLargeArea(area, this.layers.size)) this.undoCache.clear();
+  }
+
   dispose(): void {
-    this.undoCache.dispose();
+    this.undoCache.clear();
     releaseLayers(this.layers);
-  }
-
-  private renderEdit(edit: Edit, liveStroke?: LiveStroke): EditResult {
-    const { regionFinder, readImageFile } = this;
-    return applyEdit(this.layers, edit, { regionFinder, readImageFile, liveStroke });
-  }
-
-  private addUndoStep(result: EditResult): void {
-    this.undoCache.recordEdit(this.layers, result);
-    this.setLayers(result);
   }
 
   private setLayers({ layers, changedBounds }: EditResult): void {

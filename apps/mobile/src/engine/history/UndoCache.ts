@@ -1,5 +1,4 @@
 import type { EditResult } from '@/engine/edits';
-import type { Size } from '@/engine/geometry';
 import {
   applyPatch,
   changeLayers,
@@ -11,7 +10,7 @@ import {
 } from '@/engine/layers';
 
 import { MIN_UNDO_DEPTH } from './EditHistory';
-import { getImageByteCount, getUndoCacheCapacity } from './memoryBudget';
+import { getImageByteCount } from './memoryBudget';
 
 type UndoStep = { properties: Omit<Layers, 'size' | 'images'>; patch: LayerPatch | null; byteCount: number };
 
@@ -26,18 +25,12 @@ function countReplacedBytes({ images }: Layers, { layers, changedBounds }: EditR
 /** Holds the pixels that the latest edits replaced, within a fixed amount of memory, so that undo needs no replay. */
 export class UndoCache {
   private readonly steps: UndoStep[] = [];
-  private readonly capacityBytes: number;
   private byteCount = 0;
 
-  constructor(pageSize: Size) {
-    this.capacityBytes = getUndoCacheCapacity(pageSize);
-  }
-
-  recordEdit(previous: Layers, result: EditResult): void {
+  recordEdit(previous: Layers, result: EditResult, capacityBytes: number): void {
     // Eviction comes before the copy, so that the cache never exceeds its capacity.
     const byteCount = countReplacedBytes(previous, result);
-    const isFull = (): boolean =>
-      this.byteCount + byteCount > this.capacityBytes || this.steps.length >= MIN_UNDO_DEPTH;
+    const isFull = (): boolean => this.byteCount + byteCount > capacityBytes || this.steps.length >= MIN_UNDO_DEPTH;
     while (isFull() && this.steps.length > 0) this.disposeSteps(this.steps.splice(0, 1));
     if (isFull()) return;
 
@@ -59,7 +52,7 @@ export class UndoCache {
     return { layers: changeLayers(patchedLayers, step.properties), changedBounds: step.patch?.bounds ?? null };
   }
 
-  dispose(): void {
+  clear(): void {
     this.disposeSteps(this.steps.splice(0));
   }
 

@@ -1,3 +1,3 @@
 export { EditHistory, MIN_UNDO_DEPTH } from './EditHistory';
 export { LayerEditor } from './LayerEditor';
-export { canLoadSecondPage } from './memoryBudget';
+export { getFreeByteCount, getImageByteCount, getReplayByteCount } from './memoryBudget';

@@ -1,26 +1,47 @@
+import type { Edit } from '@/engine/edits';
 import type { Size } from '@/engine/geometry';
-import { RASTER_LAYER_KINDS } from '@/engine/layers';
+import { listImages, type Layers } from '@/engine/layers';
 import { BYTES_PER_PIXEL } from '@/engine/raster';
 
-import { MAX_DRAWING_BYTES } from './memoryLimit';
+import { getMemoryLimit, PREVIEW_BYTES } from './memoryLimit';
 
 const MIN_UNDO_CACHE_BYTES = 32 * 1024 * 1024;
-/** The most page-sized images that decoding a layer, a fill or a stroke allocates before it releases any. */
-const TEMPORARY_IMAGE_COUNT = 2;
+/** The page-sized images that an operation needs beside the layers, such as the marks and two previews of an eraser. */
+const OPERATION_IMAGE_COUNT = 3;
+/** A filter pipeline on more of the page than this needs more memory than `getOperationByteCount`. */
+const MAX_SMALL_AREA_FRACTION = 1 / 4;
 
 export function getImageByteCount({ width, height }: Size): number {
   return width * height * BYTES_PER_PIXEL;
 }
 
-/** Holds at least one page-sized edit, unless Keep's second set of layers needs that memory. */
-export function getUndoCacheCapacity(pageSize: Size): number {
-  const layerByteCount = getImageByteCount(pageSize);
-  const freeByteCount = MAX_DRAWING_BYTES - 2 * RASTER_LAYER_KINDS.length * layerByteCount;
-  return Math.min(Math.max(MIN_UNDO_CACHE_BYTES, layerByteCount), freeByteCount);
+/** Returns the memory that is always kept free for the next operation. */
+export function getOperationByteCount(pageSize: Size): number {
+  return OPERATION_IMAGE_COUNT * getImageByteCount(pageSize) + PREVIEW_BYTES;
 }
 
-/** Whether a page can be loaded and replayed while `retainedImageCount` layer images of another stay in memory. */
-export function canLoadSecondPage(pageSize: Size, retainedImageCount: number): boolean {
-  const imageCount = retainedImageCount + RASTER_LAYER_KINDS.length + TEMPORARY_IMAGE_COUNT;
-  return imageCount * getImageByteCount(pageSize) + getUndoCacheCapacity(pageSize) <= MAX_DRAWING_BYTES;
+/** Returns the most temporary memory that decoding a checkpoint and rendering `edits` on it takes. */
+export function getReplayByteCount(pageSize: Size, edits: Edit[]): number {
+  const layerByteCount = getImageByteCount(pageSize);
+  const editByteCounts = edits.map(edit =>
+    edit.type === 'paste'
+      ? Object.keys(edit.imagePaths).length * layerByteCount + getImageByteCount(edit.bounds)
+      : 2 * layerByteCount,
+  );
+  return Math.max(layerByteCount, ...editByteCounts);
+}
+
+export function isLargeArea(area: Size, pageSize: Size): boolean {
+  return getImageByteCount(area) > MAX_SMALL_AREA_FRACTION * getImageByteCount(pageSize);
+}
+
+/** Returns the memory that the limit leaves beside `layers`. */
+export function getFreeByteCount(layers: Layers): number {
+  return getMemoryLimit(layers.size) - listImages(layers).length * getImageByteCount(layers.size);
+}
+
+/** Holds at least one page-sized edit, unless `reservedByteCount` leaves too little for that. */
+export function getUndoCacheCapacity(layers: Layers, reservedByteCount: number): number {
+  const maxByteCount = Math.max(MIN_UNDO_CACHE_BYTES, getImageByteCount(layers.size));
+  return Math.min(maxByteCount, getFreeByteCount(layers) - reservedByteCount);
 }

@@ -1,9 +1,9 @@
-import { BlendMode, type SkImage } from '@shopify/react-native-skia';
+import { type SkImage } from '@shopify/react-native-skia';
 
 import type { Rect } from '@/engine/geometry';
-import { drawImageAt, renderImage } from '@/engine/raster';
+import { copyPixels, renderImage } from '@/engine/raster';
 
-import { changeLayers, RASTER_LAYER_KINDS, type LayerImages, type Layers } from './layers';
+import { changeLayers, RASTER_LAYER_KINDS, type LayerImages, type Layers, type RasterLayerKind } from './layers';
 import { paintLayer } from './paintLayer';
 
 /**
@@ -12,10 +12,11 @@ import { paintLayer } from './paintLayer';
  */
 export type LayerPatch = { bounds: Rect; images: Partial<LayerImages> };
 
+/** Like `LayerPatch`, with a PNG file in place of each image. */
+export type EncodedPatch = { bounds: Rect; pngs: Partial<Record<RasterLayerKind, Uint8Array>> };
+
 function cropImage(image: SkImage, bounds: Rect): SkImage {
-  return renderImage(bounds, canvas =>
-    drawImageAt(canvas, image, { x: -bounds.x, y: -bounds.y }, { blendMode: BlendMode.Src }),
-  );
+  return renderImage(bounds, canvas => copyPixels(canvas, image, { x: -bounds.x, y: -bounds.y }));
 }
 
 /** Returns the patch that restores the images of `previous` from `next`, given that they differ only in `bounds`. */
@@ -37,9 +38,7 @@ export function applyPatch(layers: Layers, { bounds, images }: LayerPatch): Laye
     if (image === null) {
       result = changeLayers(result, { images: { [kind]: null } });
     } else if (image !== undefined) {
-      result = paintLayer(result, kind, bounds, canvas =>
-        drawImageAt(canvas, image, bounds, { blendMode: BlendMode.Src }),
-      );
+      result = paintLayer(result, kind, bounds, canvas => copyPixels(canvas, image, bounds));
     }
   }
   return result;

@@ -49,6 +49,14 @@ export function changeLayers(layers: Layers, changes: LayerChanges): Layers {
   };
 }
 
+export function showLayer(layers: Layers, kind: LayerKind): Layers {
+  return changeLayers(layers, { visibility: { [kind]: true } });
+}
+
+export function listImages(layers: Layers): SkImage[] {
+  return Object.values(layers.images).filter(image => image !== null);
+}
+
 export function disposeImages({ images = {} }: Pick<LayerChanges, 'images'>): void {
   Object.values(images).forEach(image => image?.dispose());
 }

@@ -1,8 +1,8 @@
 import {
+  BlendMode,
   FilterMode,
   MipmapMode,
   Skia,
-  type BlendMode,
   type SkCanvas,
   type SkColorFilter,
   type SkImage,
@@ -60,6 +60,11 @@ export function drawPaper(canvas: SkCanvas): void {
 /** Draws `image` unscaled with its top left corner at `origin`. */
 export function drawImageAt(canvas: SkCanvas, image: SkImage, origin: Point, options?: PaintOptions): void {
   withDisposables(track => canvas.drawImage(image, origin.x, origin.y, track(createPaint(options))));
+}
+
+/** Like `drawImageAt`, but replaces the pixels under `image` instead of blending with them. */
+export function copyPixels(canvas: SkCanvas, image: SkImage, origin: Point = { x: 0, y: 0 }): void {
+  drawImageAt(canvas, image, origin, { blendMode: BlendMode.Src });
 }
 
 /** Stretches `image` over `destination`. Below half size it samples mipmaps, so that thin lines do not break up. */

@@ -1,5 +1,13 @@
 export { withDisposables, withDisposablesAsync } from './disposalScope';
-export { createPaint, createPolygonPath, drawImageAt, drawImageScaled, drawPaper, PAPER_COLOR } from './draw';
+export {
+  copyPixels,
+  createPaint,
+  createPolygonPath,
+  drawImageAt,
+  drawImageScaled,
+  drawPaper,
+  PAPER_COLOR,
+} from './draw';
 export {
   BYTES_PER_PIXEL,
   createAlphaImage,

@@ -1,63 +1,68 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { createLiveStroke, getStrokeBounds, type LiveStroke, type Stroke, type StrokeSample } from '@/engine/brushes';
-import type { Edit } from '@/engine/edits';
+import { createLiveStroke, getStrokeBounds, type LiveStroke, type StrokeSample } from '@/engine/brushes';
+import { STROKE_LAYER_KINDS, type StrokeEdit } from '@/engine/edits';
 import { getPixelBounds } from '@/engine/geometry';
 import { drawLayer, LAYER_KINDS, type Layers, type RasterLayerKind } from '@/engine/layers';
-import { createPaint, PAPER_COLOR, withDisposables, type ImagePatch } from '@/engine/raster';
+import { createPaint, PAPER_COLOR, withDisposables } from '@/engine/raster';
 
 import { drawRing } from './drawRing';
 import type { BeginGesture, ToolContext, ToolGesture } from './types';
 
 const ERASER_RING_WIDTH = 1;
 
-type StrokeTarget = {
-  layerKinds: readonly RasterLayerKind[];
-  /** Disposed when the gesture ends. */
-  mask?: ImagePatch;
-  createEdit(stroke: Stroke): Edit;
-};
+/** A stroke edit without its stroke. */
+type EditFields<Edit = StrokeEdit> = Edit extends StrokeEdit ? Omit<Edit, 'stroke'> : never;
 
-export const beginDraw: BeginGesture = (context, start) =>
-  beginStroke(context, start, { layerKinds: ['strokes'], createEdit: stroke => ({ type: 'stroke', stroke }) });
+export const beginDraw: BeginGesture = (context, start) => beginStroke(context, start, { type: 'stroke' });
 
-export const beginErase: BeginGesture = (context, start) =>
-  beginStroke(context, start, { layerKinds: ['fill', 'strokes'], createEdit: stroke => ({ type: 'erase', stroke }) });
+export const beginErase: BeginGesture = (context, start) => beginStroke(context, start, { type: 'erase' });
 
 export const beginEraseBackground: BeginGesture = (context, start) =>
-  beginStroke(context, start, {
-    layerKinds: ['background'],
-    createEdit: stroke => ({ type: 'eraseBackground', stroke }),
-  });
+  beginStroke(context, start, { type: 'eraseBackground' });
 
+/** Records the stroke from touch-down, and shows it once the region under that point has been found. */
 export const beginStayInLines: BeginGesture = (context, start) => {
   const { document, emitEvent } = context;
   const { gapTolerance } = context.settings;
   const point = { x: start.x, y: start.y };
-  const mask = document.findFillRegion(point, gapTolerance);
-  // The event is deferred to `end`, because a second pointer can still cancel the gesture.
-  if (mask === null) return { end: () => emitEvent({ type: 'regionNotFound' }) };
-  return beginStroke(context, start, {
-    layerKinds: ['fill'],
-    mask,
-    createEdit: stroke => ({ type: 'stayInLines', stroke, point, gapTolerance }),
+  /** The page whose region the live stroke has as its mask. */
+  let maskedLayers: Layers | null = null;
+  const isMaskCurrent = (): boolean => maskedLayers === document.getLayers();
+  const gesture = beginStroke(context, start, { type: 'stayInLines', point, gapTolerance }, isMaskCurrent);
+  const hasRegion = document.findFillRegion(point, gapTolerance).then(region => {
+    if (region === null) return false;
+    gesture.liveStroke.setMask(region);
+    maskedLayers = document.getLayers();
+    emitEvent({ type: 'frameChanged' });
+    return true;
   });
+  return {
+    ...gesture,
+    end: result => {
+      gesture.end(result);
+      // The event waits for `end`, because a second pointer can still cancel the gesture.
+      void hasRegion.then(isFound => isFound || emitEvent({ type: 'regionNotFound' }));
+    },
+  };
 };
 
-function beginStroke(context: ToolContext, start: StrokeSample, target: StrokeTarget): ToolGesture {
+/** While `isLiveStrokeValid` returns false, the stroke is not shown, and committing it renders it again. */
+function beginStroke(
+  context: ToolContext,
+  start: StrokeSample,
+  editFields: EditFields,
+  isLiveStrokeValid: () => boolean = () => true,
+): ToolGesture & { liveStroke: LiveStroke } {
   const { document, viewScale } = context;
   const { style, smoothing } = context.settings;
   const pageSize = document.getLayers().size;
-  const liveStroke = createLiveStroke({ style, pageSize, smoothing, viewScale, mask: target.mask });
+  const liveStroke = createLiveStroke({ style, pageSize, smoothing, viewScale });
   let latestSample = start;
   liveStroke.addSample(start);
 
-  function disposeStroke(): void {
-    liveStroke.dispose();
-    target.mask?.image.dispose();
-  }
-
   return {
+    liveStroke,
     move: sample => {
       latestSample = sample;
       liveStroke.addSample(sample);
@@ -65,11 +70,12 @@ function beginStroke(context: ToolContext, start: StrokeSample, target: StrokeTa
     end: () => {
       const stroke = liveStroke.finish();
       const isOnPage = getPixelBounds(getStrokeBounds(stroke), pageSize) !== null;
-      if (isOnPage) document.commitEdit(target.createEdit(stroke), liveStroke);
-      disposeStroke();
+      if (isOnPage) document.commitEdit({ ...editFields, stroke }, isLiveStrokeValid() ? liveStroke : undefined);
+      liveStroke.dispose();
     },
-    cancel: disposeStroke,
-    drawLayers: (canvas, layers) => drawLayersWithStroke(canvas, layers, liveStroke, target.layerKinds),
+    cancel: () => liveStroke.dispose(),
+    drawLayers: (canvas, layers) =>
+      drawLayersWithStroke(canvas, layers, liveStroke, isLiveStrokeValid() ? STROKE_LAYER_KINDS[editFields.type] : []),
     drawOverlay: canvas => {
       if (style.brush !== 'eraser') return;
       const ring = { center: latestSample, radius: style.size / 2, width: ERASER_RING_WIDTH, color: PAPER_COLOR };

@@ -78,36 +78,65 @@ describe('the erasers, before the pointer lifts', () => {
   });
 });
 
-it('fills the tapped shape', () => {
+it('fills the tapped shape', async () => {
   const harness = createEditorWithCircle();
   harness.updateSettings({ tool: 'fill', style: { color: '#FF0000' } });
 
   harness.pressPointer(CENTER).release();
+  await harness.waitUntilIdle();
 
   expect([CENTER, ON_OUTLINE, OUTSIDE].map(harness.readFrameColor)).toEqual([RED, BLACK, WHITE]);
 });
 
-it('reports a Stay-in-lines stroke that starts deep inside a line', () => {
+it('reports a Stay-in-lines stroke that starts deep inside a line', async () => {
   const harness = createTestEditor();
   harness.updateSettings({ style: { size: 80 } });
   harness.pressPointer(CENTER).release();
   harness.updateSettings({ tool: 'stayInLines' });
 
   harness.pressPointer(CENTER).release();
+  await harness.waitUntilIdle();
 
   expect(harness.getEvents('regionNotFound')).toHaveLength(1);
 });
 
-it('keeps a Stay-in-lines stroke inside its shape, before and after the pointer lifts', () => {
-  const harness = createEditorWithCircle();
-  harness.updateSettings({ tool: 'stayInLines', style: { color: '#FF0000', size: 20 } });
-  const readColors = () => [CENTER, ON_OUTLINE, OUTSIDE].map(harness.readFrameColor);
+describe('a Stay-in-lines stroke that crosses an outline', () => {
+  function startStroke() {
+    const harness = createEditorWithCircle();
+    harness.updateSettings({ tool: 'stayInLines', style: { color: '#FF0000', size: 20 } });
+    const finger = harness.pressPointer(CENTER).moveThrough(ON_OUTLINE, OUTSIDE, { x: 290, y: 150 });
+    return { harness, finger, readColors: () => [CENTER, ON_OUTLINE, OUTSIDE].map(harness.readFrameColor) };
+  }
 
-  const finger = harness.pressPointer(CENTER).moveThrough(ON_OUTLINE, OUTSIDE, { x: 290, y: 150 });
-  expect(readColors()).toEqual([RED, BLACK, WHITE]);
+  it('is not shown before its region is found', () => {
+    expect(startStroke().readColors()).toEqual([WHITE, BLACK, WHITE]);
+  });
 
-  finger.release();
-  expect(readColors()).toEqual([RED, BLACK, WHITE]);
+  it('is shown inside the shape while the pointer is down', async () => {
+    const { harness, readColors } = startStroke();
+
+    await harness.waitUntilIdle();
+
+    expect(readColors()).toEqual([RED, BLACK, WHITE]);
+  });
+
+  it('stays inside the shape when the pointer lifts', async () => {
+    const { harness, finger, readColors } = startStroke();
+    await harness.waitUntilIdle();
+
+    finger.release();
+
+    expect(readColors()).toEqual([RED, BLACK, WHITE]);
+  });
+
+  it('stays inside the shape when the pointer lifts before its region is found', async () => {
+    const { harness, finger, readColors } = startStroke();
+
+    finger.release();
+    await harness.waitUntilIdle();
+
+    expect(readColors()).toEqual([RED, BLACK, WHITE]);
+  });
 });
 
 describe('Lasso', () => {

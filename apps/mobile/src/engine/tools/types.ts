@@ -26,7 +26,7 @@ export type EditorDocument = {
   /** `liveStroke` supplies the edit's pixels, so that they are not rendered again. */
   commitEdit(edit: Edit, liveStroke?: LiveStroke): void;
   /** The caller disposes the returned image. */
-  findFillRegion(point: Point, gapTolerance: number): ImagePatch | null;
+  findFillRegion(point: Point, gapTolerance: number): Promise<ImagePatch | null>;
 };
 
 /** Points are in page pixels. */

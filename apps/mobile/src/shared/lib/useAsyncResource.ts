@@ -6,20 +6,25 @@ export type Resource<Value> = {
   status: 'loading' | 'ready' | 'failed';
 };
 
-/** Calls `load` whenever it changes, and `dispose` on each value once that value is no longer rendered. */
-export function useAsyncResource<Value>(load: () => Promise<Value>, dispose?: (value: Value) => void): Resource<Value> {
+/**
+ * Calls `load` whenever it changes, and `dispose` on each value once that value is no longer rendered. The signal of a
+ * load is aborted when its value is no longer needed.
+ */
+export function useAsyncResource<Value>(
+  load: (signal: AbortSignal) => Promise<Value>,
+  dispose?: (value: Value) => void,
+): Resource<Value> {
   const [outcome, setOutcome] = useState<{ load: typeof load; value: Value | null } | null>(null);
   const value = outcome?.value ?? null;
 
   useEffect(() => {
-    let isCurrent = true;
-    load().then(
-      loadedValue => (isCurrent ? setOutcome({ load, value: loadedValue }) : dispose?.(loadedValue)),
-      () => isCurrent && setOutcome({ load, value: null }),
+    const controller = new AbortController();
+    const { signal } = controller;
+    load(signal).then(
+      loadedValue => (signal.aborted ? dispose?.(loadedValue) : setOutcome({ load, value: loadedValue })),
+      () => signal.aborted || setOutcome({ load, value: null }),
     );
-    return () => {
-      isCurrent = false;
-    };
+    return () => controller.abort();
   }, [load, dispose]);
 
   useEffect(() => (value === null ? undefined : () => dispose?.(value)), [value, dispose]);

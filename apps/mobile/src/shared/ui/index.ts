@@ -4,6 +4,7 @@ export { Button } from './Button';
 export { DottedBackdrop } from './DottedBackdrop';
 export { EmptyState } from './EmptyState';
 export { FadeIn } from './FadeIn';
+export { FloatingSpinner } from './FloatingSpinner';
 export { Frame } from './Frame';
 export { Hint } from './Hint';
 export { Icon } from './Icon';

@@ -1,7 +1,9 @@
 import { applyEdit } from '@/engine/edits';
-import { DEFAULT_GAP_TOLERANCE, RegionFinder } from '@/engine/fill';
+import { DEFAULT_GAP_TOLERANCE } from '@/engine/fill';
+import { LayerEditor } from '@/engine/history';
 import { changeLayers, createEmptyLayers } from '@/engine/layers';
 import { readPixels, renderImage, withDisposables } from '@/engine/raster';
+import { inlineBackgroundWork } from '@/engine/raster/testing';
 
 import { CanvasEditor } from '../CanvasEditor';
 
@@ -16,10 +18,12 @@ const FRAME_DURATION_MS = 16;
 
 /** A real editor on real layers. Pointer positions are the page pixels that they touch while the page is fitted. */
 export function createTestEditor(layerChanges = {}) {
-  const context = { regionFinder: new RegionFinder(PAGE_SIZE) };
+  const layerEditor = new LayerEditor(changeLayers(createEmptyLayers(PAGE_SIZE), layerChanges), {
+    backgroundWork: inlineBackgroundWork,
+  });
   const edits = [];
   const events = [];
-  let layers = changeLayers(createEmptyLayers(PAGE_SIZE), layerChanges);
+  let lastTask = Promise.resolve();
   let timeMs = 0;
   let pointerCount = 0;
   let settings = {
@@ -31,14 +35,15 @@ export function createTestEditor(layerChanges = {}) {
     isReadOnly: false,
   };
 
+  const enqueueTask = task => (lastTask = lastTask.then(task));
   const document = {
-    getLayers: () => layers,
-    findFillRegion: (point, gapTolerance) =>
-      context.regionFinder.findRegion(layers.images.strokes, point, gapTolerance),
+    getLayers: () => layerEditor.layers,
+    findFillRegion: (point, gapTolerance) => enqueueTask(() => layerEditor.findFillRegion(point, gapTolerance)),
     commitEdit(edit, liveStroke) {
       edits.push(edit);
-      layers = applyEdit(layers, edit, { ...context, liveStroke }).layers;
-      context.regionFinder.invalidate();
+      const result = applyEdit(layerEditor.layers, edit, liveStroke);
+      if (result !== null) layerEditor.addUndoStep(result);
+      else enqueueTask(async () => layerEditor.addUndoStep(await layerEditor.renderEdit(edit)));
     },
   };
   const editor = new CanvasEditor(document, () => settings);
@@ -79,6 +84,8 @@ export function createTestEditor(layerChanges = {}) {
       pressPointer(start, options)
         .moveThrough(...points)
         .release(),
+    /** Resolves when the region searches and edits so far have finished, and their callbacks have run. */
+    waitUntilIdle: () => lastTask.then(() => new Promise(setImmediate)),
     getEvents: type => events.filter(event => event.type === type),
     advanceClock(durationMs) {
       timeMs += durationMs;

@@ -1,16 +1,19 @@
-import { BlendMode, type SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 
-import { createRect, limitSize, type Size } from '@/engine/geometry';
+import { limitSize, type Size } from '@/engine/geometry';
 import {
   changeLayers,
   createEmptyLayers,
-  disposeImages,
+  drawLayer,
   LAYER_KINDS,
+  listImages,
+  RASTER_LAYER_KINDS,
+  recordLayers,
   type LayerImages,
   type Layers,
-  recordLayers,
+  type RasterLayerKind,
 } from '@/engine/layers';
-import { drawImageAt, openEncodedImage, renderImageAsync, withDisposablesAsync } from '@/engine/raster';
+import { copyPixels, openEncodedImage, Pipeline, withDisposablesAsync } from '@/engine/raster';
 import { createId } from '@/shared/lib';
 
 import { MAX_THUMBNAIL_SIDE } from '../config/limits';
@@ -24,6 +27,10 @@ function hasPngTrailer(bytes: Uint8Array): boolean {
   return PNG_TRAILER.every((byte, index) => bytes[bytes.length - PNG_TRAILER.length + index] === byte);
 }
 
+function getLayerPath(checkpoint: Checkpoint, kind: RasterLayerKind): string | null {
+  return checkpoint.layers.find(layer => layer.kind === kind)?.imagePath ?? null;
+}
+
 /** Reads and writes a drawing's PNG files. Encoding and decoding run off the JavaScript thread. */
 export class ImageFiles {
   /** The file that holds each layer image, so that checkpoints and rounds share the files of unchanged layers. */
@@ -34,7 +41,7 @@ export class ImageFiles {
     private readonly pageSize: Size,
   ) {}
 
-  /** The images of `layers` must stay alive until the promise settles. */
+  /** The unsaved images of `layers` must stay alive until the promise settles. */
   async writeCheckpoint(layers: Layers, roundId: string, position: number): Promise<Checkpoint> {
     const textLayerId = createId();
     const layerRecords: Checkpoint['layers'] = [];
@@ -53,35 +60,62 @@ export class ImageFiles {
     };
   }
 
-  /** Whether `checkpoint` refers to the file that holds `image`. */
-  isImageInCheckpoint(image: SkImage, checkpoint: Checkpoint): boolean {
-    return checkpoint.layers.some(({ imagePath }) => imagePath === this.pathsByImage.get(image));
+  /** Returns the path of the file that holds `image`, and writes that file if there is none. */
+  async writeLayerImage(image: SkImage): Promise<string> {
+    const path = this.findExistingPath(image) ?? (await this.writeImage(image));
+    this.pathsByImage.set(image, path);
+    return path;
+  }
+
+  listUnsavedImages(layers: Layers): SkImage[] {
+    return listImages(layers).filter(image => this.findExistingPath(image) === undefined);
+  }
+
+  /** Returns the layers whose image in `layers` is not the one that `checkpoint` refers to. */
+  listChangedKinds({ images }: Layers, checkpoint: Checkpoint): RasterLayerKind[] {
+    return RASTER_LAYER_KINDS.filter(kind => {
+      const image = images[kind];
+      return (image && this.pathsByImage.get(image)) !== getLayerPath(checkpoint, kind);
+    });
   }
 
   /** Returns layers that the caller retains. They share each image of `loadedLayers` that came from the same file. */
-  async readCheckpoint(checkpoint: Checkpoint, loadedLayers?: Layers): Promise<Layers> {
-    const sharedImages: Partial<LayerImages> = {};
-    const decodedImages: Partial<LayerImages> = {};
-    try {
-      for (const { kind, imagePath } of checkpoint.layers) {
-        if (kind === 'text' || imagePath === null) continue;
-        const loadedImage = loadedLayers?.images[kind];
-        if (loadedImage && this.pathsByImage.get(loadedImage) === imagePath) {
-          sharedImages[kind] = loadedImage;
-        } else {
-          decodedImages[kind] = await this.readLayerImage(imagePath);
-        }
+  readCheckpoint(checkpoint: Checkpoint, loadedLayers = createEmptyLayers(this.pageSize)): Promise<Layers> {
+    return Pipeline.run(this.directory.backgroundWork, async pipeline => {
+      const images = { ...loadedLayers.images };
+      for (const kind of this.listChangedKinds(loadedLayers, checkpoint)) {
+        const path = getLayerPath(checkpoint, kind);
+        images[kind] = path === null ? null : await this.readLayerImage(pipeline, path);
       }
-    } catch (error) {
-      disposeImages({ images: decodedImages });
-      throw error;
-    }
-    return changeLayers(createEmptyLayers(this.pageSize), {
-      images: { ...sharedImages, ...decodedImages },
-      visibility: Object.fromEntries(checkpoint.layers.map(layer => [layer.kind, layer.visible])),
-      textItems: checkpoint.textItems.map(({ layerId, ...item }) => item),
-      backgroundKind: checkpoint.backgroundKind,
-      backgroundOpacity: checkpoint.backgroundOpacity,
+      const layers = this.createLayers(checkpoint, images);
+      listImages(layers).forEach(image => pipeline.detachImage(image));
+      return layers;
+    });
+  }
+
+  /**
+   * Like `readCheckpoint`, but flattens the raster layers into `background` one at a time, which takes less memory.
+   * Rejects before the next layer once `signal` is aborted.
+   */
+  flattenCheckpoint(checkpoint: Checkpoint, loadedLayers: Layers, signal: AbortSignal): Promise<Layers> {
+    return Pipeline.run(this.directory.backgroundWork, async pipeline => {
+      const changedKinds = this.listChangedKinds(loadedLayers, checkpoint);
+      let flattened: SkImage | null = null;
+      for (const { kind, imagePath, visible } of checkpoint.layers) {
+        if (kind === 'text' || imagePath === null || !visible) continue;
+        if (signal.aborted) throw new Error(`Flattening was aborted before the ${kind} layer`);
+        const lowerLayers: SkImage | null = flattened;
+        flattened = await withDisposablesAsync(track => {
+          const image = changedKinds.includes(kind) ? track(this.openLayerImage(imagePath)) : loadedLayers.images[kind];
+          return pipeline.renderImage(this.pageSize, canvas => {
+            if (lowerLayers !== null) copyPixels(canvas, lowerLayers);
+            drawLayer(canvas, this.createLayers(checkpoint, { [kind]: image }), kind);
+          });
+        });
+        if (lowerLayers !== null) pipeline.disposeImage(lowerLayers);
+      }
+      const layers = this.createLayers(checkpoint, { background: flattened && pipeline.detachImage(flattened) });
+      return changeLayers(layers, { visibility: { background: true }, backgroundOpacity: 1 });
     });
   }
 
@@ -108,25 +142,34 @@ export class ImageFiles {
     return path;
   }
 
-  private async writeLayerImage(image: SkImage): Promise<string> {
+  private findExistingPath(image: SkImage): string | undefined {
     const { fileStore, resolvePath } = this.directory;
-    const existingPath = this.pathsByImage.get(image);
-    if (existingPath !== undefined && fileStore.exists(resolvePath(existingPath))) return existingPath;
-    const path = await this.writeImage(image);
-    this.pathsByImage.set(image, path);
-    return path;
+    const path = this.pathsByImage.get(image);
+    return path !== undefined && fileStore.exists(resolvePath(path)) ? path : undefined;
   }
 
-  private async readLayerImage(path: string): Promise<SkImage> {
-    const { backgroundWork, fileStore, resolvePath } = this.directory;
+  private createLayers(checkpoint: Checkpoint, images: Partial<LayerImages>): Layers {
+    return changeLayers(createEmptyLayers(this.pageSize), {
+      images,
+      visibility: Object.fromEntries(checkpoint.layers.map(layer => [layer.kind, layer.visible])),
+      textItems: checkpoint.textItems.map(({ layerId, ...item }) => item),
+      backgroundKind: checkpoint.backgroundKind,
+      backgroundOpacity: checkpoint.backgroundOpacity,
+    });
+  }
+
+  private openLayerImage(path: string): SkImage {
+    const { fileStore, resolvePath } = this.directory;
     const bytes = fileStore.readBytes(resolvePath(path));
     if (!hasPngTrailer(bytes)) {
       throw new Error(`${path} is truncated after ${bytes.length} bytes`);
     }
+    return openEncodedImage(bytes);
+  }
+
+  private async readLayerImage(pipeline: Pipeline, path: string): Promise<SkImage> {
     const image = await withDisposablesAsync(track =>
-      renderImageAsync(backgroundWork, this.pageSize, canvas =>
-        drawImageAt(canvas, track(openEncodedImage(bytes)), createRect(this.pageSize), { blendMode: BlendMode.Src }),
-      ),
+      pipeline.renderImage(this.pageSize, canvas => copyPixels(canvas, track(this.openLayerImage(path)))),
     );
     this.pathsByImage.set(image, path);
     return image;

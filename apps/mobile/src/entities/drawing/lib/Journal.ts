@@ -16,7 +16,7 @@ const actionSchema = z.discriminatedUnion('type', [
 ]);
 
 type JournalAction = z.infer<typeof actionSchema>;
-export type JournalRecord = z.infer<typeof headerSchema> & JournalAction;
+type JournalRecord = z.infer<typeof headerSchema> & JournalAction;
 
 function getSegmentIndex(position: number): number {
   return Math.floor(position / RECORDS_PER_SEGMENT);

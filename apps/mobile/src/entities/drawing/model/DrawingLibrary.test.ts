@@ -38,7 +38,7 @@ describe('the list of drawings', () => {
     const app = launchLibrary();
     const [first, second, third] = await createDrawings(app, 3);
 
-    (await openSession(app, second)).commitEdit(createStrokeEdit(1));
+    await (await openSession(app, second)).commitEdit(createStrokeEdit(1));
     await app.library.closeDrawing(second);
 
     expect(app.listDrawingIds()).toEqual([second, third, first]);
@@ -90,7 +90,7 @@ describe('a thumbnail', () => {
 
   it('is current after the drawing is closed', async () => {
     const { app, id, session } = await openNewDrawing();
-    session.commitEdit(createStrokeEdit(1));
+    await session.commitEdit(createStrokeEdit(1));
     const expectedImage = flattenLayers(session.store.getState().layers, { hasPaper: true });
 
     await app.library.closeDrawing(id);
@@ -100,7 +100,7 @@ describe('a thumbnail', () => {
 
   it('is current after the app was killed at pen-up', async () => {
     const { app, id, session } = await openNewDrawing();
-    session.commitEdit(createStrokeEdit(1));
+    await session.commitEdit(createStrokeEdit(1));
     const expectedImage = flattenLayers(session.store.getState().layers, { hasPaper: true });
     const relaunched = app.relaunch();
 
@@ -113,7 +113,7 @@ describe('a thumbnail', () => {
 describe('createDrawing', () => {
   it('never overwrites a drawing with the same id', async () => {
     const { app, id, session } = await openNewDrawing();
-    session.commitEdit(createStrokeEdit(1));
+    await session.commitEdit(createStrokeEdit(1));
 
     await expect(app.library.createDrawing({ id, size: TEST_PAGE_SIZE })).rejects.toThrow(id);
 
@@ -147,7 +147,7 @@ describe('renameDrawing', () => {
 
   it('is not undone by the save of a drawing that is still closing', async () => {
     const { app, id, session } = await openNewDrawing();
-    session.commitEdit(createStrokeEdit(1));
+    await session.commitEdit(createStrokeEdit(1));
 
     await Promise.all([app.library.closeDrawing(id), app.library.renameDrawing(id, 'Cat')]);
 
@@ -161,7 +161,7 @@ describe('duplicateDrawing', () => {
     const { app, id, session } = await openNewDrawing({ title: 'Cat' });
     await pasteRectangle(session);
     await keepFilledRound(session);
-    session.commitEdit(createStrokeEdit(1));
+    await session.commitEdit(createStrokeEdit(1));
     const expectedPages = await hashRounds(session);
 
     const copy = await app.library.duplicateDrawing(id);
@@ -212,10 +212,10 @@ describe('deleteDrawing', () => {
 
 it('keeps the session of a drawing that is reopened while it closes', async () => {
   const { app, id, session } = await openNewDrawing();
-  session.commitEdit(createStrokeEdit(1));
+  await session.commitEdit(createStrokeEdit(1));
 
   const [, reopened] = await Promise.all([app.library.closeDrawing(id), openSession(app, id)]);
-  reopened.commitEdit(createStrokeEdit(2));
+  await reopened.commitEdit(createStrokeEdit(2));
 
   expect(reopened).toBe(session);
   expect(await hashReopenedPage(app, id)).toEqual(hashPage(reopened));

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LiveStroke } from '@/engine/brushes';
-import { isSlowEdit, type Edit } from '@/engine/edits';
-import type { Point } from '@/engine/geometry';
-import { releaseLayers, retainLayers, type LayerPatch, type Layers } from '@/engine/layers';
+import type { Edit } from '@/engine/edits';
+import type { Point, Size } from '@/engine/geometry';
+import { releaseLayers, retainLayers, type EncodedPatch, type Layers } from '@/engine/layers';
 import type { ImagePatch } from '@/engine/raster';
 
 import { CHECKPOINT_INTERVAL, IDLE_SAVE_DELAY_MS, SAVE_RETRY_DELAY_MS } from '../config/limits';
@@ -11,9 +11,7 @@ import { TaskQueue } from '../lib/TaskQueue';
 import { commitTitle } from '../lib/titles';
 import type { NewRound, OpenDrawing } from './OpenDrawing';
 import type { Manifest, Round } from './records';
-
-/** Two frames, in which the screen mounts its progress indicator. That then animates on the UI thread. */
-const PROGRESS_MOUNT_DELAY_MS = 32;
+import type { RoundEditor } from './RoundEditor';
 
 type SessionState = Manifest & {
   /** Its images are disposed after the next change. Use `retainLayers` to keep them longer. */
@@ -24,7 +22,9 @@ type SessionState = Manifest & {
   canRedo: boolean;
   /** Whether the current round has children and has changed since the last one was made. */
   canKeepEdits: boolean;
-  /** Whether the page is about to be replaced. Edits, undos and redos wait until it is. */
+  /** Whether an operation on the page, such as a fill, is still running. Later ones wait for it. */
+  hasPendingOperation: boolean;
+  /** Whether a pending operation replaces the whole page, which the user must not draw on meanwhile. */
   isBusy: boolean;
   /** Why the last write failed. The work stays in memory and the write is retried until it succeeds. */
   saveError: Error | null;
@@ -34,7 +34,7 @@ function readState({
   manifest,
   editor,
   hasEditsAfterBranchPoint,
-}: OpenDrawing): Omit<SessionState, 'isBusy' | 'saveError'> {
+}: OpenDrawing): Omit<SessionState, 'hasPendingOperation' | 'isBusy' | 'saveError'> {
   const { layers, history, canUndo, canRedo } = editor;
   return {
     ...manifest,
@@ -49,7 +49,11 @@ function readState({
 /** An open drawing as the screens use it: publishes its state, orders its operations and schedules its saves. */
 export class DrawingSession {
   readonly store: StoreApi<SessionState>;
-  private readonly taskQueue = new TaskQueue(() => this.publishState());
+  /** Orders everything that changes the page or needs it unchanged. */
+  private readonly pageQueue = new TaskQueue(() => this.publishState());
+  /** Orders everything that commits the manifest. It is separate, so that no edit waits for a save. */
+  private readonly manifestQueue = new TaskQueue(() => this.publishState());
+  private busyOperationCount = 0;
   private saveTimer: ReturnType<typeof setTimeout> | undefined;
   private saveError: Error | null = null;
   private isDisposed = false;
@@ -59,55 +63,55 @@ export class DrawingSession {
     private readonly drawing: OpenDrawing,
     private readonly onSaved: () => void,
   ) {
-    this.store = createStore<SessionState>(() => ({ ...readState(drawing), isBusy: false, saveError: null }));
+    this.store = createStore<SessionState>(() => ({
+      ...readState(drawing),
+      hasPendingOperation: false,
+      isBusy: false,
+      saveError: null,
+    }));
     retainLayers(this.store.getState().layers);
     if (!drawing.isThumbnailCurrent) this.scheduleSave(IDLE_SAVE_DELAY_MS);
   }
 
   /**
-   * Applies `edit` as one undo step and appends it to the journal on disk. `liveStroke` is the edit's stroke as it was
-   * just drawn, and can be disposed once this returns.
+   * Applies `edit` as one undo step, appends it to the journal on disk, and resolves to whether it had an effect.
+   * `liveStroke` is the edit's stroke as it was just drawn, and can be disposed once this returns. With it, and for an
+   * edit that paints no pixels, the work is done before this returns, unless another operation is pending.
    */
-  commitEdit(edit: Edit, liveStroke?: LiveStroke): void {
-    if (liveStroke !== undefined && !this.taskQueue.isBlocked) {
-      this.drawing.editor.applyEdit(edit, liveStroke);
-      this.saveChange();
-    } else {
-      this.taskQueue.runWhenUnblocked(() => this.renderEdit(edit, () => this.drawing.editor.applyEdit(edit)));
-    }
+  async commitEdit(edit: Edit, liveStroke?: LiveStroke): Promise<boolean> {
+    const isChanged = this.pageQueue.isEmpty ? this.drawing.editor.applyEdit(edit, liveStroke) : null;
+    if (isChanged === null) return this.enqueueChange(editor => editor.renderEdit(edit));
+    this.saveChange();
+    return isChanged;
   }
 
-  /** Like `commitEdit`. The drawing stores its own copy of the pixels, and the caller disposes `patch` afterward. */
-  commitPaste(patch: LayerPatch): Promise<void> {
-    return this.taskQueue.enqueueBlocking(async () => {
-      await this.drawing.editor.applyPaste(patch);
-      this.saveChange();
-    });
+  /** Like `commitEdit`. The drawing stores the files of `patch`. */
+  commitPaste(patch: EncodedPatch): Promise<void> {
+    return this.enqueueChange(editor => editor.renderPaste(patch));
   }
 
   undo(): void {
-    this.taskQueue.runWhenUnblocked(() => {
-      const { editor } = this.drawing;
-      if (!editor.canUndo) return;
-      if (editor.undoFromCache()) return this.saveChange();
-      void this.taskQueue.enqueueBlocking(async () => {
-        await editor.undoFromCheckpoint(this.drawing.round, () => this.publishState());
-        this.saveChange();
-      });
+    if (this.pageQueue.isEmpty && this.drawing.editor.undoFromCache()) return this.saveChange();
+    void this.enqueueChange(async editor => {
+      if (!editor.canUndo || editor.undoFromCache()) return;
+      await this.runAsBusy(() =>
+        this.manifestQueue.enqueue(() => editor.undoFromCheckpoint(this.drawing.round, () => this.publishState())),
+      );
     });
   }
 
   redo(): void {
-    this.taskQueue.runWhenUnblocked(() => {
-      const { editor } = this.drawing;
-      const entry = editor.history.nextRedoEntry;
-      if (entry !== undefined) this.renderEdit(entry.edit, () => editor.redo());
-    });
+    void this.enqueueChange(editor => editor.redo());
   }
 
   /** Returns the region that Fill would paint from `point`. The caller disposes its image. */
-  findFillRegion(point: Point, gapTolerance: number): ImagePatch | null {
-    return this.drawing.editor.findFillRegion(point, gapTolerance);
+  findFillRegion(point: Point, gapTolerance: number): Promise<ImagePatch | null> {
+    return this.pageQueue.enqueue(() => this.drawing.editor.findFillRegion(point, gapTolerance));
+  }
+
+  /** Call this before processing an image of the size `area`. For a large one, it frees the undo cache. */
+  reserveMemory(area: Size): void {
+    this.drawing.editor.reserveMemory(area);
   }
 
   /**
@@ -115,22 +119,22 @@ export class DrawingSession {
    * owns the images in `changes`. When it rejects, nothing has changed and the caller still owns them.
    */
   keepRound(newRound: NewRound): Promise<void> {
-    return this.taskQueue.enqueueBlocking(() => this.drawing.addRound(newRound));
+    return this.enqueueRoundOperation(() => this.drawing.addRound(newRound));
   }
 
   /** When `canKeepEdits`, moves those edits into a new `manual` child round and restores the parent. */
   keepEdits(): Promise<void> {
-    return this.taskQueue.enqueueBlocking(() => this.drawing.moveEditsToChildRound());
+    return this.enqueueRoundOperation(() => this.drawing.moveEditsToChildRound());
   }
 
   /** Rejects, and stays on the current round, when that cannot be saved or the other cannot be read. */
   selectRound(roundId: string): Promise<void> {
-    return this.taskQueue.enqueueBlocking(() => this.drawing.selectRound(roundId, () => this.publishState()));
+    return this.enqueueRoundOperation(() => this.drawing.selectRound(roundId, () => this.publishState()));
   }
 
-  /** Returns the page of another round, which the caller passes to `releaseLayers`. */
-  loadRoundLayers(roundId: string): Promise<Layers> {
-    return this.drawing.loadRoundLayers(roundId);
+  /** Returns the flattened page of another round, which the caller passes to `releaseLayers`. */
+  loadRoundPreview(roundId: string, signal: AbortSignal): Promise<Layers> {
+    return this.pageQueue.enqueue(() => this.drawing.loadRoundPreview(roundId, signal));
   }
 
   getThumbnailUri(round: Round): string {
@@ -139,17 +143,19 @@ export class DrawingSession {
   }
 
   setTitle(title: string): Promise<void> {
-    return this.taskQueue.enqueue(async () => commitTitle(this.drawing.manifestFile, title));
+    return this.manifestQueue.enqueue(async () => commitTitle(this.drawing.manifestFile, title));
   }
 
   /** Writes the thumbnail and a checkpoint now. Never rejects: a failure becomes `saveError`. */
-  save(): Promise<void> {
-    return this.enqueueSave(1);
+  async save(): Promise<void> {
+    await this.pageQueue.waitUntilEmpty();
+    await this.enqueueSave(1);
   }
 
   /** Resolves when no operation or save is running or waiting. */
-  waitUntilIdle(): Promise<void> {
-    return this.taskQueue.waitUntilEmpty();
+  async waitUntilIdle(): Promise<void> {
+    const queues = [this.pageQueue, this.manifestQueue];
+    while (queues.some(queue => !queue.isEmpty)) await Promise.all(queues.map(queue => queue.waitUntilEmpty()));
   }
 
   dispose(): void {
@@ -160,17 +166,26 @@ export class DrawingSession {
     this.drawing.editor.dispose();
   }
 
-  /** Calls `applyEdit` at once, or as a blocking task when `edit` is slow. */
-  private renderEdit(edit: Edit, applyEdit: () => void): void {
-    if (!isSlowEdit(edit, this.drawing.editor.layers.size)) {
-      applyEdit();
-      return this.saveChange();
-    }
-    void this.taskQueue.enqueueBlocking(async () => {
-      await new Promise(resolve => setTimeout(resolve, PROGRESS_MOUNT_DELAY_MS));
-      applyEdit();
+  private enqueueChange<Result>(change: (editor: RoundEditor) => Promise<Result>): Promise<Result> {
+    return this.pageQueue.enqueue(async () => {
+      const result = await change(this.drawing.editor);
       this.saveChange();
+      return result;
     });
+  }
+
+  private enqueueRoundOperation(operation: () => Promise<void>): Promise<void> {
+    return this.runAsBusy(() => this.pageQueue.enqueue(() => this.manifestQueue.enqueue(operation)));
+  }
+
+  private async runAsBusy(operation: () => Promise<void>): Promise<void> {
+    this.busyOperationCount += 1;
+    try {
+      await operation();
+    } finally {
+      this.busyOperationCount -= 1;
+      this.publishState();
+    }
   }
 
   private saveChange(): void {
@@ -193,7 +208,7 @@ export class DrawingSession {
   private async enqueueSave(checkpointEditCount: number): Promise<void> {
     clearTimeout(this.saveTimer);
     this.saveTimer = undefined;
-    await this.taskQueue.enqueue(async () => {
+    await this.manifestQueue.enqueue(async () => {
       if (this.isDisposed) return;
       try {
         await this.drawing.saveRound(checkpointEditCount);
@@ -214,7 +229,12 @@ export class DrawingSession {
     // The store holds its own reference, so its layers are valid even while the editor is being replaced.
     const previousLayers = this.store.getState().layers;
     retainLayers(this.drawing.editor.layers);
-    this.store.setState({ ...readState(this.drawing), isBusy: this.taskQueue.isBlocked, saveError: this.saveError });
+    this.store.setState({
+      ...readState(this.drawing),
+      hasPendingOperation: !this.pageQueue.isEmpty,
+      isBusy: this.busyOperationCount > 0,
+      saveError: this.saveError,
+    });
     releaseLayers(previousLayers);
   }
 }

@@ -1,9 +1,13 @@
-import { changeLayers, retainLayers, withRetainedLayers, type LayerChanges, type Layers } from '@/engine/layers';
+import type { SkImage } from '@shopify/react-native-skia';
+
+import { changeLayers, retainLayers, withRetainedImages, type LayerChanges, type Layers } from '@/engine/layers';
 
 import { addCheckpoint, findNearestCheckpoint } from '../lib/checkpoints';
 import { ImageFiles } from '../lib/ImageFiles';
+import { Journal } from '../lib/Journal';
 import { ManifestFile } from '../lib/ManifestFile';
 import type { DrawingDirectory } from '../lib/paths';
+import { restoreHistory } from '../lib/restoreHistory';
 import { getCurrentRound, getRound, moveEditsToChildRound, setCurrentRound, writeRound } from '../lib/rounds';
 import type { Manifest, Round, RoundSource } from './records';
 import { RoundEditor, type LoadedLayersGetter, type RoundFiles } from './RoundEditor';
@@ -84,7 +88,7 @@ export class OpenDrawing {
     await this.saveRound();
     const manifest = setCurrentRound(this.manifest, getRound(this.manifest, roundId), new Date().toISOString());
     const getLoadedLayers: LoadedLayersGetter = checkpoint => {
-      this.editor.unloadLayers(checkpoint, onUnload);
+      this.editor.unloadLayers(checkpoint, [], onUnload);
       return this.editor.layers;
     };
     try {
@@ -101,14 +105,16 @@ export class OpenDrawing {
     this.manifestFile.commit(moveEditsToChildRound(this.manifest));
   }
 
-  /** Returns the latest page of any round. The caller releases it. */
-  async loadRoundLayers(roundId: string): Promise<Layers> {
-    return withRetainedLayers(this.editor.layers, async currentLayers => {
-      const { editor } = await RoundEditor.open(this.files, getRound(this.manifest, roundId), () => currentLayers);
-      const layers = retainLayers(editor.layers);
-      editor.dispose();
-      return layers;
-    });
+  /** Returns the flattened page of a round other than the current one. The caller releases it. */
+  async loadRoundPreview(roundId: string, signal: AbortSignal): Promise<Layers> {
+    const round = getRound(this.manifest, roundId);
+    const history = restoreHistory(new Journal(this.files.directory, round.strokesPath), round.historyStartPosition);
+    const checkpoint = findNearestCheckpoint(round, history);
+    // Leaving a round writes a checkpoint of its latest page, so only a damaged round has edits to replay.
+    if (checkpoint.position !== history.position) {
+      throw new Error(`Round ${roundId} has no checkpoint at its latest position, ${history.position}`);
+    }
+    return retainLayers(await this.files.imageFiles.flattenCheckpoint(checkpoint, this.editor.layers, signal));
   }
 
   private async saveThumbnail(): Promise<void> {
@@ -119,12 +125,24 @@ export class OpenDrawing {
     this.manifestFile.commit(setCurrentRound(this.manifest, round, journal.lastChangedAt ?? undefined));
   }
 
+  /**
+   * An edit can replace an image while it is being encoded. So that memory holds at most one such image, the page is
+   * captured only once all its other images have files. An edit that prevents this schedules the next save itself.
+   */
   private async saveCheckpoint(): Promise<void> {
-    const { history, journal } = this.editor;
+    const { imageFiles } = this.files;
+    const listUnsavedImages = (): SkImage[] => imageFiles.listUnsavedImages(this.editor.layers);
+    for (const image of listUnsavedImages().slice(0, -1)) {
+      if (listUnsavedImages().includes(image))
+        await withRetainedImages([image], () => imageFiles.writeLayerImage(image));
+    }
+    if (listUnsavedImages().length > 1) return;
+
+    const { history, journal, layers } = this.editor;
     // A checkpoint must not hold an edit that the journal on disk lacks.
     journal.flush();
-    const checkpoint = await withRetainedLayers(this.editor.layers, layers =>
-      this.files.imageFiles.writeCheckpoint(layers, this.round.id, history.position),
+    const checkpoint = await withRetainedImages(listUnsavedImages(), () =>
+      imageFiles.writeCheckpoint(layers, this.round.id, history.position),
     );
     const round = addCheckpoint(this.round, checkpoint, history);
     // Before the commit, because a write that reports a failure can still have reached the disk.

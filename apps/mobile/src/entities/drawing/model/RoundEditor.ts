@@ -1,14 +1,15 @@
 import type { LiveStroke } from '@/engine/brushes';
-import { editSchema, type Edit } from '@/engine/edits';
-import type { Point } from '@/engine/geometry';
-import { canLoadSecondPage, EditHistory, LayerEditor } from '@/engine/history';
-import { changeLayers, RASTER_LAYER_KINDS, type LayerPatch, type Layers, type RasterLayerKind } from '@/engine/layers';
+import { applyEdit, editSchema, type Edit, type EditResult, type EditServices } from '@/engine/edits';
+import type { Point, Size } from '@/engine/geometry';
+import { EditHistory, getFreeByteCount, getImageByteCount, getReplayByteCount, LayerEditor } from '@/engine/history';
+import { changeLayers, listImages, type EncodedPatch, type Layers } from '@/engine/layers';
 import type { ImagePatch } from '@/engine/raster';
 
 import { findNearestCheckpoint, listEarlierCheckpoints, removeCheckpoint } from '../lib/checkpoints';
 import type { ImageFiles } from '../lib/ImageFiles';
-import { Journal, type JournalRecord } from '../lib/Journal';
+import { Journal } from '../lib/Journal';
 import type { DrawingDirectory } from '../lib/paths';
+import { restoreHistory } from '../lib/restoreHistory';
 import { resetRound } from '../lib/rounds';
 import type { Checkpoint, Round } from './records';
 
@@ -20,25 +21,21 @@ export type LoadedLayersGetter = (checkpoint: Checkpoint) => Layers;
 /** `round` differs from the requested record when it had to be repaired, and must then be committed before editing. */
 type OpenedRound = { round: Round; editor: RoundEditor };
 
-function restoreHistory(startPosition: number, records: JournalRecord[]): EditHistory {
-  const history = new EditHistory(startPosition);
-  for (const record of records) {
-    if (record.type === 'edit') {
-      history.pushEntry(record);
-    } else if (record.editPosition > startPosition) {
-      // An undo of an earlier edit was always redone, or the history could not start at `startPosition`.
-      history[record.type]();
-    }
-  }
-  return history;
+function getEditServices({ directory }: RoundFiles, { readImageFile }: Journal): EditServices {
+  return { backgroundWork: directory.backgroundWork, readImageFile };
 }
 
-/** An open round. Each change is rendered first and queued in the journal second, so the journal can be replayed. */
+/**
+ * An open round. Each change is rendered first and queued in the journal second, so the journal can be replayed.
+ * An edit changes `layers` and `history` in one synchronous step, because a save can read them while it renders.
+ */
 export class RoundEditor {
   /** True while `layers` lacks the images that `unloadLayers` released. Such a page must not be saved. */
   isUnloaded = false;
   /** The page that undo failed to go back from, because a file was unreadable. */
   private undoLimitPosition: number | null = null;
+  /** The edit that redo failed to render. */
+  private redoLimitPosition: number | null = null;
 
   private constructor(
     private readonly files: RoundFiles,
@@ -50,13 +47,18 @@ export class RoundEditor {
   /** Starts editing a round that was just created from `layers`. */
   static create(files: RoundFiles, round: Round, layers: Layers): RoundEditor {
     const journal = new Journal(files.directory, round.strokesPath);
-    return new RoundEditor(files, journal, new EditHistory(0), new LayerEditor(layers, journal.readImageFile));
+    return new RoundEditor(
+      files,
+      journal,
+      new EditHistory(0),
+      new LayerEditor(layers, getEditServices(files, journal)),
+    );
   }
 
   /** Loads the nearest checkpoint and replays the edits after it. Shares the images of `getLoadedLayers` that it has. */
   static async open(files: RoundFiles, round: Round, getLoadedLayers?: LoadedLayersGetter): Promise<OpenedRound> {
     const journal = new Journal(files.directory, round.strokesPath);
-    const history = restoreHistory(round.historyStartPosition, journal.loadRecords(round.historyStartPosition));
+    const history = restoreHistory(journal, round.historyStartPosition);
 
     const checkpointAfterJournal = round.checkpoints.findLast(({ position }) => position > journal.lastPosition);
     if (checkpointAfterJournal !== undefined) {
@@ -74,7 +76,7 @@ export class RoundEditor {
       return RoundEditor.open(files, removeCheckpoint(round, checkpoint), getLoadedLayers);
     }
     const edits = history.listEditsAfter(checkpoint.position);
-    const layerEditor = await LayerEditor.replayEdits(layers, edits, journal.readImageFile);
+    const layerEditor = await LayerEditor.replayEdits(layers, edits, getEditServices(files, journal));
     return { round, editor: new RoundEditor(files, journal, history, layerEditor) };
   }
 
@@ -87,34 +89,42 @@ export class RoundEditor {
   }
 
   get canRedo(): boolean {
-    return this.history.nextRedoEntry !== undefined;
+    const entry = this.history.nextRedoEntry;
+    return entry !== undefined && entry.position !== this.redoLimitPosition;
   }
 
-  findFillRegion(point: Point, gapTolerance: number): ImagePatch | null {
+  findFillRegion(point: Point, gapTolerance: number): Promise<ImagePatch | null> {
     return this.layerEditor.findFillRegion(point, gapTolerance);
   }
 
-  /** Throws for an edit that could not be read back, such as one with a NaN. An edit with no effect is dropped. */
-  applyEdit(uncheckedEdit: Edit, liveStroke?: LiveStroke): void {
+  reserveMemory(area: Size): void {
+    this.layerEditor.reserveMemory(area);
+  }
+
+  /**
+   * Returns whether the edit had an effect, or null, with nothing changed, when it needs `renderEdit`. Throws for an
+   * edit that could not be read back, such as one with a NaN.
+   */
+  applyEdit(uncheckedEdit: Edit, liveStroke?: LiveStroke): boolean | null {
     const edit = editSchema.parse(uncheckedEdit);
-    if (this.layerEditor.applyEdit(edit, liveStroke)) {
-      this.history.pushEntry({ position: this.journal.queueRecord({ type: 'edit', edit }), edit });
-    }
+    const result = applyEdit(this.layers, edit, liveStroke);
+    return result && this.recordEdit(edit, result);
   }
 
-  async applyPaste({ bounds, images }: LayerPatch): Promise<void> {
-    const imagePaths: Partial<Record<RasterLayerKind, string>> = {};
-    for (const kind of RASTER_LAYER_KINDS) {
-      const image = images[kind];
-      if (!image) continue;
-      imagePaths[kind] = this.journal.queueImageFile(await this.files.directory.backgroundWork.encodePng(image));
-    }
-    this.applyEdit({ type: 'paste', bounds, imagePaths });
+  /** Like `applyEdit`, for any edit. */
+  async renderEdit(uncheckedEdit: Edit): Promise<boolean> {
+    const edit = editSchema.parse(uncheckedEdit);
+    return this.recordEdit(edit, await this.layerEditor.renderEdit(edit));
   }
 
-  /** Requires `canUndo`. Returns false when the edit is too old for the cache; use `undoFromCheckpoint` then. */
+  async renderPaste({ bounds, pngs }: EncodedPatch): Promise<void> {
+    const paths = Object.entries(pngs).map(([kind, png]) => [kind, this.journal.queueImageFile(png)] as const);
+    await this.renderEdit({ type: 'paste', bounds, imagePaths: Object.fromEntries(paths) });
+  }
+
+  /** Returns false when the cache has no edit. If `canUndo`, use `undoFromCheckpoint` then. */
   undoFromCache(): boolean {
-    const isReverted = this.layerEditor.revertEdit();
+    const isReverted = this.canUndo && this.layerEditor.revertEdit();
     if (isReverted) this.recordUndo();
     return isReverted;
   }
@@ -123,8 +133,9 @@ export class RoundEditor {
   async undoFromCheckpoint(round: Round, onUnload: () => void): Promise<void> {
     try {
       const checkpoint = findNearestCheckpoint(round, this.history, this.history.position - 1);
-      this.unloadLayers(checkpoint, onUnload);
-      await this.loadLayers(checkpoint, this.history.listEditsAfter(checkpoint.position).slice(0, -1));
+      const edits = this.history.listEditsAfter(checkpoint.position).slice(0, -1);
+      this.unloadLayers(checkpoint, edits, onUnload);
+      await this.loadLayers(checkpoint, edits);
       this.recordUndo();
     } catch {
       this.undoLimitPosition = this.history.position;
@@ -132,15 +143,20 @@ export class RoundEditor {
     }
   }
 
-  /** Releases the images that `checkpoint` lacks and calls `onUnload`, but only if both pages do not fit in memory. */
-  unloadLayers(checkpoint: Checkpoint, onUnload: () => void): void {
-    const replacedKinds = RASTER_LAYER_KINDS.filter(kind => {
-      const image = this.layers.images[kind];
-      return image !== null && !this.files.imageFiles.isImageInCheckpoint(image, checkpoint);
-    });
-    if (canLoadSecondPage(this.layers.size, replacedKinds.length)) return;
+  /**
+   * Frees the memory for loading `checkpoint` and replaying `edits`. Only if both pages do not fit, it releases the
+   * images that `checkpoint` lacks and calls `onUnload`.
+   */
+  unloadLayers(checkpoint: Checkpoint, edits: Edit[], onUnload: () => void): void {
+    const { size } = this.layers;
+    this.reserveMemory(size);
+    const replacedKinds = this.files.imageFiles.listChangedKinds(this.layers, checkpoint);
+    const byteCount = replacedKinds.length * getImageByteCount(size) + getReplayByteCount(size, edits);
+    if (byteCount <= getFreeByteCount(this.layers)) return;
     const images = Object.fromEntries(replacedKinds.map(kind => [kind, null]));
-    this.replaceLayerEditor(new LayerEditor(changeLayers(this.layers, { images }), this.journal.readImageFile));
+    this.replaceLayerEditor(
+      new LayerEditor(changeLayers(this.layers, { images }), getEditServices(this.files, this.journal)),
+    );
     this.isUnloaded = true;
     onUnload();
   }
@@ -153,10 +169,15 @@ export class RoundEditor {
     }
   }
 
-  redo(): void {
+  async redo(): Promise<void> {
     const entry = this.history.nextRedoEntry;
     if (entry === undefined) return;
-    this.layerEditor.replayEdit(entry.edit);
+    try {
+      this.layerEditor.addUndoStep(await this.layerEditor.renderEdit(entry.edit));
+    } catch {
+      this.redoLimitPosition = entry.position;
+      return;
+    }
     this.history.redo();
     this.journal.queueRecord({ type: 'redo', editPosition: entry.position });
   }
@@ -167,13 +188,24 @@ export class RoundEditor {
 
   private async loadLayers(checkpoint: Checkpoint, edits: Edit[]): Promise<void> {
     const layers = await this.files.imageFiles.readCheckpoint(checkpoint, this.layers);
-    this.replaceLayerEditor(await LayerEditor.replayEdits(layers, edits, this.journal.readImageFile));
+    const retainedImages = listImages(this.layers).filter(image => !listImages(layers).includes(image));
+    const retainedByteCount = retainedImages.length * getImageByteCount(layers.size);
+    const services = getEditServices(this.files, this.journal);
+    this.replaceLayerEditor(await LayerEditor.replayEdits(layers, edits, services, retainedByteCount));
     this.isUnloaded = false;
   }
 
   private replaceLayerEditor(layerEditor: LayerEditor): void {
     this.layerEditor.dispose();
     this.layerEditor = layerEditor;
+  }
+
+  /** An edit with no effect is dropped. */
+  private recordEdit(edit: Edit, result: EditResult): boolean {
+    if (result.layers === this.layers) return false;
+    this.layerEditor.addUndoStep(result);
+    this.history.pushEntry({ position: this.journal.queueRecord({ type: 'edit', edit }), edit });
+    return true;
   }
 
   private recordUndo(): void {

@@ -26,9 +26,9 @@ function truncateFiles(app, pathPattern) {
 describe('on a full disk', () => {
   async function editOnFullDisk() {
     const { app, id, session } = await openNewDrawing();
-    session.commitEdit(createStrokeEdit(1));
+    await session.commitEdit(createStrokeEdit(1));
     app.setDiskFull(true);
-    session.commitEdit(createStrokeEdit(2));
+    await session.commitEdit(createStrokeEdit(2));
     await pasteRectangle(session);
     return { app, id, session };
   }
@@ -87,11 +87,11 @@ describe('on a full disk', () => {
 describe('a torn journal tail', () => {
   it('loses only the last edit, wherever it is cut', async () => {
     const { app, id, session } = await openNewDrawing();
-    session.commitEdit(createStrokeEdit(1));
+    await session.commitEdit(createStrokeEdit(1));
     const expectedPage = hashPage(session);
     const [path] = app.listPaths(/ndjson$/);
     const intactLength = app.files.get(path).length;
-    session.commitEdit(createStrokeEdit(2));
+    await session.commitEdit(createStrokeEdit(2));
     const content = app.files.get(path);
 
     for (let length = intactLength; length < content.length; length++) {
@@ -107,7 +107,7 @@ describe('a torn journal tail', () => {
     const relaunched = app.relaunch();
     const reopened = await openSession(relaunched, id);
 
-    reopened.commitEdit(createStrokeEdit(3));
+    await reopened.commitEdit(createStrokeEdit(3));
 
     expect(await hashReopenedPage(relaunched, id)).toEqual(hashPage(reopened));
   });
@@ -119,9 +119,9 @@ describe('a torn journal tail', () => {
     truncateFiles(app, /ndjson$/);
     const relaunched = app.relaunch();
 
-    (await openSession(relaunched, id)).commitEdit(createStrokeEdit(3));
+    await (await openSession(relaunched, id)).commitEdit(createStrokeEdit(3));
 
-    session.commitEdit(createStrokeEdit(3));
+    await session.commitEdit(createStrokeEdit(3));
     expect(await hashReopenedPage(relaunched, id)).toEqual(hashPage(session));
   });
 });

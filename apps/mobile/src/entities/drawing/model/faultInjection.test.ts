@@ -15,8 +15,8 @@ jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
 const ACTIONS = {
-  'a stroke and its save': ({ session }) => {
-    session.commitEdit(createStrokeEdit(9));
+  'a stroke and its save': async ({ session }) => {
+    await session.commitEdit(createStrokeEdit(9));
     return session.save();
   },
   'a paste': ({ session }) => pasteRectangle(session, 'green'),
@@ -36,7 +36,7 @@ async function createInitialDrawing() {
   await pasteRectangle(session);
   await keepFilledRound(session);
   await session.selectRound(session.store.getState().rounds[0].id);
-  session.commitEdit(createStrokeEdit(1));
+  await session.commitEdit(createStrokeEdit(1));
   return { app: app.relaunch(), id };
 }
 
@@ -100,7 +100,7 @@ describe.each(Object.entries(ACTIONS))('%s', (_, action) => {
         const { app, session } = await runAction(initial, action, index => (index === faultIndex ? fault : null));
 
         if (app.library.hasDrawing(initial.id)) {
-          session.commitEdit(createStrokeEdit(10));
+          await session.commitEdit(createStrokeEdit(10));
           await session.save();
           expect(await hashReopenedPage(app, initial.id)).toEqual(hashPage(session));
         }

@@ -37,8 +37,9 @@ it('opens with its title, style, text and branch', async () => {
 it.each([1, 2, 3])('shows the saved pixels of round %i', async roundIndex => {
   const session = await openFixture();
 
-  const layers = await session.loadRoundLayers(session.store.getState().rounds[roundIndex - 1].id);
+  await session.selectRound(session.store.getState().rounds[roundIndex - 1].id);
 
+  const { layers } = session.store.getState();
   const page = flattenLayers(changeLayers(layers, { textItems: [] }), { hasPaper: true });
   const expectedPage = decodeImage(readFixtureFile(`round-${roundIndex}.png`));
   expect(findChangedPixels(page, expectedPage, TOLERANCE_LEVELS)).toEqual([]);

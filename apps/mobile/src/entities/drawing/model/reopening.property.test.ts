@@ -72,9 +72,9 @@ function pushPage(model, page) {
 }
 
 const ACTION_RUNNERS = {
-  edit({ session }, model, { edit }) {
+  async edit({ session }, model, { edit }) {
     const { journalPosition } = session.store.getState();
-    session.commitEdit(edit);
+    await session.commitEdit(edit);
     if (session.store.getState().journalPosition !== journalPosition) pushPage(model, hashPage(session));
   },
   async paste({ session }, model, { color }) {

@@ -1,5 +1,6 @@
 export { trackSkiaMemory } from './skiaMemory';
 export {
+  commitLiveStroke,
   createSolidImage,
   createStrokeEdit,
   createTestStroke,
@@ -15,4 +16,5 @@ export {
   launchLibrary,
   openNewDrawing,
   openSession,
+  pauseNextCall,
 } from './testLibrary';

@@ -1,6 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { renderImage } from '@/engine/raster';
+import { createLiveStroke } from '@/engine/brushes';
+import { renderImage, withDisposables } from '@/engine/raster';
 
 export const TEST_PAGE_SIZE = { width: 64, height: 48 };
 
@@ -21,15 +22,29 @@ export function createStrokeEdit(index) {
   return { type: 'stroke', stroke: createTestStroke(index) };
 }
 
+/** Commits a stroke edit as pen-up does, from a live stroke through its points. */
+export function commitLiveStroke(session, edit = createStrokeEdit(1)) {
+  const { points, seed, ...style } = edit.stroke;
+  const liveStroke = createLiveStroke({
+    style,
+    pageSize: session.store.getState().layers.size,
+    smoothing: 0,
+    viewScale: 1,
+  });
+  points.forEach(([x, y, pressure], index) => liveStroke.addSample({ x, y, pressure, timeMs: 16 * index }));
+  const isChanged = session.commitEdit({ ...edit, stroke: liveStroke.finish() }, liveStroke);
+  liveStroke.dispose();
+  return isChanged;
+}
+
 export function createSolidImage(color, size = TEST_PAGE_SIZE) {
   return renderImage(size, canvas => canvas.drawColor(Skia.Color(color)));
 }
 
-export async function pasteRectangle(session, color = '#2080C0A0') {
+export function pasteRectangle(session, color = '#2080C0A0') {
   const bounds = { x: 8, y: 6, width: 20, height: 12 };
-  const image = createSolidImage(color, bounds);
-  await session.commitPaste({ bounds, images: { fill: image, strokes: image } });
-  image.dispose();
+  const png = withDisposables(track => track(createSolidImage(color, bounds)).encodeToBytes());
+  return session.commitPaste({ bounds, pngs: { fill: png, strokes: png } });
 }
 
 /** Keeps a round as an AI result does, with a new `fill` layer. */

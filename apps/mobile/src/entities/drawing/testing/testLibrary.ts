@@ -2,10 +2,11 @@ import { createHash } from 'node:crypto';
 
 import { createInlineBackgroundWork } from '@scribloop/dev/standIns/inlineBackgroundWork';
 
-import { RASTER_LAYER_KINDS, releaseLayers } from '@/engine/layers';
+import { RASTER_LAYER_KINDS } from '@/engine/layers';
 import { readPixels } from '@/engine/raster';
 
 import { DrawingLibrary } from '../model/DrawingLibrary';
+import { RoundEditor } from '../model/RoundEditor';
 import { createFaultyFileStore } from './faultyFileStore';
 import { createStrokeEdit, TEST_PAGE_SIZE } from './testEdits';
 
@@ -44,10 +45,22 @@ export async function openNewDrawing(newDrawing = {}, app = launchLibrary()) {
 /** Draws with a pause after each stroke, so that idle saves happen. Needs fake timers. */
 export async function drawWithPauses(session, strokeCount, firstIndex = 0) {
   for (let index = firstIndex; index < firstIndex + strokeCount; index++) {
-    session.commitEdit(createStrokeEdit(index));
+    await session.commitEdit(createStrokeEdit(index));
     await jest.runOnlyPendingTimersAsync();
     await session.waitUntilIdle();
   }
+}
+
+/** Resolves when `backgroundWork[methodName]` is next called, to the function that lets that call proceed. */
+export function pauseNextCall(backgroundWork, methodName) {
+  const method = backgroundWork[methodName];
+  return new Promise(resolvePausedCall => {
+    backgroundWork[methodName] = async (...parameters) => {
+      backgroundWork[methodName] = method;
+      await new Promise(resolvePausedCall);
+      return method(...parameters);
+    };
+  });
 }
 
 /** Returns `layers` as comparable data, with a hash of its pixels in place of each image. */
@@ -68,9 +81,9 @@ export async function hashReopenedPage(app, drawingId) {
 export async function hashRounds(session) {
   const hashes = [];
   for (const round of session.store.getState().rounds) {
-    const layers = await session.loadRoundLayers(round.id);
-    hashes.push(hashLayers(layers));
-    releaseLayers(layers);
+    const { editor } = await RoundEditor.open(session.drawing.files, round);
+    hashes.push(hashLayers(editor.layers));
+    editor.dispose();
   }
   return hashes;
 }

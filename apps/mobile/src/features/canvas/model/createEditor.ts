@@ -25,20 +25,17 @@ export function createEditor(session: DrawingSession, isReadOnly: () => boolean)
     };
   }
 
-  function commitEdit(edit: Edit, liveStroke?: LiveStroke): void {
-    const previousLayers = session.store.getState().layers;
-    session.commitEdit(edit, liveStroke);
+  async function commitEdit(edit: Edit, liveStroke?: LiveStroke): Promise<void> {
+    const isChanged = await session.commitEdit(edit, liveStroke);
     if (edit.type !== 'fill') return;
-    // A large page is filled in the background.
-    const { layers, isBusy } = session.store.getState();
-    if (isBusy || layers !== previousLayers) triggerHaptic('fill');
+    if (isChanged) triggerHaptic('fill');
     else showToast(NO_REGION_MESSAGE);
   }
 
   const editor = new CanvasEditor(
     {
       getLayers: () => session.store.getState().layers,
-      commitEdit,
+      commitEdit: (edit, liveStroke) => void commitEdit(edit, liveStroke).catch(showEditFailure),
       findFillRegion: (point, gapTolerance) => session.findFillRegion(point, gapTolerance),
     },
     getSettings,
@@ -46,6 +43,10 @@ export function createEditor(session: DrawingSession, isReadOnly: () => boolean)
   editor.subscribe(event => handleToolEvent(event, session));
   editor.subscribe(createPenOnlyListener());
   return editor;
+}
+
+function showEditFailure(): void {
+  showToast("Couldn't draw that. Close some other apps and try again.", { tone: 'error' });
 }
 
 function handleToolEvent(event: EditorEvent, session: DrawingSession): void {

@@ -23,7 +23,7 @@ export function useSendRegionEdit(session: DrawingSession): RegionEditActions {
   function sendRequest(lasso: Polygon, { mode, prompt, versions }: RegionEditOptions): void {
     for (const kind of EDITED_LAYER_KINDS) {
       if (!session.store.getState().layers.visibility[kind]) {
-        session.commitEdit({ type: 'setLayerVisibility', kind, visible: true });
+        void session.commitEdit({ type: 'setLayerVisibility', kind, visible: true });
       }
     }
     const { drawing, journalPosition, layers } = session.store.getState();

@@ -22,7 +22,7 @@ export function useParentRoundPreview(session: DrawingSession): ParentRoundPrevi
   const parent = useStore(session.store, state => findParentRound(getCurrentRound(state), state.rounds));
   const parentId = parent?.id;
   const loadLayers = useCallback(
-    async () => (parentId === undefined ? null : session.loadRoundLayers(parentId)),
+    async (signal: AbortSignal) => (parentId === undefined ? null : session.loadRoundPreview(parentId, signal)),
     [session, parentId],
   );
   const { value: layers, status } = useAsyncResource(loadLayers, releaseLoadedLayers);

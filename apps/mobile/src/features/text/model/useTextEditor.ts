@@ -77,13 +77,13 @@ export function useTextEditor(session: DrawingSession): TextEditor {
   }
 
   function commitItem(item: TextItem): void {
-    if (JSON.stringify(item) !== JSON.stringify(findSavedItem())) session.commitEdit({ type: 'setText', item });
+    if (JSON.stringify(item) !== JSON.stringify(findSavedItem())) void session.commitEdit({ type: 'setText', item });
     setSelection({ item, draft: item });
   }
 
   function deleteItem(): void {
     const savedItem = findSavedItem();
-    if (savedItem !== undefined) session.commitEdit({ type: 'deleteText', id: savedItem.id });
+    if (savedItem !== undefined) void session.commitEdit({ type: 'deleteText', id: savedItem.id });
     clearSelection();
   }
 

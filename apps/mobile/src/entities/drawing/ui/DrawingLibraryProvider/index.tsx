@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
+import { preloadPaperTexture } from '@/engine/brushes';
 import { useServices } from '@/shared/services';
 
 import { DrawingLibrary } from '../../model/DrawingLibrary';
@@ -14,6 +15,8 @@ type Props = { children: ReactNode };
 export function DrawingLibraryProvider({ children }: Props): ReactElement {
   const services = useServices();
   const [library] = useState(() => new DrawingLibrary(services));
+
+  useEffect(() => void preloadPaperTexture(services.backgroundWork), [services]);
 
   useEffect(() => {
     const recoveryTimer = setTimeout(() => void library.recoverAfterLaunch(), RECOVERY_DELAY_MS);

@@ -10,7 +10,7 @@ type Props = { session: DrawingSession; onErased?(): void };
 
 export function EraseAllButton({ session, onErased }: Props): ReactElement {
   function clearBackground(): void {
-    session.commitEdit({ type: 'clearBackground' });
+    void session.commitEdit({ type: 'clearBackground' });
     selectTool('draw');
     showToast('Background erased. Undo brings it back.');
     onErased?.();

@@ -36,7 +36,7 @@ function LayerRow({ session, kind, label, tools }: RowProps): ReactElement {
       aria-label={`${label} layer`}
       aria-checked={isVisible}
       haptic="select"
-      onPress={() => session.commitEdit({ type: 'setLayerVisibility', kind, visible: !isVisible })}
+      onPress={() => void session.commitEdit({ type: 'setLayerVisibility', kind, visible: !isVisible })}
       sx={{ flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' }}
     >
       {isToolTarget && (
@@ -61,7 +61,7 @@ function BackgroundOpacitySlider({ session, editor }: Props): ReactElement {
   }, [draftOpacity, editor, session]);
 
   function commitOpacity(opacity: number): void {
-    if (opacity !== savedOpacity) session.commitEdit({ type: 'setBackgroundOpacity', opacity });
+    if (opacity !== savedOpacity) void session.commitEdit({ type: 'setBackgroundOpacity', opacity });
     setDraftOpacity(null);
   }
 

@@ -40,6 +40,9 @@ export function AiFlow(): ReactElement {
       setMode('ai');
     }
   }, [jobLasso, setMode, setSelection]);
+  useEffect(() => {
+    if (isAiMode && selection !== null) session.reserveMemory(getBounds(selection));
+  }, [isAiMode, selection, session]);
 
   function closeFlow(): void {
     manager.closeRequests(drawingId);

@@ -22,7 +22,9 @@ type Props = { session: DrawingSession };
 /** An open drawing: the page with its controls, and one flow for each screen mode. */
 export function CanvasWorkspace({ session }: Props): ReactElement {
   const model = useMemo(() => createScreenModel(session), [session]);
-  const isBusy = useStore(session.store, state => state.isBusy);
+  const isDrawMode = useStore(model.store, state => state.mode === 'draw');
+  // A flow computes its result from the page that it sees, so it takes no input while that page is about to change.
+  const isBusy = useStore(session.store, state => state.isBusy || (state.hasPendingOperation && !isDrawMode));
   useCanvasBack(model);
 
   useEffect(() => {

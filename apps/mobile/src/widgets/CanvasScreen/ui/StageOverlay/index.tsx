@@ -7,6 +7,7 @@ import { Button, FadeIn, Frame, Notice } from '@/shared/ui';
 
 import { useAiAction, useCanvasScreen, useScreenState } from '../../model';
 import { useCopySelection } from '../ClipFlow';
+import { EditSpinner } from '../EditSpinner';
 import { HistoryButtons } from '../HistoryButtons';
 import { useSlotNodes } from '../Slot';
 import { StartSuggestions } from '../StartSuggestions';
@@ -59,6 +60,7 @@ export function StageOverlay({ hasCompactControls }: Props): ReactElement {
         {hasSaveError && <Notice message={SAVE_ERROR_MESSAGE} tone="error" sx={{ maxWidth: '100%' }} />}
         {isDrawMode && !hasOpenSheet && selection === null && <ToolHint isForced={isLassoHintForced} />}
       </View>
+      {isDrawMode && <EditSpinner />}
       {!isFitted && (
         <FadeIn sx={{ position: 'absolute', left: 'sm', bottom: 'sm' }}>
           <Button
