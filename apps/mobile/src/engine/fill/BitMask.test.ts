@@ -1,49 +1,26 @@
 import fc from 'fast-check';
 
 import { BitMask } from './BitMask';
-import { DIAGONAL_STEP, dilateFlags, getPoint, growRegion, keepBlocks } from './testing/referenceFill';
+import { createMask, getFlags, sampleArbitrary } from './testing/maskSamples';
+import { dilateFlags, getPoint, keepBlocks } from './testing/referenceFill';
 
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 80 };
 
-const sizeArbitrary = fc.record({
-  width: fc.oneof(fc.constantFrom(1, 31, 32, 33, 64, 96, 128), fc.integer({ min: 1, max: 140 })),
-  height: fc.integer({ min: 1, max: 16 }),
-});
-
-/** Rectangles that toggle their pixels give both full words and ragged edges. */
-function createFlagsArbitrary({ width, height }) {
-  const rectArbitrary = fc.tuple(fc.nat(width), fc.nat(width), fc.nat(height), fc.nat(height));
-  return fc.tuple(fc.boolean(), fc.array(rectArbitrary, { maxLength: 8 })).map(([isInitiallySet, rects]) =>
-    Array.from({ length: width * height }, (_, index) => {
-      const { x, y } = getPoint(index, { width, height });
-      const covering = rects.filter(([x1, x2, y1, y2]) => x < x1 !== x < x2 && y < y1 !== y < y2);
-      return isInitiallySet !== (covering.length % 2 === 1);
-    }),
-  );
-}
-
-const sampleArbitrary = sizeArbitrary.chain(size =>
-  fc.record({ size: fc.constant(size), flags: createFlagsArbitrary(size), otherFlags: createFlagsArbitrary(size) }),
-);
-
-function createMask(flags, size) {
-  const mask = new BitMask(size);
-  flags.forEach((isSet, index) => {
-    const { x, y } = getPoint(index, size);
-    if (isSet) mask.addRun(y, x, x + 1);
-  });
-  return mask;
-}
-
-function getFlags(runs, size) {
-  const flags = new Array(size.width * size.height).fill(false);
-  runs.forEach(({ y, left, right }) => flags.fill(true, y * size.width + left, y * size.width + right));
-  return flags;
-}
-
 it('returns its pixels as runs', () => {
   const property = fc.property(sampleArbitrary, ({ size, flags }) => {
-    expect(getFlags(createMask(flags, size).getRuns(), size)).toEqual(flags);
+    expect(getFlags(createMask(flags, size))).toEqual(flags);
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+it('adds the pixels that reach a minimum alpha', () => {
+  const property = fc.property(sampleArbitrary, fc.integer({ min: 1, max: 255 }), ({ size, flags }, minAlpha) => {
+    const rgba = Uint8Array.from(flags.flatMap(isSet => [255, 255, 255, isSet ? minAlpha : minAlpha - 1]));
+    const mask = new BitMask(size);
+
+    mask.addOpaquePixels(rgba, minAlpha, { top: 0, bottom: size.height }, new Uint8Array(mask.stride * size.height));
+
+    expect(getFlags(mask)).toEqual(flags);
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
@@ -54,7 +31,7 @@ it('inverts the union of two masks', () => {
 
     mask.invertUnion(createMask(otherFlags, size), { top: 0, bottom: size.height });
 
-    expect(getFlags(mask.getRuns(), size)).toEqual(flags.map((isSet, index) => !isSet && !otherFlags[index]));
+    expect(getFlags(mask)).toEqual(flags.map((isSet, index) => !isSet && !otherFlags[index]));
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
@@ -69,7 +46,7 @@ it('dilates by a disc, in the given rows only', () => {
 
     const isInRows = index => index >= rows.top * size.width && index < rows.bottom * size.width;
     const expected = dilateFlags(flags, radius, size).map((isSet, index) => isSet && isInRows(index));
-    expect(getFlags(mask.getRuns(), size)).toEqual(expected);
+    expect(getFlags(mask)).toEqual(expected);
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
@@ -80,31 +57,17 @@ it('keeps the pixels that belong to a 2x2 block', () => {
 
     mask.setBlocks(createMask(flags, size), { top: 0, bottom: size.height });
 
-    expect(getFlags(mask.getRuns(), size)).toEqual(keepBlocks(flags, size));
+    expect(getFlags(mask)).toEqual(keepBlocks(flags, size));
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-it.each([
-  [4, 1],
-  [8, DIAGONAL_STEP],
-])('adds the %i-connected component of a seed', (connectivity, stepLength) => {
-  const property = fc.property(sampleArbitrary, fc.nat(), ({ size, flags }, seedNumber) => {
-    const seedIndex = seedNumber % flags.length;
-    const mask = new BitMask(size);
-
-    mask.addComponent(createMask(flags, size), getPoint(seedIndex, size), { connectivity });
-
-    const expected = flags.map((isSet, index) => isSet && index === seedIndex);
-    growRegion(expected, size, stepLength, (_, to) => flags[to]);
-    expect(getFlags(mask.getRuns(), size)).toEqual(expected);
-  });
-  fc.assert(property, PROPERTY_OPTIONS);
-});
-
-it('finds the candidates that share a side with it', () => {
+it('visits the candidates that share a side with it', () => {
   const property = fc.property(sampleArbitrary, ({ size, flags, otherFlags }) => {
-    const neighbors = createMask(flags, size).findNeighbors(createMask(otherFlags, size));
+    const rows = { top: 0, bottom: size.height };
+    const neighbors = [];
+
+    createMask(flags, size).forEachNeighbor(createMask(otherFlags, size), rows, (x, y) => neighbors.push({ x, y }));
 
     const expected = dilateFlags(flags, 1, size).flatMap((isSet, index) =>
       isSet && !flags[index] && otherFlags[index] ? [getPoint(index, size)] : [],

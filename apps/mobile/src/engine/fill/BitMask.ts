@@ -1,20 +1,14 @@
-import type { Point, Size } from '@/engine/geometry';
+import type { Size } from '@/engine/geometry';
 
 import { dilateEdges } from './dilateEdges';
 import { inflateRows, type RowRange } from './rowRange';
+import { thresholdAlphas } from './thresholdAlphas';
 
 const BITS_PER_WORD = 32;
 const FULL_WORD = -1;
 
 /** The pixels of row `y` from `left` up to, but not including, `right`. */
 export type Run = { y: number; left: number; right: number };
-
-type FloodOptions = {
-  /** With 8, pixels that share only a corner are connected too. */
-  connectivity: 4 | 8;
-  /** Runs before a row other than that of the seed is read. */
-  prepareRow?(y: number): void;
-};
 
 function getLowestBitIndex(word: number): number {
   return 31 - Math.clz32(word & -word);
@@ -38,6 +32,8 @@ function getBitsBefore(right: number): number {
 export class BitMask {
   readonly width: number;
   readonly height: number;
+  /** `width`, rounded up to whole words. */
+  readonly stride: number;
   private readonly wordsPerRow: number;
   private readonly words: Int32Array;
   /** No pixel outside these rows was ever set. They keep the cost of a small region independent of the page size. */
@@ -47,6 +43,7 @@ export class BitMask {
     this.width = width;
     this.height = height;
     this.wordsPerRow = Math.ceil(width / BITS_PER_WORD);
+    this.stride = this.wordsPerRow * BITS_PER_WORD;
     this.words = new Int32Array(this.wordsPerRow * height);
     this.usedRows = { top: height, bottom: 0 };
   }
@@ -58,6 +55,17 @@ export class BitMask {
 
   hasPixel(x: number, y: number): boolean {
     return (this.words[y * this.wordsPerRow + (x >> 5)]! & (1 << (x & 31))) !== 0;
+  }
+
+  /** Returns whether the pixel is new to the mask. */
+  addPixel(x: number, y: number): boolean {
+    const index = y * this.wordsPerRow + (x >> 5);
+    const word = this.words[index]!;
+    const bit = 1 << (x & 31);
+    if ((word & bit) !== 0) return false;
+    this.words[index] = word | bit;
+    if (word === 0) this.markRowsUsed(y, y + 1);
+    return true;
   }
 
   addRun(y: number, left: number, right: number): void {
@@ -74,8 +82,24 @@ export class BitMask {
     this.markRowsUsed(y, y + 1);
   }
 
-  clearRows({ top, bottom }: RowRange): void {
-    this.words.fill(0, top * this.wordsPerRow, bottom * this.wordsPerRow);
+  createCopy(): BitMask {
+    const copy = new BitMask(this);
+    copy.copyRows(this, this.usedRows);
+    return copy;
+  }
+
+  clearRows(rows: RowRange): void {
+    this.getRowWords(rows).fill(0);
+  }
+
+  /**
+   * Adds the pixels of `rgba`, which holds `rows`, whose alpha is at least `minAlpha`. Their alphas are copied to
+   * `alphas`, which holds `stride` bytes for each of `rows`.
+   */
+  addOpaquePixels(rgba: Uint8Array, minAlpha: number, rows: RowRange, alphas: Uint8Array): void {
+    thresholdAlphas(rgba, this.width, minAlpha, { words: this.getRowWords(rows), alphas, stride: this.stride });
+    this.clearPadding(rows);
+    this.markRowsUsed(rows.top, rows.bottom);
   }
 
   /** Replaces `rows` with the pixels that are in neither this mask nor `other`. */
@@ -109,50 +133,55 @@ export class BitMask {
     }
   }
 
-  /** Adds the connected component of `passable` that contains `seed`. Returns its runs, or none if it was there. */
-  addComponent(passable: BitMask, seed: Point, { connectivity, prepareRow }: FloodOptions): Run[] {
-    const reach = connectivity === 8 ? 1 : 0;
-    const { width, height } = this;
-    const runs: Run[] = [];
-    this.addOverlappingRuns(passable, seed.y, seed.x, seed.x + 1, runs);
-    // The list is also the queue of the search.
-    for (let runIndex = 0; runIndex < runs.length; runIndex++) {
-      const run = runs[runIndex]!;
-      const left = run.left > 0 ? run.left - reach : 0;
-      const right = run.right < width ? run.right + reach : width;
-      for (let neighborY = run.y - 1; neighborY <= run.y + 1; neighborY += 2) {
-        if (neighborY < 0 || neighborY >= height) continue;
-        prepareRow?.(neighborY);
-        this.addOverlappingRuns(passable, neighborY, left, right, runs);
-      }
+  /** Adds each run of `passable` in row `y` that overlaps `left..right` and is new to this mask, also to `runs`. */
+  addOverlappingRuns(passable: BitMask, y: number, left: number, right: number, runs: Run[]): void {
+    const { words } = this;
+    const passableWords = passable.words;
+    const rowStart = y * this.wordsPerRow;
+    const firstIndex = rowStart + (left >> 5);
+    const lastIndex = rowStart + ((right - 1) >> 5);
+    for (let index = firstIndex; index <= lastIndex; index++) {
+      let bits = passableWords[index]! & ~words[index]!;
+      if (bits === 0) continue;
+      if (index === firstIndex) bits &= getBitsFrom(left);
+      if (index === lastIndex) bits &= getBitsBefore(right);
+      if (bits === 0) continue;
+      const x = (index - rowStart) * BITS_PER_WORD + getLowestBitIndex(bits);
+      const run = {
+        y,
+        left: x > left ? x : passable.findPreviousPixel(x, y, false) + 1,
+        right: passable.findNextPixel(x, y, false),
+      };
+      this.addRun(y, run.left, run.right);
+      runs.push(run);
+      if (run.right >= right) return;
+      // Continues with the word in which the run ends.
+      index = rowStart + (run.right >> 5) - 1;
     }
-    return runs;
   }
 
-  /** Returns the pixels of `candidates` that are outside this mask and share a side with one of its pixels. */
-  findNeighbors(candidates: BitMask): Point[] {
+  /** Visits the pixels of `candidates` in `rows` that are outside this mask and share a side with one of its pixels. */
+  forEachNeighbor(candidates: BitMask, { top, bottom }: RowRange, visitPixel: (x: number, y: number) => void): void {
     const { words, wordsPerRow } = this;
     const candidateWords = candidates.words;
-    const { top, bottom } = this.getRowsWithin(1);
-    const neighbors: Point[] = [];
     for (let index = top * wordsPerRow, end = bottom * wordsPerRow; index < end; index++) {
       if (candidateWords[index] === 0) continue;
       const word = words[index]!;
+      const outside = candidateWords[index]! & ~word;
       const column = index % wordsPerRow;
       let adjacent = (word << 1) | (word >>> 1) | words[index - wordsPerRow]! | words[index + wordsPerRow]!;
-      if (column > 0) adjacent |= words[index - 1]! >>> 31;
-      if (column < wordsPerRow - 1) adjacent |= words[index + 1]! << 31;
-      for (let bits = candidateWords[index]! & adjacent & ~word; bits !== 0; bits &= bits - 1) {
-        neighbors.push({ x: column * BITS_PER_WORD + getLowestBitIndex(bits), y: (index - column) / wordsPerRow });
+      if ((outside & 1) !== 0 && column > 0) adjacent |= words[index - 1]! >>> 31;
+      if (outside >>> 31 !== 0 && column < wordsPerRow - 1) adjacent |= words[index + 1]! << 31;
+      for (let bits = outside & adjacent; bits !== 0; bits &= bits - 1) {
+        visitPixel(column * BITS_PER_WORD + getLowestBitIndex(bits), (index - column) / wordsPerRow);
       }
     }
-    return neighbors;
   }
 
-  /** Returns every maximal run, in reading order. */
-  getRuns(): Run[] {
+  /** Returns every maximal run of `rows`, in reading order. */
+  getRuns(rows: RowRange): Run[] {
     const runs: Run[] = [];
-    for (let y = this.usedRows.top; y < this.usedRows.bottom; y++) {
+    for (let y = rows.top; y < rows.bottom; y++) {
       let left = this.findNextPixel(0, y, true);
       while (left < this.width) {
         const right = this.findNextPixel(left, y, false);
@@ -163,14 +192,24 @@ export class BitMask {
     return runs;
   }
 
+  /** Returns the run from the first to the last pixel of row `y`, or null when the row is empty. */
+  getRowExtent(y: number): Run | null {
+    const left = this.findNextPixel(0, y, true);
+    return left === this.width ? null : { y, left, right: this.findPreviousPixel(this.width - 1, y, true) + 1 };
+  }
+
   private markRowsUsed(top: number, bottom: number): void {
     if (top < this.usedRows.top) this.usedRows.top = top;
     if (bottom > this.usedRows.bottom) this.usedRows.bottom = bottom;
   }
 
-  private copyRows(source: BitMask, { top, bottom }: RowRange): void {
-    this.words.set(source.words.subarray(top * this.wordsPerRow, bottom * this.wordsPerRow), top * this.wordsPerRow);
-    this.markRowsUsed(top, bottom);
+  private getRowWords({ top, bottom }: RowRange): Int32Array {
+    return this.words.subarray(top * this.wordsPerRow, bottom * this.wordsPerRow);
+  }
+
+  private copyRows(source: BitMask, rows: RowRange): void {
+    this.getRowWords(rows).set(source.getRowWords(rows));
+    this.markRowsUsed(rows.top, rows.bottom);
   }
 
   /** Returns the bits of word `index` that form a 2x2 block with those of the adjacent row, `rowOffset` words away. */
@@ -187,43 +226,23 @@ export class BitMask {
 
   private clearPadding({ top, bottom }: RowRange): void {
     const lastWordBits = getBitsBefore(this.width);
-    for (let y = top; y < bottom; y++) {
-      this.words[(y + 1) * this.wordsPerRow - 1]! &= lastWordBits;
+    const { words, wordsPerRow } = this;
+    for (let index = (top + 1) * wordsPerRow - 1, end = bottom * wordsPerRow; index < end; index += wordsPerRow) {
+      words[index]! &= lastWordBits;
     }
   }
 
-  /** Adds each run of `passable` in row `y` that overlaps `left..right` and is new to this mask, also to `runs`. */
-  private addOverlappingRuns(passable: BitMask, y: number, left: number, right: number, runs: Run[]): void {
+  /** Returns the last pixel of row `y`, up to `x`, whose state is `isSet`, or -1 when there is none. */
+  private findPreviousPixel(x: number, y: number, isSet: boolean): number {
     const { words } = this;
-    const passableWords = passable.words;
-    const rowStart = y * this.wordsPerRow;
-    const firstIndex = rowStart + (left >> 5);
-    const lastIndex = rowStart + ((right - 1) >> 5);
-    for (let index = firstIndex; index <= lastIndex; index++) {
-      let bits = passableWords[index]! & ~words[index]!;
-      if (bits === 0) continue;
-      if (index === firstIndex) bits &= getBitsFrom(left);
-      if (index === lastIndex) bits &= getBitsBefore(right);
-      if (bits === 0) continue;
-      const x = (index - rowStart) * BITS_PER_WORD + getLowestBitIndex(bits);
-      const run = { y, left: x > left ? x : passable.findRunStart(x, y), right: passable.findNextPixel(x, y, false) };
-      this.addRun(y, run.left, run.right);
-      runs.push(run);
-      if (run.right >= right) return;
-      // Continues with the word in which the run ends.
-      index = rowStart + (run.right >> 5) - 1;
-    }
-  }
-
-  private findRunStart(x: number, y: number): number {
-    const { words } = this;
+    const skippedWord = isSet ? 0 : FULL_WORD;
     const rowStart = y * this.wordsPerRow;
     let index = rowStart + (x >> 5);
-    let clearBits = ~words[index]! & getBitsBefore(x + 1);
-    while (clearBits === 0 && index > rowStart) {
-      clearBits = ~words[--index]!;
+    let matches = (words[index]! ^ skippedWord) & getBitsBefore(x + 1);
+    while (matches === 0 && index > rowStart) {
+      matches = words[--index]! ^ skippedWord;
     }
-    return (index - rowStart + 1) * BITS_PER_WORD - Math.clz32(clearBits);
+    return (index - rowStart) * BITS_PER_WORD + 31 - Math.clz32(matches);
   }
 
   /** Returns the first pixel of row `y`, from `x` on, whose state is `isSet`, or `width` when there is none. */

@@ -2,11 +2,11 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Size } from '@/engine/geometry';
 import { readPixels } from '@/engine/raster';
+import type { TimeSlicer } from '@/engine/scheduling';
 
 import type { BitMask } from './BitMask';
 import { MIN_BOUNDARY_ALPHA } from './constants';
 import { LazyMask } from './LazyMask';
-import { findOpaqueRuns } from './maskImage';
 import { inflateRows, type RowRange } from './rowRange';
 
 /** What a fill needs to know about a strokes layer, for a disc whose radius is `gapTolerance`. */
@@ -17,7 +17,10 @@ export class FillMasks {
   readonly open: LazyMask;
   /** The corners and gaps between lines that the disc cannot enter. */
   readonly narrow: LazyMask;
-  /** The alpha of each `boundary` pixel and 0 elsewhere, row by row. Valid where `boundary` is. */
+  /**
+   * The alpha of each `boundary` pixel, and less than `MIN_BOUNDARY_ALPHA` elsewhere, in rows of the masks' `stride`.
+   * Valid where `boundary` is.
+   */
   readonly boundaryAlphas: Uint8Array;
   readonly size: Size;
   gapTolerance = 0;
@@ -30,11 +33,11 @@ export class FillMasks {
 
   constructor(size: Size) {
     this.size = size;
-    this.boundaryAlphas = new Uint8Array(size.width * size.height);
     this.boundary = new LazyMask(size, (mask, rows) => this.computeBoundary(mask, rows));
-    this.open = new LazyMask(size, (mask, rows) => this.computeInverseDilation(this.boundary, mask, rows));
-    this.wide = new LazyMask(size, (mask, rows) => this.computeWide(mask, rows));
-    this.narrow = new LazyMask(size, (mask, rows) => this.computeInverseDilation(this.wide, mask, rows));
+    this.open = new LazyMask(size, (...band) => this.computeInverseDilation(this.boundary, ...band));
+    this.wide = new LazyMask(size, (...band) => this.computeWide(...band));
+    this.narrow = new LazyMask(size, (...band) => this.computeInverseDilation(this.wide, ...band));
+    this.boundaryAlphas = new Uint8Array(this.boundary.mask.stride * size.height);
   }
 
   /** Sets what rows are computed from. Cached rows stay valid for a new `strokes` until they are invalidated. */
@@ -55,27 +58,27 @@ export class FillMasks {
     [this.open, this.wide, this.narrow].forEach(mask => mask.invalidateRows(rows));
   }
 
-  private computeBoundary(mask: BitMask, { top, bottom }: RowRange): void {
-    const { width } = this.size;
-    const alphas = this.boundaryAlphas.subarray(top * width, bottom * width).fill(0);
+  private computeBoundary(mask: BitMask, rows: RowRange): void {
+    const alphas = this.boundaryAlphas.subarray(rows.top * mask.stride, rows.bottom * mask.stride).fill(0);
+    mask.clearRows(rows);
     if (this.strokes === null) return;
-    const rgba = readPixels(this.strokes, { x: 0, y: top, width, height: bottom - top });
-    for (const { y, left, right } of findOpaqueRuns(rgba, width, MIN_BOUNDARY_ALPHA)) {
-      mask.addRun(top + y, left, right);
-      for (let index = y * width + left, end = y * width + right; index < end; index++) {
-        alphas[index] = rgba[index * 4 + 3]!;
-      }
-    }
+    const rgba = readPixels(this.strokes, { x: 0, y: rows.top, width: mask.width, height: rows.bottom - rows.top });
+    mask.addOpaquePixels(rgba, MIN_BOUNDARY_ALPHA, rows, alphas);
   }
 
-  private computeWide(mask: BitMask, rows: RowRange): void {
-    this.open.prepareRows(inflateRows(rows, 1, this.size.height));
+  private async computeWide(mask: BitMask, rows: RowRange, slicer: TimeSlicer): Promise<void> {
+    await this.open.prepareRows(inflateRows(rows, 1, this.size.height), slicer);
     mask.setBlocks(this.open.mask, rows);
   }
 
   /** Sets the pixels that are not boundary and are farther than `gapTolerance` from every pixel of `source`. */
-  private computeInverseDilation(source: LazyMask, mask: BitMask, rows: RowRange): void {
-    source.prepareRows(inflateRows(rows, this.gapTolerance, this.size.height));
+  private async computeInverseDilation(
+    source: LazyMask,
+    mask: BitMask,
+    rows: RowRange,
+    slicer: TimeSlicer,
+  ): Promise<void> {
+    await source.prepareRows(inflateRows(rows, this.gapTolerance, this.size.height), slicer);
     mask.setDilated(source.mask, this.gapTolerance, rows);
     mask.invertUnion(this.boundary.mask, rows);
   }

@@ -151,3 +151,37 @@ it.each([
 it('rejects a gap tolerance out of range', async () => {
   await expect(new RegionFinder(PAGE_SIZE).findRegion(null, CENTER, 12)).rejects.toThrow('0..8, got 12');
 });
+
+describe('time slicing', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  /** Returns the region, and whether a timer that was already due ran during the search. */
+  async function findRegionWithClockStep(stepMs) {
+    let timeMs = 0;
+    jest.spyOn(Date, 'now').mockImplementation(() => (timeMs += stepMs));
+    let hasYielded = false;
+    setTimeout(() => (hasYielded = true), 0);
+    const region = await new RegionFinder(PAGE_SIZE).findRegion(
+      renderCircle({ gapWidth: 2 }),
+      CORNER,
+      DEFAULT_GAP_TOLERANCE,
+    );
+    return { region, hasYielded };
+  }
+
+  it('yields to the event loop during a long search', async () => {
+    expect((await findRegionWithClockStep(10)).hasYielded).toBe(true);
+  });
+
+  it('does not yield during a short search', async () => {
+    expect((await findRegionWithClockStep(0)).hasYielded).toBe(false);
+  });
+
+  it('finds the same pixels when it yields', async () => {
+    const uninterrupted = await findRegionWithClockStep(0);
+
+    const sliced = await findRegionWithClockStep(100);
+
+    expect(readPixels(sliced.region.image)).toEqual(readPixels(uninterrupted.region.image));
+  });
+});

@@ -1,15 +1,25 @@
 import type { Point } from '@/engine/geometry';
+import type { TimeSlicer } from '@/engine/scheduling';
 
 import { BitMask } from './BitMask';
-import { MIN_EDGE_ALPHA_STEP } from './constants';
+import { MIN_BOUNDARY_ALPHA, MIN_EDGE_ALPHA_STEP } from './constants';
 import type { FillMasks } from './FillMasks';
+import { Flood } from './Flood';
+import { forEachRowBatch } from './forEachRowBatch';
 import type { LazyMask } from './LazyMask';
 import { inflateRows } from './rowRange';
 
+/** How many pixels a fill can continue under a line before its alpha has no room left to rise. */
+const MAX_EDGE_WIDTH = 1 + Math.floor((255 - MIN_BOUNDARY_ALPHA) / MIN_EDGE_ALPHA_STEP);
+
 /** Searches the disc around `point`. Of equally near pixels, the first in reading order wins. */
-function findNearestOpenPixel({ open, gapTolerance, size }: FillMasks, point: Point): Point | null {
+async function findNearestOpenPixel(
+  { open, gapTolerance, size }: FillMasks,
+  point: Point,
+  slicer: TimeSlicer,
+): Promise<Point | null> {
   const rows = inflateRows({ top: point.y, bottom: point.y + 1 }, gapTolerance, size.height);
-  open.prepareRows(rows);
+  await open.prepareRows(rows, slicer);
   let nearest: Point | null = null;
   let nearestSquaredDistance = gapTolerance ** 2 + 1;
   for (let y = rows.top; y < rows.bottom; y++) {
@@ -25,61 +35,82 @@ function findNearestOpenPixel({ open, gapTolerance, size }: FillMasks, point: Po
 }
 
 /** Adds every pixel that the disc covers as it moves from `center` without touching a line. */
-function addOpenArea(region: BitMask, { open, gapTolerance, size }: FillMasks, center: Point): void {
-  const centers = new BitMask(size);
-  centers.addComponent(open.mask, center, { connectivity: 4, prepareRow: open.prepareRow });
-  region.setDilated(centers, gapTolerance, centers.getRowsWithin(gapTolerance));
+async function addOpenArea(
+  region: BitMask,
+  { open, gapTolerance }: FillMasks,
+  center: Point,
+  slicer: TimeSlicer,
+): Promise<void> {
+  const centers = new Flood(open, 4);
+  centers.addSeed(center.x, center.y);
+  await centers.expandSeeds(slicer);
+  await forEachRowBatch(centers.mask.getRowsWithin(gapTolerance), region.width, slicer, rows =>
+    region.setDilated(centers.mask, gapTolerance, rows),
+  );
 }
 
 /**
- * Adds the corners and gaps that contain `seeds`. Narrow pixels lead into no other open area, so this cannot leak.
+ * Returns a flood that adds corners and gaps to `region`. Narrow pixels lead into no other open area, so it cannot leak.
  * The last pixels of a sharp tip share only corners, hence the 8-connectivity.
  */
-function addNarrowAreas(region: BitMask, { narrow, size }: FillMasks, seeds: Point[]): void {
-  const visited = new BitMask(size);
-  for (const seed of seeds) {
-    narrow.prepareRow(seed.y);
-    const runs = visited.addComponent(narrow.mask, seed, { connectivity: 8, prepareRow: narrow.prepareRow });
-    runs.forEach(({ y, left, right }) => region.addRun(y, left, right));
-  }
+function createNarrowFlood(region: BitMask, narrow: LazyMask): Flood {
+  return new Flood(narrow, 8, ({ y, left, right }) => region.addRun(y, left, right));
 }
 
-function findNeighbors(region: BitMask, candidates: LazyMask): Point[] {
-  candidates.prepareRows(region.getRowsWithin(1));
-  return region.findNeighbors(candidates.mask);
+/** Adds the corner or gap that contains `point`. */
+async function addNarrowArea(region: BitMask, { narrow }: FillMasks, point: Point, slicer: TimeSlicer): Promise<void> {
+  const flood = createNarrowFlood(region, narrow);
+  await narrow.prepareRows({ top: point.y, bottom: point.y + 1 }, slicer);
+  flood.addSeed(point.x, point.y);
+  await flood.expandSeeds(slicer);
+}
+
+/** Adds the corners and gaps that adjoin the region. */
+async function addAdjoiningNarrowAreas(region: BitMask, { narrow }: FillMasks, slicer: TimeSlicer): Promise<void> {
+  const flood = createNarrowFlood(region, narrow);
+  await narrow.prepareRows(region.getRowsWithin(1), slicer);
+  await forEachRowBatch(region.getRowsWithin(1), region.width, slicer, rows => {
+    region.forEachNeighbor(narrow.mask, rows, (x, y) => flood.addSeed(x, y));
+    return flood.expandSeeds(slicer);
+  });
 }
 
 /** Extends the region under the adjoining lines while their alpha rises, so that no paper shows through their edge. */
-function addLineEdges(region: BitMask, { boundary, boundaryAlphas, size }: FillMasks): void {
-  const { width, height } = size;
-  const pending = findNeighbors(region, boundary);
-  for (let next = pending.pop(); next !== undefined; next = pending.pop()) {
-    const { x, y } = next;
-    if (region.hasPixel(x, y)) continue;
-    region.addRun(y, x, x + 1);
-    const index = y * width + x;
+async function addLineEdges(
+  region: BitMask,
+  { boundary, boundaryAlphas }: FillMasks,
+  slicer: TimeSlicer,
+): Promise<void> {
+  const { width, height, stride } = region;
+  // The recursion is at most `MAX_EDGE_WIDTH` deep.
+  function addEdgePixel(x: number, y: number): void {
+    if (!region.addPixel(x, y)) return;
+    const index = y * stride + x;
     const minAlpha = boundaryAlphas[index]! + MIN_EDGE_ALPHA_STEP;
-    if (minAlpha > 255) continue;
-    if (x > 0 && boundaryAlphas[index - 1]! >= minAlpha) pending.push({ x: x - 1, y });
-    if (x < width - 1 && boundaryAlphas[index + 1]! >= minAlpha) pending.push({ x: x + 1, y });
-    for (let neighborY = y - 1; neighborY <= y + 1; neighborY += 2) {
-      if (neighborY < 0 || neighborY >= height) continue;
-      boundary.prepareRow(neighborY);
-      if (boundaryAlphas[neighborY * width + x]! >= minAlpha) pending.push({ x, y: neighborY });
-    }
+    if (minAlpha > 255) return;
+    if (x > 0 && boundaryAlphas[index - 1]! >= minAlpha) addEdgePixel(x - 1, y);
+    if (x < width - 1 && boundaryAlphas[index + 1]! >= minAlpha) addEdgePixel(x + 1, y);
+    if (y > 0 && boundaryAlphas[index - stride]! >= minAlpha) addEdgePixel(x, y - 1);
+    if (y < height - 1 && boundaryAlphas[index + stride]! >= minAlpha) addEdgePixel(x, y + 1);
   }
+
+  const interior = region.createCopy();
+  await boundary.prepareRows(interior.getRowsWithin(MAX_EDGE_WIDTH), slicer);
+  await forEachRowBatch(interior.getRowsWithin(1), width, slicer, rows =>
+    interior.forEachNeighbor(boundary.mask, rows, addEdgePixel),
+  );
 }
 
 /** Returns the pixels that a fill at the integer `point` covers. */
-export function floodRegion(masks: FillMasks, point: Point): BitMask {
+export async function floodRegion(masks: FillMasks, point: Point, slicer: TimeSlicer): Promise<BitMask> {
   const region = new BitMask(masks.size);
-  const openPixel = findNearestOpenPixel(masks, point);
+  const openPixel = await findNearestOpenPixel(masks, point, slicer);
   if (openPixel === null) {
-    addNarrowAreas(region, masks, [point]);
+    await addNarrowArea(region, masks, point, slicer);
   } else {
-    addOpenArea(region, masks, openPixel);
-    addNarrowAreas(region, masks, findNeighbors(region, masks.narrow));
+    await addOpenArea(region, masks, openPixel, slicer);
+    await addAdjoiningNarrowAreas(region, masks, slicer);
   }
-  addLineEdges(region, masks);
+  await addLineEdges(region, masks, slicer);
   return region;
 }

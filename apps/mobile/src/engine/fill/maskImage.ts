@@ -1,54 +1,36 @@
 import type { Rect } from '@/engine/geometry';
-import { BYTES_PER_PIXEL, createAlphaImage, type ImagePatch } from '@/engine/raster';
+import { createAlphaImage, type ImagePatch } from '@/engine/raster';
+import type { TimeSlicer } from '@/engine/scheduling';
 
-import type { Run } from './BitMask';
+import type { BitMask } from './BitMask';
+import { forEachRowBatch } from './forEachRowBatch';
 
-/** Returns the runs of pixels whose alpha is at least `minAlpha`, from RGBA rows of `width` pixels. */
-export function findOpaqueRuns(rgba: Uint8Array, width: number, minAlpha: number): Run[] {
-  // Alpha is the high byte of a little-endian pixel.
-  const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / BYTES_PER_PIXEL);
-  // Most of a page is empty. Views that are shifted by one pixel each let one index test 4 pixels at once.
-  const [second, third, fourth] = [pixels.subarray(1), pixels.subarray(2), pixels.subarray(3)];
-  const runs: Run[] = [];
-  for (let y = 0, rowStart = 0; rowStart < pixels.length; y++, rowStart += width) {
-    const rowEnd = rowStart + width;
-    const lastSkipIndex = rowEnd - 4;
-    for (let index = rowStart; index < rowEnd; index++) {
-      while (
-        index < lastSkipIndex &&
-        (pixels[index]! | second[index]! | third[index]! | fourth[index]!) >>> 24 < minAlpha
-      ) {
-        index += 4;
-      }
-      const groupEnd = index < lastSkipIndex ? index + 4 : rowEnd;
-      while (index < groupEnd && pixels[index]! >>> 24 < minAlpha) index++;
-      const runStart = index;
-      while (index < rowEnd && pixels[index]! >>> 24 >= minAlpha) index++;
-      if (index > runStart) runs.push({ y, left: runStart - rowStart, right: index - rowStart });
-    }
-  }
-  return runs;
-}
-
-function getRunBounds(runs: readonly Run[]): Rect {
+/** Returns the smallest rect that contains every pixel of `mask`, or null when it is empty. */
+async function findMaskBounds(mask: BitMask, slicer: TimeSlicer): Promise<Rect | null> {
   let [left, top, right, bottom] = [Infinity, Infinity, 0, 0];
-  for (const run of runs) {
-    if (run.left < left) left = run.left;
-    if (run.right > right) right = run.right;
-    if (run.y < top) top = run.y;
-    if (run.y >= bottom) bottom = run.y + 1;
-  }
-  return { x: left, y: top, width: right - left, height: bottom - top };
+  await forEachRowBatch(mask.getRowsWithin(0), mask.width, slicer, rows => {
+    for (let y = rows.top; y < rows.bottom; y++) {
+      const extent = mask.getRowExtent(y);
+      if (extent === null) continue;
+      left = Math.min(left, extent.left);
+      right = Math.max(right, extent.right);
+      top = Math.min(top, y);
+      bottom = y + 1;
+    }
+  });
+  return top < bottom ? { x: left, y: top, width: right - left, height: bottom - top } : null;
 }
 
-/** Returns an alpha-only image that is opaque on `runs` and cropped to them, or null when there are none. */
-export function createMaskImage(runs: readonly Run[]): ImagePatch | null {
-  if (runs.length === 0) return null;
-  const bounds = getRunBounds(runs);
+/** Returns an alpha-only image that is opaque on `mask` and cropped to it, or null when it is empty. */
+export async function createMaskImage(mask: BitMask, slicer: TimeSlicer): Promise<ImagePatch | null> {
+  const bounds = await findMaskBounds(mask, slicer);
+  if (bounds === null) return null;
   const alphas = new Uint8Array(bounds.width * bounds.height);
-  for (const { y, left, right } of runs) {
-    const rowOffset = (y - bounds.y) * bounds.width - bounds.x;
-    alphas.fill(255, rowOffset + left, rowOffset + right);
-  }
+  await forEachRowBatch(mask.getRowsWithin(0), mask.width, slicer, rows => {
+    for (const { y, left, right } of mask.getRuns(rows)) {
+      const rowOffset = (y - bounds.y) * bounds.width - bounds.x;
+      alphas.fill(255, rowOffset + left, rowOffset + right);
+    }
+  });
   return { image: createAlphaImage(alphas, bounds), bounds };
 }
