@@ -31,6 +31,7 @@ export function closeImage(pipeline: Pipeline, image: SkImage): Promise<SkImage>
           drawImageAt(canvas, source, { x: 0, y: 0 });
           drawImageAt(canvas, source, offset, { blendMode });
         });
+        if (source !== image) stage.disposeImage(source);
       }
     }
     return result;

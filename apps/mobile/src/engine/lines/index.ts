@@ -1,3 +1,4 @@
+export { drawClippedToCells, findCells } from './cells';
 export {
   drawExtractedLines,
   extractLines,
@@ -6,5 +7,6 @@ export {
   type ExtractionSettings,
 } from './extraction/extractLines';
 export { findMainColors } from './mainColors';
-export { removePaper } from './removePaper';
+export { createPaperSample, removePaper } from './removePaper';
+export { drawProceduralImage, type ProceduralImage, type ShaderFragment } from './separation/proceduralImage';
 export { separateLines } from './separation/separateLines';

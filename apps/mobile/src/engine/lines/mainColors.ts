@@ -1,4 +1,5 @@
 import { BYTES_PER_PIXEL } from '@/engine/raster';
+import { TimeSlicer } from '@/engine/scheduling';
 
 export type Rgb = [red: number, green: number, blue: number];
 export type ColorCluster = { color: Rgb; pixelCount: number };
@@ -34,7 +35,8 @@ function sortBySize(clusters: ColorCluster[]): ColorCluster[] {
 }
 
 /** Groups the opaque pixels of `rgba` around their most frequent colors. The largest group comes first. */
-export function findMainColors(rgba: ArrayLike<number>): ColorCluster[] {
+export async function findMainColors(rgba: ArrayLike<number>): Promise<ColorCluster[]> {
+  const timeSlicer = new TimeSlicer();
   const clusters: ColorCluster[] = [];
   for (const bin of sortBySize(createHistogram(rgba))) {
     const cluster = clusters.find(({ color }) => getColorDistance(color, bin.color) <= CLUSTER_RADIUS);
@@ -43,6 +45,7 @@ export function findMainColors(rgba: ArrayLike<number>): ColorCluster[] {
     } else {
       cluster.pixelCount += bin.pixelCount;
     }
+    await timeSlicer.yieldIfExpired();
   }
   return sortBySize(clusters);
 }

@@ -1,6 +1,6 @@
 import { BlendMode, Skia } from '@shopify/react-native-skia';
 
-import { createCirclePolygon, createRectPolygon, getDistance } from '@/engine/geometry';
+import { createCirclePolygon, createRect, createRectPolygon, getDistance } from '@/engine/geometry';
 import { createPaint, drawImageAt, Pipeline, renderImage } from '@/engine/raster';
 import {
   drawPolygon,
@@ -11,7 +11,7 @@ import {
   inlineBackgroundWork,
 } from '@/engine/raster/testing';
 
-import { removePaper } from './removePaper';
+import { createPaperSample, removePaper } from './removePaper';
 
 const SIZE = { width: 120, height: 120 };
 const CENTER = { x: 60, y: 60 };
@@ -28,7 +28,10 @@ function createClip({ paperColor = 'white', inkColor = 'black', drawDetails = ()
 }
 
 function createCutout(clip) {
-  return Pipeline.run(inlineBackgroundWork, async pipeline => pipeline.detachImage(await removePaper(pipeline, clip)));
+  return Pipeline.run(inlineBackgroundWork, async pipeline => {
+    const sample = await createPaperSample(pipeline, clip);
+    return pipeline.detachImage(await removePaper(pipeline, clip, sample, createRect(SIZE)));
+  });
 }
 
 function renderOnColor(image, color) {

@@ -1,17 +1,16 @@
-import type { SkImage } from '@shopify/react-native-skia';
+import { ClipOp, type SkImage } from '@shopify/react-native-skia';
 
 import { DEFAULT_GAP_TOLERANCE, MIN_BOUNDARY_ALPHA, RegionFinder } from '@/engine/fill';
 import { createRect, inflateRect, limitSize, type Rect } from '@/engine/geometry';
-import { drawImageAt, getImageSize, readPixels, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
+import { drawImageAt, drawShader, getImageSize, readPixels, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
 
 import { findMainColors, type Rgb } from './mainColors';
+import { MAX_FLOOD_SIDE } from './sizeLimits';
 
 const WHITE: Rgb = [255, 255, 255];
 const OUTLINE_SAMPLE_SIDE = 128;
 /** A color can be the paper when it has this fraction of the outline's most common color. */
 const MIN_PAPER_FRACTION = 0.25;
-/** The surround is flooded in JavaScript, at this size at most. */
-const MAX_FLOOD_SIDE = 1024;
 /** Lets the gap-closing disc pass all the way around the clip. */
 const FLOOD_PADDING = 2 * DEFAULT_GAP_TOLERANCE + 2;
 
@@ -35,18 +34,19 @@ const PAPER_SKSL = `${SKSL_PRELUDE}
 
   /** Covers the grain and uneven light of photographed paper. */
   const float PAPER_TOLERANCE = 24 * LEVEL;
+
+  float getPaperDifference(half4 pixel) {
+    return getMaxChannel(abs(pixel.rgb - paper * pixel.a));
+  }
 `;
 
 /** Everything but paper bounds the flood, with an alpha that rises toward the middle of a line. */
 const BOUNDARY_SKSL = `${PAPER_SKSL}
   uniform shader clip;
-  uniform float4 clipEdges;
 
   half4 main(float2 position) {
-    half4 color = clip.eval(position);
-    float difference = getMaxChannel(abs(color.rgb - paper * color.a));
-    bool isInClip = position == clamp(position, clipEdges.xy, clipEdges.zw);
-    return half4(isInClip && difference > PAPER_TOLERANCE ? mix(${MIN_BOUNDARY_ALPHA} * LEVEL, 1, difference) : 0);
+    float difference = getPaperDifference(clip.eval(position));
+    return half4(difference > PAPER_TOLERANCE ? mix(${MIN_BOUNDARY_ALPHA} * LEVEL, 1, difference) : 0);
   }
 `;
 
@@ -54,15 +54,25 @@ const BOUNDARY_SKSL = `${PAPER_SKSL}
 const UNMIX_SKSL = `${PAPER_SKSL}
   uniform shader clip, surround;
 
-  half4 main(float2 position) {
-    half4 pixel = clip.eval(position);
-    if (pixel.a == 0 || surround.eval(position).a < 0.5) return pixel;
+  const float NOISE_FLOOR = 4 * LEVEL;
+
+  half4 unmixPaper(half4 pixel, float difference) {
     float3 color = unpremul(pixel).rgb;
     float darkAlpha = getMaxChannel((paper - color) / max(paper, LEVEL));
     float lightAlpha = getMaxChannel((color - paper - PAPER_TOLERANCE) / max(1 - paper - PAPER_TOLERANCE, LEVEL));
     float alpha = saturate(max(darkAlpha, lightAlpha));
-    float noiseGate = smoothstep(4 * LEVEL, 16 * LEVEL, getMaxChannel(abs(color - paper)) * pixel.a);
+    float noiseGate = smoothstep(NOISE_FLOOR, 16 * LEVEL, difference);
     return half4(clamp(color - (1 - alpha) * paper, 0, alpha), alpha) * noiseGate * pixel.a;
+  }
+
+  half4 getInk(half4 pixel) {
+    float difference = getPaperDifference(pixel);
+    return difference > NOISE_FLOOR ? unmixPaper(pixel, difference) : half4(0);
+  }
+
+  half4 main(float2 position) {
+    half4 pixel = clip.eval(position);
+    return surround.eval(position).a >= 0.5 ? getInk(pixel) : pixel;
   }
 `;
 
@@ -78,7 +88,7 @@ async function measurePaperColor(pipeline: Pipeline, clip: SkImage): Promise<Rgb
     inputs: [clip],
     uniforms: [size.width, size.height],
   });
-  const clusters = findMainColors(readPixels(outline));
+  const clusters = await findMainColors(readPixels(outline));
   const minPixelCount = MIN_PAPER_FRACTION * (clusters[0]?.pixelCount ?? 0);
   const commonColors = clusters.filter(({ pixelCount }) => pixelCount >= minPixelCount).map(({ color }) => color);
   return commonColors.sort((first, second) => getBrightness(second) - getBrightness(first))[0] ?? WHITE;
@@ -86,13 +96,12 @@ async function measurePaperColor(pipeline: Pipeline, clip: SkImage): Promise<Rgb
 
 /** Returns a mask of the paper that is connected to the outline of `clip`, including the edges of what it touches. */
 async function findSurround(pipeline: Pipeline, clip: SkImage, paper: number[]): Promise<SkImage> {
-  const size = limitSize(getImageSize(clip), MAX_FLOOD_SIDE);
+  const size = getImageSize(clip);
   const paddedSize = inflateRect(createRect(size), FLOOD_PADDING);
   const clipRect: Rect = { x: FLOOD_PADDING, y: FLOOD_PADDING, ...size };
-  const boundary = await pipeline.renderShader(paddedSize, {
-    source: BOUNDARY_SKSL,
-    inputs: [[await pipeline.resizeImage(clip, size), clipRect]],
-    uniforms: [...paper, clipRect.x, clipRect.y, clipRect.x + size.width, clipRect.y + size.height],
+  const boundary = await pipeline.renderImage(paddedSize, canvas => {
+    canvas.clipRect(clipRect, ClipOp.Intersect, false);
+    drawShader(canvas, paddedSize, { source: BOUNDARY_SKSL, inputs: [[clip, clipRect]], uniforms: paper });
   });
   const region = await new RegionFinder(paddedSize).findRegion(boundary, { x: 0, y: 0 }, DEFAULT_GAP_TOLERANCE);
   return pipeline.renderRect(clipRect, canvas => {
@@ -100,14 +109,23 @@ async function findSurround(pipeline: Pipeline, clip: SkImage, paper: number[]):
   });
 }
 
+/** Returns the reduced copy of `clip` in which `removePaper` finds the paper, whatever size the clip is drawn at. */
+export function createPaperSample(pipeline: Pipeline, clip: SkImage): Promise<SkImage> {
+  return pipeline.reduceImage(clip, limitSize(getImageSize(clip), MAX_FLOOD_SIDE));
+}
+
 /**
- * Returns `clip` with the paper around its subject made transparent. Enclosed paper, such as the white of an eye,
- * stays opaque.
+ * Returns `image`, which shows the clip of `sample` stretched over `clipRect`, with the paper around the subject made
+ * transparent. Enclosed paper, such as the white of an eye, stays opaque.
  */
-export function removePaper(pipeline: Pipeline, clip: SkImage): Promise<SkImage> {
+export function removePaper(pipeline: Pipeline, image: SkImage, sample: SkImage, clipRect: Rect): Promise<SkImage> {
   return pipeline.runStage(async stage => {
-    const paper = (await measurePaperColor(stage, clip)).map(channel => channel / 255);
-    const inputs = [clip, await findSurround(stage, clip, paper)];
-    return stage.renderShader(getImageSize(clip), { source: UNMIX_SKSL, inputs, uniforms: paper });
+    const paper = (await measurePaperColor(stage, sample)).map(channel => channel / 255);
+    const surround = await findSurround(stage, sample, paper);
+    return stage.renderShader(getImageSize(image), {
+      source: UNMIX_SKSL,
+      inputs: [image, [surround, clipRect]],
+      uniforms: paper,
+    });
   });
 }

@@ -45,3 +45,17 @@ it('frees the intermediate images of a stage before it continues', async () => {
     expect(getPixel(result, { x: 0, y: 0 })).toEqual([255, 255, 255, 255]);
   });
 });
+
+it('starts no further pass after its signal aborts, also in a stage', async () => {
+  const abortController = new AbortController();
+  const drawSecondPass = jest.fn();
+  const renderTwice = async stage => {
+    await stage.renderImage(SIZE, () => abortController.abort());
+    return stage.renderImage(SIZE, drawSecondPass);
+  };
+
+  const run = Pipeline.run(inlineBackgroundWork, pipeline => pipeline.runStage(renderTwice), abortController.signal);
+
+  await expect(run).rejects.toThrow('aborted');
+  expect(drawSecondPass).not.toHaveBeenCalled();
+});

@@ -1,4 +1,4 @@
-import { BlendMode, Skia, TileMode, type SkImage } from '@shopify/react-native-skia';
+import { BlendMode, FilterMode, MipmapMode, Skia, TileMode, type SkImage } from '@shopify/react-native-skia';
 
 import { createRect, type Rect, type Size } from '@/engine/geometry';
 import type { BackgroundWork } from '@/shared/services';
@@ -11,19 +11,24 @@ import { drawShader, type ShaderCall } from './shader';
 
 /** A sequence of image passes that run off the JavaScript thread. It owns every image that it returns. */
 export class Pipeline {
-  private readonly backgroundWork: BackgroundWork;
   private readonly images = new Set<SkImage>();
 
-  private constructor(backgroundWork: BackgroundWork) {
-    this.backgroundWork = backgroundWork;
-  }
+  private constructor(
+    private readonly backgroundWork: BackgroundWork,
+    private readonly signal?: AbortSignal,
+  ) {}
 
-  /** Runs `action`, then disposes the images of its pipeline that it did not detach, also when it rejects. */
+  /**
+   * Runs `action`, then disposes the images of its pipeline that it did not detach, also when it rejects.
+   * Once `signal` aborts, it rejects at the end of the current pass.
+   */
   static async run<Result>(
     backgroundWork: BackgroundWork,
     action: (pipeline: Pipeline) => Promise<Result>,
+    signal?: AbortSignal,
   ): Promise<Result> {
-    const pipeline = new Pipeline(backgroundWork);
+    const pipeline = new Pipeline(backgroundWork, signal);
+    pipeline.throwIfAborted();
     try {
       return await action(pipeline);
     } finally {
@@ -33,8 +38,8 @@ export class Pipeline {
 
   /** Runs `action` in a nested pipeline, so that its intermediate images are freed as soon as it has a result. */
   async runStage(action: (stage: Pipeline) => Promise<SkImage>): Promise<SkImage> {
-    const result = await Pipeline.run(this.backgroundWork, async stage => stage.detachImage(await action(stage)));
-    return this.trackImage(result);
+    const renderResult = async (stage: Pipeline): Promise<SkImage> => stage.detachImage(await action(stage));
+    return this.trackImage(await Pipeline.run(this.backgroundWork, renderResult, this.signal));
   }
 
   /** Takes ownership of `image`. */
@@ -55,7 +60,9 @@ export class Pipeline {
   }
 
   async renderImage(size: Size, draw: DrawCallback): Promise<SkImage> {
-    return this.trackImage(await renderImageAsync(this.backgroundWork, size, draw));
+    const image = this.trackImage(await renderImageAsync(this.backgroundWork, size, draw));
+    this.throwIfAborted();
+    return image;
   }
 
   /** Renders the part `bounds` of what `draw` draws. */
@@ -76,6 +83,15 @@ export class Pipeline {
     );
   }
 
+  /** Like `resizeImage`, but below half size it samples one mipmap level, not two: sharper, and several times faster. */
+  reduceImage(image: SkImage, size: Size): Promise<SkImage> {
+    const mipmapMode = size.width < image.width() / 2 ? MipmapMode.Nearest : MipmapMode.None;
+    return this.renderImage(size, canvas => {
+      canvas.scale(size.width / image.width(), size.height / image.height());
+      canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, mipmapMode);
+    });
+  }
+
   /** The original may be disposed as soon as this returns. An encoded image is decoded. */
   copyImage(image: SkImage): Promise<SkImage> {
     return this.resizeImage(image, getImageSize(image));
@@ -89,5 +105,10 @@ export class Pipeline {
         drawImageAt(canvas, image, { x: 0, y: 0 }, { imageFilter });
       }),
     );
+  }
+
+  /** React Native's `AbortSignal` lacks a method of this name. */
+  private throwIfAborted(): void {
+    if (this.signal?.aborted) throw new Error('The signal of the pipeline was aborted');
   }
 }

@@ -1,32 +1,17 @@
 import { ClipOp, type SkImage } from '@shopify/react-native-skia';
 
 import { getBounds, type Polygon, type Rect } from '@/engine/geometry';
-import { drawLayers, type LayerPatch, type Layers, type RasterLayerKind } from '@/engine/layers';
-import {
-  createPolygonPath,
-  drawImageAt,
-  drawImageScaled,
-  drawPaper,
-  SKSL_PRELUDE,
-  withDisposables,
-  type DrawCallback,
-} from '@/engine/raster';
+import { drawLayers, type EncodedPatch, type Layers } from '@/engine/layers';
+import { createPolygonPath, drawImageAt, drawPaper, withDisposables } from '@/engine/raster';
 import type { BackgroundWork } from '@/shared/services';
 
-import { detachImages, drawLayerImage, separateIntoLayers } from './layerContents';
-import { drawSource, getBackgroundKind, runLayerPipeline } from './sourceLayers';
-import { getWorkBounds, SEPARATION_MARGIN } from './workBounds';
-
-/** Takes `replacement` where the alpha of `mask` is at least `minAlpha` (of 255), and exactly `kept` elsewhere. */
-const REPLACE_SKSL = `${SKSL_PRELUDE}
-  uniform shader kept, replacement, mask;
-  uniform float minAlpha;
-
-  half4 main(float2 position) {
-    if (mask.eval(position).a > (minAlpha - 0.5) * LEVEL) return replacement.eval(position);
-    return kept.eval(position);
-  }
-`;
+import { renderPlacedClip, type ClipPreview } from './clipImage';
+import { runLayerPipeline } from './exclusivePipeline';
+import { separateIntoLayers } from './layerContents';
+import { analyzeClip, drawPastedLayer } from './pastedLayer';
+import { SEPARATION_MARGIN } from './sizeLimits';
+import { drawSource } from './sourceLayers';
+import { getWorkBounds } from './workBounds';
 
 /** Returns what is visible inside `lasso`, on paper, and transparent outside it. The caller disposes the image. */
 export function copyClip(layers: Layers, lasso: Polygon, backgroundWork: BackgroundWork): Promise<SkImage> {
@@ -47,38 +32,29 @@ export function copyClip(layers: Layers, lasso: Polygon, backgroundWork: Backgro
 
 /**
  * Returns the patch that merges `clip`, stretched over `destination`, into the layers as lines and colors.
- * A photo under it is left as it is. The caller disposes the images of the patch.
+ * A photo under it is left as it is. The image of `clip` must stay alive until the promise settles.
  */
 export function mergeClip(
   layers: Layers,
-  clip: SkImage,
+  clip: ClipPreview,
   destination: Rect,
   backgroundWork: BackgroundWork,
-): Promise<LayerPatch> {
+): Promise<EncodedPatch> {
   return runLayerPipeline(layers, backgroundWork, async pipeline => {
     const bounds = getWorkBounds(destination, layers.size, SEPARATION_MARGIN);
-    const placedClip = await pipeline.renderRect(bounds, canvas => drawImageScaled(canvas, clip, destination));
-    const composite = await pipeline.renderRect(bounds, canvas => {
+    const placedClip = await renderPlacedClip(pipeline, clip, destination, bounds);
+    const analyzedClip = await analyzeClip(pipeline, { image: placedClip, bounds });
+    const image = await pipeline.renderRect(bounds, canvas => {
       drawSource(canvas, layers);
       drawImageAt(canvas, placedClip, bounds);
     });
-    // A photo must not be baked into other layers, so over one the translucent pixels of the clip stay as they are.
-    const minAlpha = getBackgroundKind(layers) === 'photo' ? 255 : 1;
-    const renderLayer = (kind: RasterLayerKind, drawContent: DrawCallback): Promise<SkImage> =>
-      pipeline.runStage(async stage => {
-        const kept = await stage.renderRect(bounds, canvas => {
-          drawLayerImage(canvas, layers.images[kind]);
-          if (kind === 'strokes') drawImageAt(canvas, placedClip, bounds);
-        });
-        const inputs = [kept, await stage.renderRect(bounds, drawContent), placedClip];
-        return stage.renderShader(bounds, { source: REPLACE_SKSL, inputs, uniforms: [minAlpha] });
-      });
-    const images = await separateIntoLayers(
-      pipeline,
-      layers,
-      { image: composite, bounds },
-      { renderLayer, origin: bounds },
-    );
-    return { bounds, images: detachImages(pipeline, images) };
+    const picture = { image, bounds };
+    const pngs = await separateIntoLayers(pipeline, layers, picture, {
+      renderedRect: bounds,
+      renderLayer: (kind, content) =>
+        pipeline.renderImage(bounds, canvas => drawPastedLayer(canvas, layers, kind, analyzedClip, content)),
+      createOutput: patchImage => backgroundWork.encodePng(patchImage).finally(() => pipeline.disposeImage(patchImage)),
+    });
+    return { bounds, pngs };
   });
 }

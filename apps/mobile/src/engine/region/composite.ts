@@ -12,8 +12,9 @@ import {
 } from '@/engine/raster';
 import type { BackgroundWork } from '@/shared/services';
 
+import { runLayerPipeline } from './exclusivePipeline';
 import { clipToLasso, drawFeatheredMask } from './feather';
-import { drawSource, drawUpload, runLayerPipeline } from './sourceLayers';
+import { drawSource, drawUpload } from './sourceLayers';
 import { convertRect, getUploadSize } from './uploadSpace';
 import { getWorkBounds } from './workBounds';
 
@@ -37,9 +38,7 @@ const COMPOSITE_SKSL = `${SKSL_PRELUDE}
 
   half4 main(float2 position) {
     float weight = smoothstep(3 * LEVEL, 7 * LEVEL, getMaxChannel(unpremul(change.eval(position)).rgb));
-    half4 color = half4(0);
-    if (weight > 0) color = result.eval(position) * weight * featheredMask.eval(position).a;
-    return color;
+    return weight > 0 ? result.eval(position) * weight * featheredMask.eval(position).a : half4(0);
   }
 `;
 
@@ -55,11 +54,14 @@ async function compareWithUpload(
     drawPaper(canvas);
     drawImageScaled(canvas, encodedResult, createRect(getUploadSize(layers.size)));
   });
+  pipeline.disposeImage(encodedResult);
   const difference = await pipeline.renderRect(uploadBounds, canvas => {
     drawUpload(canvas, layers);
     drawImageAt(canvas, result, uploadBounds, { blendMode: BlendMode.Difference });
   });
-  return { result, change: await pipeline.blurImage(difference, CHANGE_SIGMA) };
+  const change = await pipeline.blurImage(difference, CHANGE_SIGMA);
+  pipeline.disposeImage(difference);
+  return { result, change };
 }
 
 /** Blends a result of the model into the page inside `lasso`. The caller disposes the image of the composite. */
@@ -68,8 +70,9 @@ export function compositeResult(
   lasso: Polygon,
   resultPng: Uint8Array,
   backgroundWork: BackgroundWork,
+  signal?: AbortSignal,
 ): Promise<Composite> {
-  return runLayerPipeline(layers, backgroundWork, async pipeline => {
+  const renderComposite = async (pipeline: Pipeline): Promise<Composite> => {
     const uploadSize = getUploadSize(layers.size);
     const bounds = getWorkBounds(getBounds(lasso), layers.size, CHANGE_MARGIN);
     const uploadBounds = roundRectOutward(convertRect(bounds, layers.size, uploadSize));
@@ -82,7 +85,8 @@ export function compositeResult(
     const image = await pipeline.renderShader(uploadBounds, { source: COMPOSITE_SKSL, inputs });
     const destination = convertRect(uploadBounds, uploadSize, layers.size);
     return { image: pipeline.detachImage(image), destination, lasso };
-  });
+  };
+  return runLayerPipeline(layers, backgroundWork, renderComposite, signal);
 }
 
 /** Draws the page as the model saw it, with `composite` in place if there is one, in page coordinates. */

@@ -1,15 +1,37 @@
-import { ClipOp } from '@shopify/react-native-skia';
+import { ClipOp, type SkImage } from '@shopify/react-native-skia';
 
 import { getBounds, roundRectOutward, type Polygon } from '@/engine/geometry';
 import type { Layers } from '@/engine/layers';
-import { BYTES_PER_PIXEL, createPolygonPath, drawPaper, readPixels, withDisposables } from '@/engine/raster';
+import {
+  BYTES_PER_PIXEL,
+  createPolygonPath,
+  drawPaper,
+  getImageSize,
+  readPixels,
+  withDisposables,
+} from '@/engine/raster';
+import { TimeSlicer } from '@/engine/scheduling';
 import type { BackgroundWork } from '@/shared/services';
 
-import { drawUpload, runLayerPipeline } from './sourceLayers';
+import { runLayerPipeline } from './exclusivePipeline';
+import { drawUpload } from './sourceLayers';
 import { convertRect, getUploadScale, getUploadSize } from './uploadSpace';
 import { getWorkBounds } from './workBounds';
 
 const PAPER_PIXEL = 0xffffffff;
+const BAND_HEIGHT = 64;
+
+async function isImageBlank(image: SkImage): Promise<boolean> {
+  const timeSlicer = new TimeSlicer();
+  const { width, height } = getImageSize(image);
+  for (let y = 0; y < height; y += BAND_HEIGHT) {
+    const band = readPixels(image, { x: 0, y, width, height: Math.min(BAND_HEIGHT, height - y) });
+    const pixels = new Uint32Array(band.buffer, band.byteOffset, band.length / BYTES_PER_PIXEL);
+    if (pixels.some(pixel => pixel !== PAPER_PIXEL)) return false;
+    await timeSlicer.yieldIfExpired();
+  }
+  return true;
+}
 
 /** Whether the upload would have only paper inside `lasso`. */
 export function isLassoBlank(layers: Layers, lasso: Polygon, backgroundWork: BackgroundWork): Promise<boolean> {
@@ -23,7 +45,6 @@ export function isLassoBlank(layers: Layers, lasso: Polygon, backgroundWork: Bac
       withDisposables(track => canvas.clipPath(track(createPolygonPath(uploadLasso)), ClipOp.Intersect, false));
       drawUpload(canvas, layers);
     });
-    const { buffer, byteOffset, length } = readPixels(image);
-    return new Uint32Array(buffer, byteOffset, length / BYTES_PER_PIXEL).every(pixel => pixel === PAPER_PIXEL);
+    return isImageBlank(image);
   });
 }

@@ -1,8 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { findOpaqueRuns, MIN_BOUNDARY_ALPHA } from '@/engine/fill';
-import type { Point, Size } from '@/engine/geometry';
-import { BYTES_PER_PIXEL, getImageSize, readPixels } from '@/engine/raster';
+import type { Point, Rect, Size } from '@/engine/geometry';
+import { BYTES_PER_PIXEL, readPixels } from '@/engine/raster';
+import { TimeSlicer } from '@/engine/scheduling';
 
 type Bitmap = Size & { rgba: Uint8Array };
 
@@ -20,12 +21,13 @@ const DIRECTIONS: Point[] = [
 ];
 
 /** Returns the centers of the lines that evenly spaced rows cross. */
-function sampleLinePixels({ rgba, width, height }: Bitmap): Point[] {
+async function sampleLinePixels({ rgba, width, height }: Bitmap, timeSlicer: TimeSlicer): Promise<Point[]> {
   const points: Point[] = [];
   const bytesPerRow = width * BYTES_PER_PIXEL;
   for (let y = 0; y < height; y += Math.ceil(height / SCANNED_ROW_COUNT)) {
     const runs = findOpaqueRuns(rgba.subarray(y * bytesPerRow, (y + 1) * bytesPerRow), width, MIN_LINE_ALPHA);
     runs.forEach(({ left, right }) => points.push({ x: Math.floor((left + right) / 2), y }));
+    await timeSlicer.yieldIfExpired();
   }
   const stride = Math.ceil(points.length / MAX_SAMPLE_COUNT);
   return points.filter((_, index) => index % stride === 0);
@@ -47,13 +49,17 @@ function measureChord({ rgba, width, height }: Bitmap, center: Point, direction:
   return coverage * Math.hypot(direction.x, direction.y);
 }
 
-/** Returns the median width of the lines in `strokes`, in whole pixels, or null when it has none. */
-export function measureLineWidth(strokes: SkImage): number | null {
-  const bitmap = { ...getImageSize(strokes), rgba: readPixels(strokes) };
-  const widths = sampleLinePixels(bitmap)
-    .map(center => Math.min(...DIRECTIONS.map(direction => measureChord(bitmap, center, direction))))
-    .filter(width => width <= MAX_LINE_WIDTH)
-    .sort((first, second) => first - second);
+/** Returns the median width of the lines in `area` of `strokes`, in whole pixels, or null when it has none. */
+export async function measureLineWidth(strokes: SkImage, area: Rect): Promise<number | null> {
+  const timeSlicer = new TimeSlicer();
+  const bitmap = { width: area.width, height: area.height, rgba: readPixels(strokes, area) };
+  const widths: number[] = [];
+  for (const center of await sampleLinePixels(bitmap, timeSlicer)) {
+    const width = Math.min(...DIRECTIONS.map(direction => measureChord(bitmap, center, direction)));
+    if (width <= MAX_LINE_WIDTH) widths.push(width);
+    await timeSlicer.yieldIfExpired();
+  }
+  widths.sort((first, second) => first - second);
   const medianWidth = widths[Math.floor(widths.length / 2)];
   return medianWidth === undefined ? null : Math.round(medianWidth);
 }

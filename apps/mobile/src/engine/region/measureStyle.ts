@@ -1,10 +1,10 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { formatHexColor } from '@/engine/color';
-import { createRect, getBounds, limitSize, roundRectOutward, type Polygon, type Rect } from '@/engine/geometry';
+import { createRect, getBounds, getPixelBounds, limitSize, type Polygon, type Rect } from '@/engine/geometry';
 import type { Layers } from '@/engine/layers';
 import { findMainColors } from '@/engine/lines';
-import { drawImageScaled, getImageSize, readPixels, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
+import { getImageSize, readPixels, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
 
 import { measureLineWidth } from './lineWidth';
 import { convertRect } from './uploadSpace';
@@ -45,7 +45,7 @@ async function measurePalette(pipeline: Pipeline, upload: SkImage, area: Rect): 
     inputs: [[upload, createRect(getImageSize(upload))]],
     uniforms: [area.x, area.y, area.width, area.height, size.width, size.height],
   });
-  const clusters = findMainColors(readPixels(samples));
+  const clusters = await findMainColors(readPixels(samples));
   const totalCount = clusters.reduce((sum, { pixelCount }) => sum + pixelCount, 0);
   return clusters
     .filter(({ pixelCount }) => pixelCount >= MIN_COLOR_FRACTION * totalCount)
@@ -53,11 +53,14 @@ async function measurePalette(pipeline: Pipeline, upload: SkImage, area: Rect): 
     .map(({ color }) => formatHexColor(color));
 }
 
-async function measureArea(pipeline: Pipeline, layers: Layers, upload: SkImage, area: Rect): Promise<StyleHints> {
-  const { strokes } = layers.images;
-  const uploadRect = createRect(getImageSize(upload));
-  const lines = strokes && (await pipeline.renderRect(area, canvas => drawImageScaled(canvas, strokes, uploadRect)));
-  return { lineWidth: lines && measureLineWidth(lines), palette: await measurePalette(pipeline, upload, area) };
+async function measureArea(
+  pipeline: Pipeline,
+  lines: SkImage | null,
+  upload: SkImage,
+  area: Rect,
+): Promise<StyleHints> {
+  const lineWidth = lines && (await measureLineWidth(lines, area));
+  return { lineWidth, palette: await measurePalette(pipeline, upload, area) };
 }
 
 /** Measures the lines and colors in and around `lasso`, or those of the whole page where that area has none. */
@@ -68,15 +71,12 @@ export async function measureStyle(
   lasso: Polygon,
 ): Promise<StyleHints> {
   const uploadSize = getImageSize(upload);
+  const lines = layers.images.strokes && (await pipeline.reduceImage(layers.images.strokes, uploadSize));
   const bounds = getWorkBounds(getBounds(lasso), layers.size, NEIGHBORHOOD_MARGIN);
-  const near = await measureArea(
-    pipeline,
-    layers,
-    upload,
-    roundRectOutward(convertRect(bounds, layers.size, uploadSize)),
-  );
+  const nearArea = getPixelBounds(convertRect(bounds, layers.size, uploadSize), uploadSize) ?? createRect(uploadSize);
+  const near = await measureArea(pipeline, lines, upload, nearArea);
   if (near.lineWidth !== null && near.palette.length > 0) return near;
-  const page = await measureArea(pipeline, layers, upload, createRect(uploadSize));
+  const page = await measureArea(pipeline, lines, upload, createRect(uploadSize));
   return {
     lineWidth: near.lineWidth ?? page.lineWidth,
     palette: near.palette.length > 0 ? near.palette : page.palette,

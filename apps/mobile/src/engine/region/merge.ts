@@ -2,22 +2,38 @@ import { Skia, type SkImage } from '@shopify/react-native-skia';
 
 import { createRect, getBounds, type Size } from '@/engine/geometry';
 import type { LayerChanges, Layers, RasterLayerKind } from '@/engine/layers';
-import { separateLines } from '@/engine/lines';
-import { drawImageScaled, drawPaper, openEncodedImage, Pipeline, type DrawCallback } from '@/engine/raster';
+import { drawProceduralImage, separateLines, type ProceduralImage } from '@/engine/lines';
+import {
+  copyPixels,
+  drawImageScaled,
+  drawPaper,
+  openEncodedImage,
+  type DrawCallback,
+  type Pipeline,
+} from '@/engine/raster';
 import type { BackgroundWork } from '@/shared/services';
 
 import { drawComposite, type Composite } from './composite';
+import { runExclusivePipeline, runLayerPipeline } from './exclusivePipeline';
 import { clipToLasso } from './feather';
-import { detachImages, drawLayerImage, separateIntoLayers, type RenderedLayers } from './layerContents';
-import { getBackgroundKind, runLayerPipeline } from './sourceLayers';
+import { separateIntoLayers, type LayerOutputs } from './layerContents';
+import { SEPARATION_MARGIN } from './sizeLimits';
+import { getBackgroundKind } from './sourceLayers';
 import { getUploadScale } from './uploadSpace';
-import { getWorkBounds, SEPARATION_MARGIN } from './workBounds';
+import { getWorkBounds } from './workBounds';
 
-/** Only the first pass reads the image of `composite`, and it is recorded before this function returns. */
+type RenderedLayers = LayerOutputs<SkImage>;
+
+function detachImages(pipeline: Pipeline, images: RenderedLayers): RenderedLayers {
+  Object.values(images).forEach(image => pipeline.detachImage(image));
+  return images;
+}
+
 async function renderMergedLayers(pipeline: Pipeline, layers: Layers, composite: Composite): Promise<RenderedLayers> {
   const renderLayer = (kind: RasterLayerKind, drawContent?: DrawCallback): Promise<SkImage> =>
     pipeline.renderImage(layers.size, canvas => {
-      drawLayerImage(canvas, layers.images[kind]);
+      const previousImage = layers.images[kind];
+      if (previousImage !== null) copyPixels(canvas, previousImage);
       clipToLasso(canvas, composite.lasso);
       canvas.clear(Skia.Color('transparent'));
       drawContent?.(canvas);
@@ -33,23 +49,50 @@ async function renderMergedLayers(pipeline: Pipeline, layers: Layers, composite:
     return images;
   }
   const bounds = getWorkBounds(getBounds(composite.lasso), layers.size, SEPARATION_MARGIN);
-  const image = await pipeline.renderRect(bounds, drawPicture);
-  return separateIntoLayers(pipeline, layers, { image, bounds }, { renderLayer, origin: { x: 0, y: 0 } });
+  const picture = { image: await pipeline.renderRect(bounds, drawPicture), bounds };
+  return separateIntoLayers(pipeline, layers, picture, {
+    renderedRect: createRect(layers.size),
+    renderLayer: (kind, content) =>
+      renderLayer(kind, canvas => {
+        canvas.translate(bounds.x, bounds.y);
+        drawProceduralImage(canvas, bounds, content);
+      }),
+    createOutput: async image => image,
+  });
 }
 
 /**
  * Writes `composite` into the layers as lines and colors, so that every tool works on it. No byte outside its lasso
- * changes. The caller owns the returned images, and may dispose that of `composite` at any time.
+ * changes. The caller owns the returned images, and keeps that of `composite` until the promise settles or `signal`
+ * aborts.
  */
 export function mergeResult(
   layers: Layers,
   composite: Composite,
   backgroundWork: BackgroundWork,
+  signal?: AbortSignal,
 ): Promise<LayerChanges> {
-  return runLayerPipeline(layers, backgroundWork, async pipeline => {
-    const images = await renderMergedLayers(pipeline, layers, composite);
-    return { images: detachImages(pipeline, images), visibility: { fill: true, strokes: true } };
+  const createChanges = async (pipeline: Pipeline): Promise<LayerChanges> => ({
+    images: detachImages(pipeline, await renderMergedLayers(pipeline, layers, composite)),
+    visibility: { fill: true, strokes: true },
   });
+  return runLayerPipeline(layers, backgroundWork, createChanges, signal);
+}
+
+async function renderPictureLayers(pipeline: Pipeline, resultPng: Uint8Array, pageSize: Size): Promise<RenderedLayers> {
+  const encodedResult = pipeline.trackImage(openEncodedImage(resultPng));
+  const picture = await pipeline.renderImage(pageSize, canvas => {
+    drawPaper(canvas);
+    drawImageScaled(canvas, encodedResult, createRect(pageSize));
+  });
+  pipeline.disposeImage(encodedResult);
+  const renderPage = (part: ProceduralImage): Promise<SkImage> =>
+    pipeline.renderImage(pageSize, canvas => drawProceduralImage(canvas, pageSize, part));
+  const { lines, colors } = await separateLines(pipeline, picture, getUploadScale(pageSize), {
+    renderLines: renderPage,
+    renderColors: renderPage,
+  });
+  return { background: colors, strokes: lines };
 }
 
 /** Turns a whole picture from the model into the layers of a new drawing. The caller owns the returned images. */
@@ -57,18 +100,11 @@ export function separatePicture(
   resultPng: Uint8Array,
   pageSize: Size,
   backgroundWork: BackgroundWork,
+  signal?: AbortSignal,
 ): Promise<LayerChanges> {
-  return Pipeline.run(backgroundWork, async pipeline => {
-    const encodedResult = pipeline.trackImage(openEncodedImage(resultPng));
-    const picture = await pipeline.renderImage(pageSize, canvas => {
-      drawPaper(canvas);
-      drawImageScaled(canvas, encodedResult, createRect(pageSize));
-    });
-    const renderPage = (draw: DrawCallback): Promise<SkImage> => pipeline.renderImage(pageSize, draw);
-    const { lines, colors } = await separateLines(pipeline, picture, getUploadScale(pageSize), {
-      renderLines: renderPage,
-      renderColors: renderPage,
-    });
-    return { images: detachImages(pipeline, { background: colors, strokes: lines }), backgroundKind: 'generated' };
+  const createChanges = async (pipeline: Pipeline): Promise<LayerChanges> => ({
+    images: detachImages(pipeline, await renderPictureLayers(pipeline, resultPng, pageSize)),
+    backgroundKind: 'generated',
   });
+  return runExclusivePipeline(backgroundWork, createChanges, signal);
 }

@@ -1,8 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { changeLayers, drawLayers, recordLayers, withRetainedLayers, type Layers } from '@/engine/layers';
-import { drawPaper, Pipeline, withDisposables } from '@/engine/raster';
-import type { BackgroundWork } from '@/shared/services';
+import { changeLayers, drawLayers, recordLayers, type Layers } from '@/engine/layers';
+import { drawPaper, withDisposables } from '@/engine/raster';
 
 import { getUploadSize } from './uploadSpace';
 
@@ -28,13 +27,4 @@ export function drawSource(canvas: SkCanvas, layers: Layers): void {
 export function drawUpload(canvas: SkCanvas, layers: Layers): void {
   const options = { hasPaper: true, size: getUploadSize(layers.size) };
   withDisposables(track => canvas.drawPicture(track(recordLayers(getSourceLayers(layers), options))));
-}
-
-/** Runs a pipeline during which the images of `layers` stay alive, even if the drawing is edited or closed. */
-export function runLayerPipeline<Result>(
-  layers: Layers,
-  backgroundWork: BackgroundWork,
-  action: (pipeline: Pipeline) => Promise<Result>,
-): Promise<Result> {
-  return withRetainedLayers(layers, () => Pipeline.run(backgroundWork, action));
 }

@@ -5,8 +5,9 @@ import type { Layers } from '@/engine/layers';
 import { createPaint, createPolygonPath, withDisposables } from '@/engine/raster';
 import type { BackgroundWork } from '@/shared/services';
 
+import { runLayerPipeline } from './exclusivePipeline';
 import { measureStyle, type StyleHints } from './measureStyle';
-import { drawUpload, runLayerPipeline } from './sourceLayers';
+import { drawUpload } from './sourceLayers';
 import { getUploadSize } from './uploadSpace';
 
 /** The PNGs have the same size. The mask is white where the model may draw and black elsewhere. */
@@ -16,6 +17,9 @@ export function prepareUpload(layers: Layers, lasso: Polygon, backgroundWork: Ba
   return runLayerPipeline(layers, backgroundWork, async pipeline => {
     const size = getUploadSize(layers.size);
     const image = await pipeline.renderImage(size, canvas => drawUpload(canvas, layers));
+    const styleHints = await measureStyle(pipeline, layers, image, lasso);
+    const imagePng = await backgroundWork.encodePng(image);
+    pipeline.disposeImage(image);
     const mask = await pipeline.renderImage(size, canvas =>
       withDisposables(track => {
         const paint = track(createPaint({ color: 'white' }));
@@ -25,10 +29,6 @@ export function prepareUpload(layers: Layers, lasso: Polygon, backgroundWork: Ba
         canvas.drawPath(track(createPolygonPath(lasso)), paint);
       }),
     );
-    return {
-      ...(await measureStyle(pipeline, layers, image, lasso)),
-      imagePng: await backgroundWork.encodePng(image),
-      maskPng: await backgroundWork.encodePng(mask),
-    };
+    return { ...styleHints, imagePng, maskPng: await backgroundWork.encodePng(mask) };
   });
 }

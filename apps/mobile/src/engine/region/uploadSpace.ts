@@ -1,6 +1,6 @@
 import { limitSize, type Rect, type Size } from '@/engine/geometry';
 
-const MAX_UPLOAD_SIDE = 1536;
+import { MAX_UPLOAD_SIDE } from './sizeLimits';
 
 /** Returns the size of the images that go to the model and come back. */
 export function getUploadSize(pageSize: Size): Size {

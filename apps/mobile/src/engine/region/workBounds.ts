@@ -2,9 +2,6 @@ import { getPixelBounds, inflateRect, type Rect, type Size } from '@/engine/geom
 
 import { getUploadScale } from './uploadSpace';
 
-/** How far around an area line separation must see to tell its lines from its colors, in upload pixels. */
-export const SEPARATION_MARGIN = 32;
-
 /** Returns the page pixels within `uploadMargin` upload pixels of `rect`. */
 export function getWorkBounds(rect: Rect, pageSize: Size, uploadMargin: number): Rect {
   const bounds = getPixelBounds(inflateRect(rect, uploadMargin / getUploadScale(pageSize)), pageSize);
@@ -12,4 +9,9 @@ export function getWorkBounds(rect: Rect, pageSize: Size, uploadMargin: number):
     throw new RangeError(`rect ${JSON.stringify(rect)} lies outside the ${pageSize.width}x${pageSize.height} page`);
   }
   return bounds;
+}
+
+/** Converts the page rect `rect` to the pixels of an image that covers `bounds`. */
+export function getRelativeRect(rect: Rect, bounds: Rect): Rect {
+  return { ...rect, x: rect.x - bounds.x, y: rect.y - bounds.y };
 }

@@ -1,31 +1,29 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import { useCallback } from 'react';
 
-import { removePaper } from '@/engine/lines';
-import { openEncodedImage, Pipeline } from '@/engine/raster';
+import { loadClipPreview, type ClipPreview } from '@/engine/region';
+import type { DrawingSession } from '@/entities/drawing';
 import { useAsyncResource, type Resource } from '@/shared/lib';
 import { useServices } from '@/shared/services';
 
 import type { Clip } from '../lib/clipFiles';
+import { readPngSize } from '../lib/readPngSize';
 
-type ClipImage = { clipId: string; image: SkImage };
+type ClipImage = ClipPreview & { clipId: string };
 
 function disposeClipImage({ image }: ClipImage): void {
   image.dispose();
 }
 
-/** Loads the pixels of `clip`, without their paper when `paperRemoved` is set. */
-export function useClipImage({ id, imagePath, paperRemoved }: Clip): Resource<ClipImage> {
+/** Loads the preview of `clip`, without its paper when `paperRemoved` is set. */
+export function useClipImage(session: DrawingSession, { id, imagePath, paperRemoved }: Clip): Resource<ClipImage> {
   const { backgroundWork, fileStore } = useServices();
   const loadImage = useCallback(
-    () =>
-      Pipeline.run(backgroundWork, async pipeline => {
-        const encoded = pipeline.trackImage(openEncodedImage(fileStore.readBytes(imagePath)));
-        const decoded = await pipeline.copyImage(encoded);
-        const image = paperRemoved ? await removePaper(pipeline, decoded) : decoded;
-        return { clipId: id, image: pipeline.detachImage(image) };
-      }),
-    [backgroundWork, fileStore, id, imagePath, paperRemoved],
+    async (signal: AbortSignal) => {
+      const png = fileStore.readBytes(imagePath);
+      session.reserveMemory(readPngSize(png));
+      return { clipId: id, ...(await loadClipPreview({ png, paperRemoved }, backgroundWork, signal)) };
+    },
+    [backgroundWork, fileStore, id, imagePath, paperRemoved, session],
   );
   return useAsyncResource(loadImage, disposeClipImage);
 }

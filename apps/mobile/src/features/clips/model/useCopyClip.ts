@@ -1,9 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
 
-import { limitSize, type Polygon } from '@/engine/geometry';
+import { getBounds, limitSize, type Polygon } from '@/engine/geometry';
 import type { Layers } from '@/engine/layers';
 import { getImageSize, Pipeline } from '@/engine/raster';
 import { copyClip } from '@/engine/region';
+import type { DrawingSession } from '@/entities/drawing';
 import { runWithBusyOverlay, showToast } from '@/shared/model';
 import { useServices, type Services } from '@/shared/services';
 
@@ -20,10 +21,12 @@ function storeClip({ backgroundWork, fileStore }: Services, layers: Layers, lass
 }
 
 /** Returns a function that copies the inside of `lasso` to the tray. It resolves to false after showing a failure. */
-export function useCopyClip(): (layers: Layers, lasso: Polygon) => Promise<boolean> {
+export function useCopyClip(session: DrawingSession): (lasso: Polygon) => Promise<boolean> {
   const services = useServices();
 
-  return async (layers, lasso) => {
+  return async lasso => {
+    const { layers } = session.store.getState();
+    session.reserveMemory(getBounds(lasso));
     try {
       const clip = await runWithBusyOverlay('Copying', () => storeClip(services, layers, lasso));
       // Without the id, Paste starts from the newest clip, which is this one.

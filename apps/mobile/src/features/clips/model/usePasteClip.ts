@@ -1,8 +1,5 @@
-import type { SkImage } from '@shopify/react-native-skia';
-
 import type { Rect } from '@/engine/geometry';
-import { disposeImages } from '@/engine/layers';
-import { mergeClip } from '@/engine/region';
+import { mergeClip, type ClipPreview } from '@/engine/region';
 import type { DrawingSession } from '@/entities/drawing';
 import { triggerHaptic } from '@/shared/lib';
 import { runWithBusyOverlay, showToast } from '@/shared/model';
@@ -19,14 +16,17 @@ function persistPaperRemoved(fileStore: FileStore, clip: Clip): void {
 }
 
 /** Returns a function that pastes a clip as one undo step. It resolves to false after showing a failure. */
-export function usePasteClip(session: DrawingSession): (clip: Clip, image: SkImage, rect: Rect) => Promise<boolean> {
+export function usePasteClip(
+  session: DrawingSession,
+): (clip: Clip, preview: ClipPreview, rect: Rect) => Promise<boolean> {
   const { backgroundWork, fileStore } = useServices();
 
-  return (clip, image, rect) =>
+  return (clip, preview, rect) =>
     runWithBusyOverlay('Pasting', async () => {
       try {
-        const patch = await mergeClip(session.store.getState().layers, image, rect, backgroundWork);
-        await session.commitPaste(patch).finally(() => disposeImages(patch));
+        session.reserveMemory(preview.fullSize);
+        session.reserveMemory(rect);
+        await session.commitPaste(await mergeClip(session.store.getState().layers, preview, rect, backgroundWork));
       } catch {
         showToast("Couldn't paste it. Make it smaller and try again.", { tone: 'error' });
         return false;

@@ -10,14 +10,8 @@ import {
   type Size,
 } from '@/engine/geometry';
 import type { Layers } from '@/engine/layers';
-import {
-  createPolygonPath,
-  drawImageScaled,
-  openEncodedImage,
-  renderImageAsync,
-  withDisposablesAsync,
-} from '@/engine/raster';
-import { drawComposite } from '@/engine/region';
+import { createPolygonPath, drawImageScaled, openEncodedImage, withDisposables } from '@/engine/raster';
+import { drawComposite, runLayerPipeline } from '@/engine/region';
 import type { BackgroundWork } from '@/shared/services';
 
 const THUMBNAIL_SIZE = { width: 256, height: 256 };
@@ -44,16 +38,17 @@ export function renderThumbnail(
   resultPng: Uint8Array,
   backgroundWork: BackgroundWork,
 ): Promise<string> {
-  return withDisposablesAsync(async track => {
+  return runLayerPipeline(layers, backgroundWork, async pipeline => {
+    const result = pipeline.trackImage(openEncodedImage(resultPng));
     const cropRect = getCropRect(lasso, layers.size);
     const scale = THUMBNAIL_SIZE.width / cropRect.width;
-    const thumbnail = await renderImageAsync(backgroundWork, THUMBNAIL_SIZE, canvas => {
+    const thumbnail = await pipeline.renderImage(THUMBNAIL_SIZE, canvas => {
       canvas.scale(scale, scale);
       canvas.translate(-cropRect.x, -cropRect.y);
       drawComposite(canvas, layers, null);
-      canvas.clipPath(track(createPolygonPath(lasso)), ClipOp.Intersect, true);
-      drawImageScaled(canvas, track(openEncodedImage(resultPng)), createRect(layers.size));
+      withDisposables(track => canvas.clipPath(track(createPolygonPath(lasso)), ClipOp.Intersect, true));
+      drawImageScaled(canvas, result, createRect(layers.size));
     });
-    return `data:image/png;base64,${track(thumbnail).encodeToBase64()}`;
+    return `data:image/png;base64,${thumbnail.encodeToBase64()}`;
   });
 }

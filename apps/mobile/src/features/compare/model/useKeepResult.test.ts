@@ -15,3 +15,16 @@ it.each([
 
   expect(createChanges).toHaveBeenCalledTimes(expectedCallCount);
 });
+
+it('aborts the computation for a version that is no longer selected', () => {
+  const createChanges = jest.fn(() => new Promise(() => {}));
+  const { rerender } = renderHook(create => useKeepResult(create, { width: 100, height: 100 }), {
+    initialProps: createChanges,
+  });
+  jest.runOnlyPendingTimers();
+
+  rerender(async () => ({}));
+
+  const [[signal]] = createChanges.mock.calls;
+  expect(signal.aborted).toBe(true);
+});

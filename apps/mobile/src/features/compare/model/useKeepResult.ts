@@ -6,7 +6,7 @@ import { triggerHaptic } from '@/shared/lib';
 import { runWithBusyOverlay, showToast } from '@/shared/model';
 
 /** Line separation waits this long, so that it does not delay the previews of a user who steps through versions. */
-const PRECOMPUTE_DELAY_MS = 800;
+const PRECOMPUTE_DELAY_MS = 500;
 /**
  * On a larger page the computation takes hundreds of megabytes for each selected version. Compare reopens at launch,
  * so running out of memory before the user has tapped anything would end every launch.
@@ -14,38 +14,45 @@ const PRECOMPUTE_DELAY_MS = 800;
 const MAX_PRECOMPUTE_PIXEL_COUNT = 2048 * 2048;
 
 type CommitChanges = (changes: LayerChanges) => Promise<unknown>;
+type Precomputation = { changes: Promise<LayerChanges | null>; abortController: AbortController };
 
 /**
  * Runs the slow, memoized `createChanges` while Compare is open, and returns the function that keeps its outcome and
  * resolves to whether it succeeded. `commitChanges` takes ownership of the images when it resolves.
+ * The signal of `createChanges` aborts when its outcome can no longer be kept.
  */
 export function useKeepResult(
-  createChanges: () => Promise<LayerChanges>,
+  createChanges: (signal?: AbortSignal) => Promise<LayerChanges>,
   pageSize: Size,
 ): (commitChanges: CommitChanges) => Promise<boolean> {
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const precomputedRef = useRef<Promise<LayerChanges | null>>(null);
+  const precomputationRef = useRef<Precomputation>(null);
   const isPrecomputed = pageSize.width * pageSize.height <= MAX_PRECOMPUTE_PIXEL_COUNT;
 
-  function consumePrecomputedChanges(): Promise<LayerChanges | null> {
-    const precomputed = precomputedRef.current;
+  function consumePrecomputation(): Precomputation | null {
+    const precomputation = precomputationRef.current;
     clearTimeout(timerRef.current);
-    precomputedRef.current = null;
-    return precomputed ?? Promise.resolve(null);
+    precomputationRef.current = null;
+    return precomputation;
   }
 
   useEffect(() => {
     if (!isPrecomputed) return undefined;
     timerRef.current = setTimeout(() => {
+      const abortController = new AbortController();
       // Keep repeats a failed computation and reports its error.
-      precomputedRef.current = createChanges().catch(() => null);
+      precomputationRef.current = { changes: createChanges(abortController.signal).catch(() => null), abortController };
     }, PRECOMPUTE_DELAY_MS);
-    return () => void consumePrecomputedChanges().then(changes => changes && disposeImages(changes));
+    return () => {
+      const precomputation = consumePrecomputation();
+      precomputation?.abortController.abort();
+      void precomputation?.changes.then(changes => changes && disposeImages(changes));
+    };
   }, [createChanges, isPrecomputed]);
 
   return commitChanges =>
     runWithBusyOverlay('Making it yours', async () => {
-      let changes = await consumePrecomputedChanges();
+      let changes = (await consumePrecomputation()?.changes) ?? null;
       try {
         changes ??= await createChanges();
         await commitChanges(changes);

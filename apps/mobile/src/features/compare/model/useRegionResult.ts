@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useCallback } from 'react';
 
 import { type LayerChanges, type Layers, withRetainedLayers } from '@/engine/layers';
 import { type Composite, compositeResult, mergeResult } from '@/engine/region';
@@ -14,7 +14,7 @@ type RegionResult = {
   /** While it is true, `composite` is still null or that of the previous selection. */
   isLoading: boolean;
   isUnreadable: boolean;
-  createChanges(): Promise<LayerChanges>;
+  createChanges(signal?: AbortSignal): Promise<LayerChanges>;
   loadThumbnailUri(path: string): Promise<string>;
 };
 
@@ -28,28 +28,20 @@ export function useRegionResult(layers: Layers, { request, path }: AiResult<Regi
   const { lasso } = request;
 
   const loadComposite = useCallback(
-    async () => compositeResult(layers, lasso, fileStore.readBytes(path), backgroundWork),
+    async (signal?: AbortSignal) => compositeResult(layers, lasso, fileStore.readBytes(path), backgroundWork, signal),
     [backgroundWork, fileStore, lasso, layers, path],
   );
   const { value, status } = useAsyncResource(loadComposite, disposeComposite);
 
-  // A ref, since a new `createChanges` would discard what the previous one has computed.
-  const readyCompositeRef = useRef<Composite>(null);
-  useLayoutEffect(() => {
-    readyCompositeRef.current = status === 'ready' ? value : null;
-    return () => {
-      readyCompositeRef.current = null;
-    };
-  }, [status, value]);
-
+  const readyComposite = status === 'ready' ? value : null;
   const createChanges = useCallback(
-    () =>
+    (signal?: AbortSignal) =>
       withRetainedLayers(layers, async () => {
-        if (readyCompositeRef.current !== null) return mergeResult(layers, readyCompositeRef.current, backgroundWork);
-        const composite = await loadComposite();
-        return mergeResult(layers, composite, backgroundWork).finally(() => disposeComposite(composite));
+        if (readyComposite !== null) return mergeResult(layers, readyComposite, backgroundWork, signal);
+        const composite = await loadComposite(signal);
+        return mergeResult(layers, composite, backgroundWork, signal).finally(() => disposeComposite(composite));
       }),
-    [backgroundWork, layers, loadComposite],
+    [backgroundWork, layers, loadComposite, readyComposite],
   );
   const loadThumbnailUri = useCallback(
     async (resultPath: string) => renderThumbnail(layers, lasso, fileStore.readBytes(resultPath), backgroundWork),

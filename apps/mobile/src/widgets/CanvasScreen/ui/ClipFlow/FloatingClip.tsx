@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { createRect, createRectPolygon, getBounds, intersectRects, type Rect, type Size } from '@/engine/geometry';
-import { getImageSize } from '@/engine/raster';
 import { toPagePoint, type ViewportState } from '@/engine/viewport';
 import {
   constrainClipRect,
@@ -35,12 +34,12 @@ export function FloatingClip({ tray, clip, onPasted }: Props): ReactElement {
   const layers = useStore(session.store, state => state.layers);
   const [visibleRect] = useState(() => getVisiblePageRect(viewport.store.getState(), layers.size));
   const [rectsByClipId, setRectsByClipId] = useState<Record<string, Rect>>({});
-  const { value: clipImage, status } = useClipImage(clip);
+  const { value: clipImage, status } = useClipImage(session, clip);
   const pasteClip = usePasteClip(session);
 
   const placement = useMemo(() => {
     if (clipImage === null) return null;
-    const rect = rectsByClipId[clipImage.clipId] ?? getInitialClipRect(getImageSize(clipImage.image), visibleRect);
+    const rect = rectsByClipId[clipImage.clipId] ?? getInitialClipRect(clipImage.fullSize, visibleRect);
     return { ...clipImage, rect: constrainClipRect(rect, layers.size) };
   }, [clipImage, layers.size, rectsByClipId, visibleRect]);
 
@@ -52,7 +51,7 @@ export function FloatingClip({ tray, clip, onPasted }: Props): ReactElement {
   );
 
   async function handlePaste(): Promise<void> {
-    if (placement !== null && (await pasteClip(clip, placement.image, placement.rect))) onPasted();
+    if (placement !== null && (await pasteClip(clip, placement, placement.rect))) onPasted();
   }
 
   return (

@@ -21,11 +21,15 @@ const LINE_MASK_SKSL = `${SKSL_PRELUDE}
     return getMaxChannel((surroundings - color) / max(surroundings, 0.3));
   }
 
+  bool isOnThickLine(float2 position, float3 color) {
+    return getContrast(color, thickClosing.eval(position).rgb) >= MIN_THICK_CONTRAST;
+  }
+
   half4 main(float2 position) {
     float3 color = picture.eval(position).rgb;
-    if (getContrast(color, thinClosing.eval(position).rgb) > MIN_THIN_CONTRAST) return half4(1);
-    if (getMaxChannel(color) > MAX_INK_BRIGHTNESS) return half4(0);
-    return half4(step(MIN_THICK_CONTRAST, getContrast(color, thickClosing.eval(position).rgb)));
+    bool isThin = getContrast(color, thinClosing.eval(position).rgb) > MIN_THIN_CONTRAST;
+    bool isThick = getMaxChannel(color) <= MAX_INK_BRIGHTNESS ? isOnThickLine(position, color) : false;
+    return half4(isThin || isThick ? 1 : 0);
   }
 `;
 
@@ -46,47 +50,39 @@ const INPAINT_SKSL = `${LINE_DENSITY_SKSL}
 
   const float FAR_WEIGHT = 0.01;
 
-  half4 main(float2 position) {
-    if (lineDensity.eval(position).a <= LINE_DENSITY) return half4(0);
+  half4 inpaintPixel(float2 position) {
     half4 near = nearColors.eval(position);
     // At a low alpha, 8 bits no longer hold the hue.
     float nearWeight = smoothstep(0.03, 0.15, near.a);
     return unpremul(nearWeight * near + FAR_WEIGHT * farColors.eval(position)).rgb1;
   }
-`;
-
-/** A difference of a few levels is the error of the inpainting, not a part of the line. */
-const LIGHTEN_SKSL = `${SKSL_PRELUDE}
-  uniform shader picture, inpainted;
 
   half4 main(float2 position) {
-    float3 color = picture.eval(position).rgb;
-    float4 cover = inpainted.eval(position);
-    float3 gain = max(cover.rgb - cover.a * color, 0);
-    return half4(color + gain * step(8 * LEVEL, getMaxChannel(gain)), 1);
+    return lineDensity.eval(position).a > LINE_DENSITY ? inpaintPixel(position) : half4(0);
   }
 `;
 
-async function renderLineDensity(pipeline: Pipeline, picture: SkImage): Promise<SkImage> {
-  const size = getImageSize(picture);
-  const halved = await pipeline.resizeImage(picture, scaleSize(size, 1 / 2));
-  const quartered = await pipeline.resizeImage(halved, scaleSize(size, 1 / 4));
-  const inputs = [picture, await closeImage(pipeline, halved), await closeImage(pipeline, quartered)];
-  return pipeline.blurImage(await pipeline.renderShader(size, { source: LINE_MASK_SKSL, inputs }), 1);
+function renderLineDensity(pipeline: Pipeline, picture: SkImage): Promise<SkImage> {
+  return pipeline.runStage(async stage => {
+    const size = getImageSize(picture);
+    const halved = await stage.resizeImage(picture, scaleSize(size, 1 / 2));
+    const quartered = await stage.resizeImage(halved, scaleSize(size, 1 / 4));
+    const inputs = [picture, await closeImage(stage, halved), await closeImage(stage, quartered)];
+    return stage.blurImage(await stage.renderShader(size, { source: LINE_MASK_SKSL, inputs }), 1);
+  });
 }
 
 /**
- * Returns the opaque `picture` with each line painted over in the colors beside it. No pixel gets darker.
- * After scaling by `analysisScale`, a line is up to about 12 px wide, or 24 px if it is nearly black.
+ * Returns a half-size image that covers each line of the opaque `picture` in the colors beside it, and is transparent
+ * elsewhere. A line is up to about 12 px wide, or 24 px if it is nearly black.
  */
-export function removeLines(pipeline: Pipeline, picture: SkImage, analysisScale: number): Promise<SkImage> {
+export function inpaintLines(pipeline: Pipeline, picture: SkImage): Promise<SkImage> {
   return pipeline.runStage(async stage => {
-    const size = scaleSize(getImageSize(picture), analysisScale / 2);
+    const size = scaleSize(getImageSize(picture), 1 / 2);
     const reduced = await stage.resizeImage(picture, size);
     const density = await renderLineDensity(stage, reduced);
     const known = await stage.renderShader(size, { source: KNOWN_COLORS_SKSL, inputs: [reduced, density] });
     const inputs = [density, await stage.blurImage(known, NEAR_SIGMA), await stage.blurImage(known, FAR_SIGMA)];
-    const inpainted = await stage.renderShader(size, { source: INPAINT_SKSL, inputs });
-    return stage.renderShader(getImageSize(picture), { source: LIGHTEN_SKSL, inputs: [picture, inpainted] });
+    return stage.renderShader(size, { source: INPAINT_SKSL, inputs });
   });
 }
