@@ -25,6 +25,14 @@ it('adds the pixels that reach a minimum alpha', () => {
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
+it('adds a half-transparent black pixel, whose bytes also encode the float -0', () => {
+  const mask = new BitMask({ width: 2, height: 1 });
+
+  mask.addOpaquePixels(Uint8Array.of(0, 0, 0, 0, 0, 0, 0, 128), 40, { top: 0, bottom: 1 }, new Uint8Array(mask.stride));
+
+  expect(getFlags(mask)).toEqual([false, true]);
+});
+
 it('inverts the union of two masks', () => {
   const property = fc.property(sampleArbitrary, ({ size, flags, otherFlags }) => {
     const mask = createMask(flags, size);

@@ -93,12 +93,11 @@ export class BitMask {
   }
 
   /**
-   * Adds the pixels of `rgba`, which holds `rows`, whose alpha is at least `minAlpha`. Their alphas are copied to
-   * `alphas`, which holds `stride` bytes for each of `rows`.
+   * Adds the pixels of `rgba`, which holds `rows`, whose alpha is at least `minAlpha`. Every alpha is copied to
+   * `alphas`, which holds `stride` cleared bytes for each of `rows`.
    */
   addOpaquePixels(rgba: Uint8Array, minAlpha: number, rows: RowRange, alphas: Uint8Array): void {
     thresholdAlphas(rgba, this.width, minAlpha, { words: this.getRowWords(rows), alphas, stride: this.stride });
-    this.clearPadding(rows);
     this.markRowsUsed(rows.top, rows.bottom);
   }
 
@@ -178,18 +177,16 @@ export class BitMask {
     }
   }
 
-  /** Returns every maximal run of `rows`, in reading order. */
-  getRuns(rows: RowRange): Run[] {
-    const runs: Run[] = [];
+  /** Visits every maximal run of `rows`, in reading order. */
+  forEachRun(rows: RowRange, visitRun: (y: number, left: number, right: number) => void): void {
     for (let y = rows.top; y < rows.bottom; y++) {
       let left = this.findNextPixel(0, y, true);
       while (left < this.width) {
         const right = this.findNextPixel(left, y, false);
-        runs.push({ y, left, right });
+        visitRun(y, left, right);
         left = right < this.width ? this.findNextPixel(right, y, true) : right;
       }
     }
-    return runs;
   }
 
   /** Returns the run from the first to the last pixel of row `y`, or null when the row is empty. */

@@ -17,11 +17,8 @@ export class FillMasks {
   readonly open: LazyMask;
   /** The corners and gaps between lines that the disc cannot enter. */
   readonly narrow: LazyMask;
-  /**
-   * The alpha of each `boundary` pixel, and less than `MIN_BOUNDARY_ALPHA` elsewhere, in rows of the masks' `stride`.
-   * Valid where `boundary` is.
-   */
-  readonly boundaryAlphas: Uint8Array;
+  /** The alpha of each pixel, in rows of the masks' `stride`. Valid where `boundary` is. */
+  readonly alphas: Uint8Array;
   readonly size: Size;
   gapTolerance = 0;
   /**
@@ -37,7 +34,7 @@ export class FillMasks {
     this.open = new LazyMask(size, (...band) => this.computeInverseDilation(this.boundary, ...band));
     this.wide = new LazyMask(size, (...band) => this.computeWide(...band));
     this.narrow = new LazyMask(size, (...band) => this.computeInverseDilation(this.wide, ...band));
-    this.boundaryAlphas = new Uint8Array(this.boundary.mask.stride * size.height);
+    this.alphas = new Uint8Array(this.boundary.mask.stride * size.height);
   }
 
   /** Sets what rows are computed from. Cached rows stay valid for a new `strokes` until they are invalidated. */
@@ -59,7 +56,7 @@ export class FillMasks {
   }
 
   private computeBoundary(mask: BitMask, rows: RowRange): void {
-    const alphas = this.boundaryAlphas.subarray(rows.top * mask.stride, rows.bottom * mask.stride).fill(0);
+    const alphas = this.alphas.subarray(rows.top * mask.stride, rows.bottom * mask.stride).fill(0);
     mask.clearRows(rows);
     if (this.strokes === null) return;
     const rgba = readPixels(this.strokes, { x: 0, y: rows.top, width: mask.width, height: rows.bottom - rows.top });

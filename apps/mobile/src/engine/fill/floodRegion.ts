@@ -76,22 +76,18 @@ async function addAdjoiningNarrowAreas(region: BitMask, { narrow }: FillMasks, s
 }
 
 /** Extends the region under the adjoining lines while their alpha rises, so that no paper shows through their edge. */
-async function addLineEdges(
-  region: BitMask,
-  { boundary, boundaryAlphas }: FillMasks,
-  slicer: TimeSlicer,
-): Promise<void> {
+async function addLineEdges(region: BitMask, { boundary, alphas }: FillMasks, slicer: TimeSlicer): Promise<void> {
   const { width, height, stride } = region;
   // The recursion is at most `MAX_EDGE_WIDTH` deep.
   function addEdgePixel(x: number, y: number): void {
     if (!region.addPixel(x, y)) return;
     const index = y * stride + x;
-    const minAlpha = boundaryAlphas[index]! + MIN_EDGE_ALPHA_STEP;
+    const minAlpha = alphas[index]! + MIN_EDGE_ALPHA_STEP;
     if (minAlpha > 255) return;
-    if (x > 0 && boundaryAlphas[index - 1]! >= minAlpha) addEdgePixel(x - 1, y);
-    if (x < width - 1 && boundaryAlphas[index + 1]! >= minAlpha) addEdgePixel(x + 1, y);
-    if (y > 0 && boundaryAlphas[index - stride]! >= minAlpha) addEdgePixel(x, y - 1);
-    if (y < height - 1 && boundaryAlphas[index + stride]! >= minAlpha) addEdgePixel(x, y + 1);
+    if (x > 0 && alphas[index - 1]! >= minAlpha) addEdgePixel(x - 1, y);
+    if (x < width - 1 && alphas[index + 1]! >= minAlpha) addEdgePixel(x + 1, y);
+    if (y > 0 && alphas[index - stride]! >= minAlpha) addEdgePixel(x, y - 1);
+    if (y < height - 1 && alphas[index + stride]! >= minAlpha) addEdgePixel(x, y + 1);
   }
 
   const interior = region.createCopy();

@@ -26,11 +26,11 @@ export async function createMaskImage(mask: BitMask, slicer: TimeSlicer): Promis
   const bounds = await findMaskBounds(mask, slicer);
   if (bounds === null) return null;
   const alphas = new Uint8Array(bounds.width * bounds.height);
-  await forEachRowBatch(mask.getRowsWithin(0), mask.width, slicer, rows => {
-    for (const { y, left, right } of mask.getRuns(rows)) {
+  await forEachRowBatch(mask.getRowsWithin(0), mask.width, slicer, rows =>
+    mask.forEachRun(rows, (y, left, right) => {
       const rowOffset = (y - bounds.y) * bounds.width - bounds.x;
       alphas.fill(255, rowOffset + left, rowOffset + right);
-    }
-  });
+    }),
+  );
   return { image: createAlphaImage(alphas, bounds), bounds };
 }

@@ -38,8 +38,8 @@ export function createMask(flags: PixelFlags, size: Size): BitMask {
 export function getFlags(mask: BitMask): PixelFlags {
   const { width, height } = mask;
   const flags = new Array<boolean>(width * height).fill(false);
-  for (const { y, left, right } of mask.getRuns({ top: 0, bottom: height })) {
-    flags.fill(true, y * width + left, y * width + right);
-  }
+  mask.forEachRun({ top: 0, bottom: height }, (y, left, right) =>
+    flags.fill(true, y * width + left, y * width + right),
+  );
   return flags;
 }
