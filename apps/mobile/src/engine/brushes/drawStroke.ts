@@ -13,8 +13,9 @@ import type { Segment } from './types';
 /** The segments that touch a tile, and the part of the tile that each can mark. */
 type TileContent = { tile: Tile; segments: Segment[]; areas: Rect[] };
 
-/** Bounds the duration of a step in a tile that a scribble crosses many times. */
-const SEGMENTS_PER_STEP = 32;
+/** These bound the duration of a step, also in a tile that a scribble crosses many times. */
+const SEGMENTS_PER_STEP = 16;
+const ROWS_PER_STEP = 64;
 
 function* iterateSegments(stroke: Stroke): Generator<Segment> {
   const [firstPoint, ...laterPoints] = stroke.points;
@@ -36,22 +37,35 @@ function addSegment(contentsByKey: Map<string, TileContent>, segment: Segment, s
   }
 }
 
-/** Does the work of `drawStroke` in steps of at most one tile, for `TimeSlicer.runSteps`. */
+function* drawTileInSteps(
+  canvas: SkCanvas,
+  { tile, segments, areas }: TileContent,
+  stroke: Stroke,
+  mask?: ImagePatch,
+): Generator<void, void> {
+  let image = renderMarks(tile, segments.splice(0, SEGMENTS_PER_STEP), stroke);
+  yield;
+  while (segments.length > 0) {
+    image = withDisposables(track => renderMarks(tile, segments.splice(0, SEGMENTS_PER_STEP), stroke, track(image)));
+    yield;
+  }
+  for (let y = tile.cell.y; y < tile.cell.y + tile.cell.height; y += ROWS_PER_STEP) {
+    const bandAreas = areas.flatMap(area => intersectRects(area, { ...tile.cell, y, height: ROWS_PER_STEP }) ?? []);
+    if (bandAreas.length > 0) drawPigment(canvas, { image, bounds: tile.bounds }, bandAreas, stroke, mask);
+    yield;
+  }
+  image.dispose();
+}
+
+/** Does the work of `drawStroke` in short steps, for `TimeSlicer.runSteps`. */
 export function* drawStrokeInSteps(canvas: SkCanvas, stroke: Stroke, mask?: ImagePatch): Generator<void, void> {
   const contentsByKey = new Map<string, TileContent>();
   for (const segment of iterateSegments(stroke)) {
     addSegment(contentsByKey, segment, stroke);
     yield;
   }
-  for (const { tile, segments, areas } of contentsByKey.values()) {
-    let image = renderMarks(tile, segments.splice(0, SEGMENTS_PER_STEP), stroke);
-    yield;
-    while (segments.length > 0) {
-      image = withDisposables(track => renderMarks(tile, segments.splice(0, SEGMENTS_PER_STEP), stroke, track(image)));
-      yield;
-    }
-    withDisposables(track => drawPigment(canvas, { image: track(image), bounds: tile.bounds }, areas, stroke, mask));
-    yield;
+  for (const content of contentsByKey.values()) {
+    yield* drawTileInSteps(canvas, content, stroke, mask);
   }
 }
 

@@ -1,5 +1,5 @@
 import { createEmptyLayers } from '@/engine/layers';
-import { inlineBackgroundWork } from '@/engine/raster/testing';
+import { getAlpha, inlineBackgroundWork } from '@/engine/raster/testing';
 
 import { LayerEditor } from './LayerEditor';
 
@@ -19,10 +19,28 @@ it('caches only as many undo steps as fit in its memory budget', async () => {
   const fills = colors.map(color => ({ type: 'fill', point: FILL_POINT, color, gapTolerance: 0 }));
   const editor = await replayEdits({ width: 2048, height: 1536 }, fills);
 
-  const results = [editor.revertEdit(), editor.revertEdit(), editor.revertEdit()];
+  const results = [editor.applyCachedStep('undo'), editor.applyCachedStep('undo'), editor.applyCachedStep('undo')];
 
   expect(results).toEqual([true, true, false]);
   editor.dispose();
+});
+
+it('redoes an undone edit from the cache', async () => {
+  const editor = await replayEdits(SMALL_PAGE_SIZE, [verticalLine]);
+  editor.applyCachedStep('undo');
+
+  editor.applyCachedStep('redo');
+
+  expect(getAlpha(editor.layers.images.strokes, { x: 40, y: 30 })).toBe(255);
+});
+
+it('drops the cached redo steps at a new edit', async () => {
+  const editor = await replayEdits(SMALL_PAGE_SIZE, [verticalLine]);
+  editor.applyCachedStep('undo');
+
+  editor.addUndoStep(await editor.renderEdit({ type: 'setBackgroundOpacity', opacity: 0.5 }));
+
+  expect(editor.applyCachedStep('redo')).toBe(false);
 });
 
 it.each([
@@ -33,14 +51,14 @@ it.each([
 
   editor.reserveMemory(area);
 
-  expect(editor.revertEdit()).toBe(isExpectedInCache);
+  expect(editor.applyCachedStep('undo')).toBe(isExpectedInCache);
 });
 
 it('no longer bounds a fill by a line that was undone', async () => {
   const editor = await replayEdits(SMALL_PAGE_SIZE, [verticalLine]);
   expect((await editor.findFillRegion(FILL_POINT, 3)).bounds.width).toBeLessThan(80);
 
-  editor.revertEdit();
+  editor.applyCachedStep('undo');
 
   expect((await editor.findFillRegion(FILL_POINT, 3)).bounds.width).toBe(80);
 });

@@ -5,8 +5,8 @@ import { releaseLayers, retainLayers, type Layers } from '@/engine/layers';
 import type { ImagePatch } from '@/engine/raster';
 import { TimeSlicer } from '@/engine/scheduling';
 
-import { getOperationByteCount, getReplayByteCount, getUndoCacheCapacity, isLargeArea } from './memoryBudget';
-import { UndoCache } from './UndoCache';
+import { getReplayByteCount, getUndoCacheCapacity, isLargeArea } from './memoryBudget';
+import { UndoCache, type HistoryDirection } from './UndoCache';
 
 /**
  * Applies edits to a page and reverts the latest ones. It retains its current layers until it is disposed. The page
@@ -15,7 +15,9 @@ import { UndoCache } from './UndoCache';
 export class LayerEditor {
   private currentLayers: Layers;
   private readonly regionFinder: RegionFinder;
-  private readonly undoCache = new UndoCache();
+  private readonly undoCache = new UndoCache(layers => getUndoCacheCapacity(layers, this.replayByteCount));
+  /** The memory that a running replay needs beside this editor's page. */
+  private replayByteCount = 0;
 
   constructor(
     layers: Layers,
@@ -33,20 +35,18 @@ export class LayerEditor {
     retainedByteCount = 0,
   ): Promise<LayerEditor> {
     const editor = new LayerEditor(layers, services);
-    const reservedByteCount = Math.max(
-      retainedByteCount + getReplayByteCount(layers.size, edits),
-      getOperationByteCount(layers.size),
-    );
+    editor.replayByteCount = retainedByteCount + getReplayByteCount(layers.size, edits);
     const slicer = new TimeSlicer();
     try {
       for (const edit of edits) {
         await slicer.yieldIfExpired();
-        editor.addUndoStep(await editor.renderEdit(edit, slicer), reservedByteCount);
+        editor.addUndoStep(await editor.renderEdit(edit, slicer));
       }
     } catch (error) {
       editor.dispose();
       throw error;
     }
+    editor.replayByteCount = 0;
     return editor;
   }
 
@@ -60,14 +60,14 @@ export class LayerEditor {
   }
 
   /** Makes `result`, which an edit of the current page gave, the current page. */
-  addUndoStep(result: EditResult, reservedByteCount = getOperationByteCount(this.layers.size)): void {
-    this.undoCache.recordEdit(this.layers, result, getUndoCacheCapacity(result.layers, reservedByteCount));
+  addUndoStep(result: EditResult): void {
+    this.undoCache.recordEdit(this.layers, result);
     this.setLayers(result);
   }
 
-  /** Reverts the last applied edit. Returns false, and changes nothing, when that edit is no longer cached. */
-  revertEdit(): boolean {
-    const result = this.undoCache.revertEdit(this.layers);
+  /** Undoes or redoes one edit. Returns false, and changes nothing, when its pixels are not cached. */
+  applyCachedStep(direction: HistoryDirection): boolean {
+    const result = this.undoCache.applyStep(this.layers, direction);
     if (result !== null) this.setLayers(result);
     return result !== null;
   }

@@ -12,7 +12,10 @@ import {
 import { MIN_UNDO_DEPTH } from './EditHistory';
 import { getImageByteCount } from './memoryBudget';
 
-type UndoStep = { properties: Omit<Layers, 'size' | 'images'>; patch: LayerPatch | null; byteCount: number };
+/** What it takes to restore the page before a change. */
+type Step = { properties: Omit<Layers, 'size' | 'images'>; patch: LayerPatch | null; byteCount: number };
+
+export type HistoryDirection = 'undo' | 'redo';
 
 function countReplacedBytes({ images }: Layers, { layers, changedBounds }: EditResult): number {
   if (changedBounds === null) return 0;
@@ -22,20 +25,46 @@ function countReplacedBytes({ images }: Layers, { layers, changedBounds }: EditR
   return replacedKinds.length * getImageByteCount(changedBounds);
 }
 
-/** Holds the pixels that the latest edits replaced, within a fixed amount of memory, so that undo needs no replay. */
+/** Holds the pixels that the latest edits and undos replaced, so that reversing them needs no rendering. */
 export class UndoCache {
-  private readonly steps: UndoStep[] = [];
+  /** The last step of each stack applies to the current page. */
+  private readonly stacks: Record<HistoryDirection, Step[]> = { undo: [], redo: [] };
   private byteCount = 0;
 
-  recordEdit(previous: Layers, result: EditResult, capacityBytes: number): void {
-    // Eviction comes before the copy, so that the cache never exceeds its capacity.
+  /** `getCapacity` returns the bytes that the cache may hold beside a page. */
+  constructor(private readonly getCapacity: (layers: Layers) => number) {}
+
+  recordEdit(previous: Layers, result: EditResult): void {
+    this.disposeSteps(this.stacks.redo.splice(0));
+    this.pushStep(this.stacks.undo, previous, result);
+  }
+
+  /** Returns the page one step from `layers` in `direction`, or null when that step is not cached. */
+  applyStep(layers: Layers, direction: HistoryDirection): EditResult | null {
+    const steps = this.stacks[direction];
+    const step = steps.at(-1);
+    if (step === undefined) return null;
+    const patchedLayers = step.patch === null ? layers : applyPatch(layers, step.patch);
+    const result = { layers: changeLayers(patchedLayers, step.properties), changedBounds: step.patch?.bounds ?? null };
+    this.disposeSteps(steps.splice(-1));
+    this.pushStep(this.stacks[direction === 'undo' ? 'redo' : 'undo'], layers, result);
+    return result;
+  }
+
+  clear(): void {
+    Object.values(this.stacks).forEach(steps => this.disposeSteps(steps.splice(0)));
+  }
+
+  /** Evicts the most distant of `steps` before it copies any pixels, so that the cache never exceeds its capacity. */
+  private pushStep(steps: Step[], previous: Layers, result: EditResult): void {
     const byteCount = countReplacedBytes(previous, result);
-    const isFull = (): boolean => this.byteCount + byteCount > capacityBytes || this.steps.length >= MIN_UNDO_DEPTH;
-    while (isFull() && this.steps.length > 0) this.disposeSteps(this.steps.splice(0, 1));
+    const capacityBytes = this.getCapacity(result.layers);
+    const isFull = (): boolean => this.byteCount + byteCount > capacityBytes || steps.length >= MIN_UNDO_DEPTH;
+    while (isFull() && steps.length > 0) this.disposeSteps(steps.splice(0, 1));
     if (isFull()) return;
 
     const { textItems, visibility, backgroundOpacity, backgroundKind } = previous;
-    this.steps.push({
+    steps.push({
       properties: { textItems, visibility, backgroundOpacity, backgroundKind },
       patch: result.changedBounds && createReversePatch(previous, result.layers, result.changedBounds),
       byteCount,
@@ -43,20 +72,7 @@ export class UndoCache {
     this.byteCount += byteCount;
   }
 
-  /** Returns `layers` as they were before the last recorded edit, or null when that edit is no longer cached. */
-  revertEdit(layers: Layers): EditResult | null {
-    const step = this.steps.at(-1);
-    if (step === undefined) return null;
-    const patchedLayers = step.patch === null ? layers : applyPatch(layers, step.patch);
-    this.disposeSteps(this.steps.splice(-1));
-    return { layers: changeLayers(patchedLayers, step.properties), changedBounds: step.patch?.bounds ?? null };
-  }
-
-  clear(): void {
-    this.disposeSteps(this.steps.splice(0));
-  }
-
-  private disposeSteps(steps: UndoStep[]): void {
+  private disposeSteps(steps: Step[]): void {
     for (const step of steps) {
       this.byteCount -= step.byteCount;
       if (step.patch !== null) disposeImages(step.patch);

@@ -15,11 +15,6 @@ export function getImageByteCount({ width, height }: Size): number {
   return width * height * BYTES_PER_PIXEL;
 }
 
-/** Returns the memory that is always kept free for the next operation. */
-export function getOperationByteCount(pageSize: Size): number {
-  return OPERATION_IMAGE_COUNT * getImageByteCount(pageSize) + PREVIEW_BYTES;
-}
-
 /** Returns the most temporary memory that decoding a checkpoint and rendering `edits` on it takes. */
 export function getReplayByteCount(pageSize: Size, edits: Edit[]): number {
   const layerByteCount = getImageByteCount(pageSize);
@@ -40,8 +35,9 @@ export function getFreeByteCount(layers: Layers): number {
   return getMemoryLimit(layers.size) - listImages(layers).length * getImageByteCount(layers.size);
 }
 
-/** Holds at least one page-sized edit, unless `reservedByteCount` leaves too little for that. */
-export function getUndoCacheCapacity(layers: Layers, reservedByteCount: number): number {
-  const maxByteCount = Math.max(MIN_UNDO_CACHE_BYTES, getImageByteCount(layers.size));
-  return Math.min(maxByteCount, getFreeByteCount(layers) - reservedByteCount);
+/** Holds at least one page-sized edit, unless the next operation or a running replay needs that memory. */
+export function getUndoCacheCapacity(layers: Layers, replayByteCount: number): number {
+  const layerByteCount = getImageByteCount(layers.size);
+  const reservedByteCount = Math.max(OPERATION_IMAGE_COUNT * layerByteCount + PREVIEW_BYTES, replayByteCount);
+  return Math.min(Math.max(MIN_UNDO_CACHE_BYTES, layerByteCount), getFreeByteCount(layers) - reservedByteCount);
 }

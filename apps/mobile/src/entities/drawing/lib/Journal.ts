@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { editSchema } from '@/engine/edits';
+import { TimeSlicer } from '@/engine/scheduling';
 import { appendRecord, createId, parseJson } from '@/shared/lib';
 
 import type { DrawingDirectory } from './paths';
@@ -41,9 +42,11 @@ export class Journal {
   }
 
   /** Finds the end of the journal and returns the records after `startPosition`. Throws when one of them is lost. */
-  loadRecords(startPosition: number): JournalRecord[] {
+  async loadRecords(startPosition: number): Promise<JournalRecord[]> {
+    const slicer = new TimeSlicer();
     const records: JournalRecord[] = [];
     for (const line of this.readLines(getSegmentIndex(startPosition))) {
+      await slicer.yieldIfExpired();
       // A failed append leaves a torn line, or a complete one that its retry then repeats.
       const content = parseJson(line);
       if (content === undefined) continue;

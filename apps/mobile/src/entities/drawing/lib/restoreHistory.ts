@@ -3,9 +3,9 @@ import { EditHistory } from '@/engine/history';
 import type { Journal } from './Journal';
 
 /** Loads the records of `journal` after `startPosition`, and returns the undo and redo stacks that they lead to. */
-export function restoreHistory(journal: Journal, startPosition: number): EditHistory {
+export async function restoreHistory(journal: Journal, startPosition: number): Promise<EditHistory> {
   const history = new EditHistory(startPosition);
-  for (const record of journal.loadRecords(startPosition)) {
+  for (const record of await journal.loadRecords(startPosition)) {
     if (record.type === 'edit') {
       history.pushEntry(record);
     } else if (record.editPosition > startPosition) {

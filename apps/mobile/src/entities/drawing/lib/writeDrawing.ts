@@ -1,5 +1,6 @@
 import type { Size } from '@/engine/geometry';
 import { changeLayers, createEmptyLayers, type LayerChanges } from '@/engine/layers';
+import { TimeSlicer } from '@/engine/scheduling';
 import { createId } from '@/shared/lib';
 
 import type { Drawing, RoundSource } from '../model/records';
@@ -43,7 +44,7 @@ export async function writeNewDrawing(services: StorageServices, id: string, new
 }
 
 /** Copies every round of a drawing, with its undo history. The copy shares no file with the original. */
-export function writeDrawingCopy(services: StorageServices, id: string, originalId: string): Drawing {
+export async function writeDrawingCopy(services: StorageServices, id: string, originalId: string): Promise<Drawing> {
   const { fileStore } = services;
   const source = getDrawingDirectory(services, originalId);
   const destination = getDrawingDirectory(services, id);
@@ -52,8 +53,10 @@ export function writeDrawingCopy(services: StorageServices, id: string, original
   const journalFilePaths = original.rounds.flatMap(({ strokesPath }) =>
     fileStore.listDirectory(source.resolvePath(strokesPath)).map(name => `${strokesPath}/${name}`),
   );
+  const slicer = new TimeSlicer();
   for (const path of new Set([...original.rounds.flatMap(listImagePaths), ...journalFilePaths])) {
     fileStore.copyFile(source.resolvePath(path), destination.resolvePath(path));
+    await slicer.yieldIfExpired();
   }
 
   const copyIdsByRoundId = new Map(original.rounds.map(round => [round.id, createId()]));

@@ -3,10 +3,10 @@ import { MIN_UNDO_DEPTH } from '@/engine/history';
 import { CHECKPOINT_INTERVAL, IDLE_SAVE_DELAY_MS } from '../config/limits';
 import { getCurrentRound } from '../lib/rounds';
 import {
-  commitLiveStroke,
   createSolidImage,
   createStrokeEdit,
   createTestStroke,
+  drawLiveStroke,
   drawWithPauses,
   hashPage,
   hashReopenedPage,
@@ -30,7 +30,7 @@ describe('editing', () => {
   it('has a live stroke on disk when commitEdit returns', async () => {
     const { app, id, session } = await openNewDrawing();
 
-    commitLiveStroke(session);
+    drawLiveStroke(session).liftPen();
 
     expect(hashPage(session).strokes).not.toBeNull();
     expect(await hashReopenedPage(app, id)).toEqual(hashPage(session));
@@ -41,7 +41,7 @@ describe('editing', () => {
     const operationNames = [];
     app.setFault(name => void operationNames.push(name));
 
-    await commitLiveStroke(session);
+    await drawLiveStroke(session).liftPen();
 
     expect(operationNames).toEqual(['appendText']);
   });
@@ -75,7 +75,7 @@ describe('editing', () => {
     const { app, id, session } = await openNewDrawing();
     const { encodePng } = app.backgroundWork;
     jest.spyOn(app.backgroundWork, 'encodePng').mockImplementation(image => {
-      commitLiveStroke(session);
+      drawLiveStroke(session).liftPen();
       return encodePng(image);
     });
     await session.commitEdit(createStrokeEdit(0));

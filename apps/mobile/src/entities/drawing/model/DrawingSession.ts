@@ -101,7 +101,10 @@ export class DrawingSession {
   }
 
   redo(): void {
-    void this.enqueueChange(editor => editor.redo());
+    if (this.pageQueue.isEmpty && this.drawing.editor.redoFromCache()) return this.saveChange();
+    void this.enqueueChange(async editor => {
+      if (!editor.redoFromCache()) await editor.redoFromJournal();
+    });
   }
 
   /** Returns the region that Fill would paint from `point`. The caller disposes its image. */

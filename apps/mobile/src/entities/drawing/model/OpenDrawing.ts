@@ -108,7 +108,10 @@ export class OpenDrawing {
   /** Returns the flattened page of a round other than the current one. The caller releases it. */
   async loadRoundPreview(roundId: string, signal: AbortSignal): Promise<Layers> {
     const round = getRound(this.manifest, roundId);
-    const history = restoreHistory(new Journal(this.files.directory, round.strokesPath), round.historyStartPosition);
+    const history = await restoreHistory(
+      new Journal(this.files.directory, round.strokesPath),
+      round.historyStartPosition,
+    );
     const checkpoint = findNearestCheckpoint(round, history);
     // Leaving a round writes a checkpoint of its latest page, so only a damaged round has edits to replay.
     if (checkpoint.position !== history.position) {

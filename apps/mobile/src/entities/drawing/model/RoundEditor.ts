@@ -58,7 +58,7 @@ export class RoundEditor {
   /** Loads the nearest checkpoint and replays the edits after it. Shares the images of `getLoadedLayers` that it has. */
   static async open(files: RoundFiles, round: Round, getLoadedLayers?: LoadedLayersGetter): Promise<OpenedRound> {
     const journal = new Journal(files.directory, round.strokesPath);
-    const history = restoreHistory(journal, round.historyStartPosition);
+    const history = await restoreHistory(journal, round.historyStartPosition);
 
     const checkpointAfterJournal = round.checkpoints.findLast(({ position }) => position > journal.lastPosition);
     if (checkpointAfterJournal !== undefined) {
@@ -124,7 +124,7 @@ export class RoundEditor {
 
   /** Returns false when the cache has no edit. If `canUndo`, use `undoFromCheckpoint` then. */
   undoFromCache(): boolean {
-    const isReverted = this.canUndo && this.layerEditor.revertEdit();
+    const isReverted = this.canUndo && this.layerEditor.applyCachedStep('undo');
     if (isReverted) this.recordUndo();
     return isReverted;
   }
@@ -169,17 +169,22 @@ export class RoundEditor {
     }
   }
 
-  async redo(): Promise<void> {
+  /** Returns false when the cache has no undone edit. If `canRedo`, use `redoFromJournal` then. */
+  redoFromCache(): boolean {
+    const isRedone = this.canRedo && this.layerEditor.applyCachedStep('redo');
+    if (isRedone) this.recordRedo();
+    return isRedone;
+  }
+
+  async redoFromJournal(): Promise<void> {
     const entry = this.history.nextRedoEntry;
     if (entry === undefined) return;
     try {
       this.layerEditor.addUndoStep(await this.layerEditor.renderEdit(entry.edit));
+      this.recordRedo();
     } catch {
       this.redoLimitPosition = entry.position;
-      return;
     }
-    this.history.redo();
-    this.journal.queueRecord({ type: 'redo', editPosition: entry.position });
   }
 
   dispose(): void {
@@ -211,5 +216,10 @@ export class RoundEditor {
   private recordUndo(): void {
     this.journal.queueRecord({ type: 'undo', editPosition: this.history.position });
     this.history.undo();
+  }
+
+  private recordRedo(): void {
+    this.history.redo();
+    this.journal.queueRecord({ type: 'redo', editPosition: this.history.position });
   }
 }

@@ -1,10 +1,10 @@
 import { RASTER_LAYER_KINDS } from '@/engine/layers';
 
 import {
-  commitLiveStroke,
   createSolidImage,
   createStrokeEdit,
   createTestStroke,
+  drawLiveStroke,
   hashPage,
   hashReopenedPage,
   openNewDrawing,
@@ -106,10 +106,10 @@ it('erases the whole page and beyond its edges in one stroke within the memory l
   const points = Array.from({ length: 13 }, (_, index) => [index % 2 === 0 ? -100 : 1124, 100 * index - 100, 1]);
   memory.peakByteCount = 0;
 
-  await commitLiveStroke(session, {
+  await drawLiveStroke(session, {
     type: 'erase',
     stroke: createTestStroke(1, { brush: 'eraser', size: 300, points }),
-  });
+  }).liftPen();
 
   expect(memory.peakByteCount).toBeLessThanOrEqual(MAX_DRAWING_BYTES);
 });

@@ -3,10 +3,10 @@ import { findChangedPixels } from '@/engine/raster/testing';
 
 import { getCurrentRound } from '../lib/rounds';
 import {
-  commitLiveStroke,
   createSolidImage,
   createStrokeEdit,
   createTestStroke,
+  drawLiveStroke,
   hashPage,
   hashReopenedPage,
   keepFilledRound,
@@ -50,11 +50,11 @@ describe('while a fill is rendering', () => {
   it('applies a stroke after it', async () => {
     const { session, finishFill } = await startFill();
 
-    commitLiveStroke(session, ERASE);
+    drawLiveStroke(session, ERASE).liftPen();
     await finishFill();
 
     const expectedPage = await hashPageAfter(other =>
-      other.commitEdit(FILL).then(() => commitLiveStroke(other, ERASE)),
+      other.commitEdit(FILL).then(() => drawLiveStroke(other, ERASE).liftPen()),
     );
     expect(hashPage(session)).toEqual(expectedPage);
   });
@@ -137,15 +137,16 @@ it('is busy while an undo loads a checkpoint', async () => {
 });
 
 it('ends redo at a paste whose file cannot be read', async () => {
-  const { app, session } = await openNewDrawing();
+  const { app, id, session } = await openNewDrawing();
   await pasteRectangle(session);
   session.undo();
   app.listPaths(/journals.*png$/).forEach(path => app.files.delete(path));
+  const reopened = await openSession(app.relaunch(), id);
 
-  session.redo();
-  await session.waitUntilIdle();
+  reopened.redo();
+  await reopened.waitUntilIdle();
 
-  expect(session.store.getState()).toMatchObject({ journalPosition: 0, canRedo: false });
+  expect(reopened.store.getState()).toMatchObject({ journalPosition: 0, canRedo: false });
 });
 
 describe('the preview of another round', () => {

@@ -1,9 +1,9 @@
 export { trackSkiaMemory } from './skiaMemory';
 export {
-  commitLiveStroke,
   createSolidImage,
   createStrokeEdit,
   createTestStroke,
+  drawLiveStroke,
   keepFilledRound,
   pasteRectangle,
   TEST_PAGE_SIZE,

@@ -1,7 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
 
 import { createLiveStroke } from '@/engine/brushes';
-import { renderImage, withDisposables } from '@/engine/raster';
+import { STROKE_LAYER_KINDS } from '@/engine/edits';
+import { recordPicture, renderImage, withDisposables } from '@/engine/raster';
 
 export const TEST_PAGE_SIZE = { width: 64, height: 48 };
 
@@ -22,19 +23,23 @@ export function createStrokeEdit(index) {
   return { type: 'stroke', stroke: createTestStroke(index) };
 }
 
-/** Commits a stroke edit as pen-up does, from a live stroke through its points. */
-export function commitLiveStroke(session, edit = createStrokeEdit(1)) {
+/** Draws through the points of a stroke edit, with a frame after each. `liftPen` commits the stroke. */
+export function drawLiveStroke(session, edit = createStrokeEdit(1)) {
+  const { images, size } = session.store.getState().layers;
   const { points, seed, ...style } = edit.stroke;
-  const liveStroke = createLiveStroke({
-    style,
-    pageSize: session.store.getState().layers.size,
-    smoothing: 0,
-    viewScale: 1,
-  });
-  points.forEach(([x, y, pressure], index) => liveStroke.addSample({ x, y, pressure, timeMs: 16 * index }));
-  const isChanged = session.commitEdit({ ...edit, stroke: liveStroke.finish() }, liveStroke);
-  liveStroke.dispose();
-  return isChanged;
+  const liveStroke = createLiveStroke({ style, pageSize: size, smoothing: 0, viewScale: 1 });
+  const drawFrame = canvas => STROKE_LAYER_KINDS[edit.type].forEach(kind => liveStroke.drawLayer(canvas, images[kind]));
+  for (const [index, [x, y, pressure]] of points.entries()) {
+    liveStroke.addSample({ x, y, pressure, timeMs: 16 * index });
+    recordPicture(size, drawFrame).dispose();
+  }
+  return {
+    liftPen() {
+      const isChanged = session.commitEdit({ ...edit, stroke: liveStroke.finish() }, liveStroke);
+      liveStroke.dispose();
+      return isChanged;
+    },
+  };
 }
 
 export function createSolidImage(color, size = TEST_PAGE_SIZE) {
