@@ -6,6 +6,7 @@ import { createPaint, getImageSize, readPixels, renderImage } from '@/engine/ras
 import { drawPolygon, findPixels, inlineBackgroundWork } from '@/engine/raster/testing';
 
 import { drawExtractedLines, extractLines, prepareExtraction } from './extractLines';
+import { SAMPLE_STRIDE } from './sampleContrast';
 
 const SIZE = { width: 240, height: 200 };
 const CENTER = { x: 120, y: 100 };
@@ -75,6 +76,17 @@ it('outlines a large inked area of a drawing', async () => {
   expect(countLinesInMiddleRow(lines)).toBe(2);
 });
 
+it.each([0, 1, 2])('finds a faint thin line in a photo at %i px from a row of samples', async offset => {
+  const y = 30 * SAMPLE_STRIDE + offset;
+
+  const lines = await extractSceneLines(
+    canvas => canvas.drawRect({ x: 0, y, width: SIZE.width, height: 1 }, createPaint({ opacity: 0.06 })),
+    'photo',
+  );
+
+  expect(findPixels(lines, (pixel, point) => point.y === y && pixel[3] > 128)).toHaveLength(SIZE.width);
+});
+
 it('finds more at a higher detail', async () => {
   const countLinePixels = async detail =>
     findPixels(await extractSceneLines(drawBallPhoto, 'photo', detail), pixel => pixel[3] > 128).length;
@@ -89,6 +101,7 @@ it.each(['photo', 'drawing'])('finds no lines in a flat picture with the %s pres
 it.each([
   { width: 1, height: 1 },
   { width: 4096, height: 2 },
+  { width: 2, height: 4096 },
 ])('accepts a picture of $width x $height pixels', async size => {
   const picture = await prepareExtraction(
     renderImage(size, () => {}),

@@ -7,13 +7,13 @@ import type { BackgroundWork } from '@/shared/services';
 import type { LineDetector } from './detection';
 import { detectPenLines } from './detectPenLines';
 import { detectPhotoLines } from './detectPhotoLines';
-import { removeSpecks } from './removeSpecks';
+import { renderLines } from './renderLines';
 
 export type ExtractionPreset = 'photo' | 'drawing';
 /** `detail` runs from 0, the main outlines only, to 1. */
 export type ExtractionSettings = { preset: ExtractionPreset; detail: number };
 
-/** `minStrength` is for `removeSpecks`, at a long side of 1024 px and a detail of 0.5. */
+/** `minStrength` is for `renderLines`, at a long side of 1024 px and a detail of 0.5. */
 const PRESETS: Record<ExtractionPreset, { detectLines: LineDetector; minStrength: number }> = {
   photo: { detectLines: detectPhotoLines, minStrength: 45 },
   drawing: { detectLines: detectPenLines, minStrength: 2 },
@@ -53,9 +53,9 @@ export function extractLines(
   const thresholdScale = THRESHOLD_RANGE ** (0.5 - detail);
   return Pipeline.run(backgroundWork, async pipeline => {
     const pictureCopy = await pipeline.copyImage(picture);
-    const responses = await detectLines(pipeline, pictureCopy, { lengthScale, thresholdScale });
-    return removeSpecks(
-      responses,
+    const detectRow = await detectLines(pipeline, pictureCopy, { lengthScale, thresholdScale });
+    return renderLines(
+      detectRow,
       getImageSize(pictureCopy),
       minStrength * lengthScale ** 2 * MIN_STRENGTH_RANGE ** (0.5 - detail),
     );

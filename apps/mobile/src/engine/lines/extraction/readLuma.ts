@@ -1,44 +1,70 @@
-import { BlendMode, ClipOp, FilterMode, MipmapMode, TileMode, type SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 
-import { createRect, inflateRect } from '@/engine/geometry';
-import { createPaint, drawImageAt, getImageSize, readPixels, withDisposables, type Pipeline } from '@/engine/raster';
+import { clampValue } from '@/engine/geometry';
+import { BYTES_PER_PIXEL, createImageFromPixels, readPixels, type Pipeline } from '@/engine/raster';
+import { TimeSlicer } from '@/engine/scheduling';
 
-import { forEachRowInBatches } from './batching';
+import { forEachRow } from './forEachRow';
+import { padImage } from './padImage';
 
-/** Returns the luma of row `y` from column `left` on. */
+/** One band for each of red, green and blue. */
+const BAND_COUNT = 3;
+
+/** Returns row `y` from column `left` on, with the luma in the first of every `BYTES_PER_PIXEL` bytes. */
 export type GetLumaRow = (left: number, y: number) => Uint8Array;
 
-/** Reads the luma of the opaque `picture`, blurred by `sigma`. Its edge pixels repeat for `margin` pixels around it. */
+/** Writes the luma of each pixel of the RGBA row `input` to the first byte of the same pixel of `output`. */
+function convertRowToLuma(input: Uint8Array, output: Uint8Array): void {
+  const red = input;
+  const green = input.subarray(1);
+  const blue = input.subarray(2);
+  for (let offset = 0, end = input.length; offset < end; offset += 4) {
+    // Red weighs more than in video luma, so that warm objects stand out from dark ones.
+    output[offset] = (red[offset]! * 90 + green[offset]! * 115 + blue[offset]! * 51) >> 8;
+  }
+}
+
+/**
+ * Returns an opaque image whose red, green and blue hold the luma of three bands of `image`. Each band has
+ * `bandHeight` rows and starts `bandStep` rows below the previous one.
+ */
+async function packLumaBands(image: SkImage, bandStep: number, bandHeight: number): Promise<SkImage> {
+  const slicer = new TimeSlicer();
+  const width = image.width();
+  const bytesPerRow = width * BYTES_PER_PIXEL;
+  const bands = new Uint8Array(bandHeight * bytesPerRow).fill(255);
+  for (let bandIndex = 0; bandIndex < BAND_COUNT; bandIndex++) {
+    const top = bandIndex * bandStep;
+    const bounds = { x: 0, y: top, width, height: Math.min(bandHeight, image.height() - top) };
+    const colors = readPixels(image, bounds);
+    await forEachRow(slicer, bounds, y => {
+      const rowOffset = y * bytesPerRow;
+      convertRowToLuma(colors.subarray(rowOffset, rowOffset + bytesPerRow), bands.subarray(rowOffset + bandIndex));
+    });
+  }
+  return createImageFromPixels(bands, { width, height: bandHeight });
+}
+
+/**
+ * Reads the luma of the opaque `picture`, blurred by `sigma`. Its edge pixels repeat for `margin` pixels around it.
+ * Skia always blurs every channel, so packing a band of the picture into each leaves a third of the pixels to blur.
+ */
 export async function readLuma(
   pipeline: Pipeline,
   picture: SkImage,
   sigma: number,
   margin: number,
 ): Promise<GetLumaRow> {
-  const pictureRect = createRect(getImageSize(picture));
-  const bounds = inflateRect(pictureRect, Math.ceil(margin + 3 * sigma));
-  const padded = await pipeline.renderRect(bounds, canvas =>
-    withDisposables(track => {
-      const shader = track(
-        picture.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None),
-      );
-      drawImageAt(canvas, picture, pictureRect, { blendMode: BlendMode.Src });
-      canvas.clipRect(pictureRect, ClipOp.Difference, false);
-      canvas.drawPaint(track(createPaint({ shader, blendMode: BlendMode.Src })));
-    }),
-  );
-  const pixels = new Int32Array(readPixels(await pipeline.blurImage(padded, sigma)).buffer);
-
-  const luma = new Uint8Array(pixels.length);
-  await forEachRowInBatches(bounds, y => {
-    const { width } = bounds;
-    const input = pixels.subarray(y * width);
-    const output = luma.subarray(y * width);
-    for (let x = 0; x < width; x++) {
-      const pixel = input[x]!;
-      // Red, the low byte, weighs more than in video luma, so that warm objects stand out from dark ones.
-      output[x] = ((pixel & 255) * 90 + ((pixel >> 8) & 255) * 115 + ((pixel >> 16) & 255) * 51) >> 8;
-    }
-  });
-  return (left, y) => luma.subarray((y - bounds.y) * bounds.width + left - bounds.x);
+  const padding = Math.ceil(margin + 3 * sigma);
+  const padded = await padImage(pipeline, picture, padding);
+  const bandStep = Math.ceil(picture.height() / BAND_COUNT);
+  // Each band has its own padding, which overlaps the adjacent bands, so that the blur leaves no seam.
+  const bands = pipeline.trackImage(await packLumaBands(padded, bandStep, bandStep + 2 * padding));
+  const pixels = readPixels(await pipeline.blurImage(bands, sigma));
+  const width = bands.width();
+  return (left, y) => {
+    const bandIndex = clampValue(Math.floor(y / bandStep), 0, BAND_COUNT - 1);
+    const bandY = y - bandIndex * bandStep + padding;
+    return pixels.subarray((bandY * width + left + padding) * BYTES_PER_PIXEL + bandIndex);
+  };
 }
