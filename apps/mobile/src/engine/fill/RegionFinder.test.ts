@@ -2,10 +2,10 @@ import { BlendMode } from '@shopify/react-native-skia';
 
 import { BRUSHES, drawStroke } from '@/engine/brushes';
 import { createCirclePolygon, createRect, createRectPolygon, getDistance, isPointInPolygon } from '@/engine/geometry';
-import { createPaint, drawImageAt, drawPaper, readPixels, renderImage } from '@/engine/raster';
+import { createImageFromPixels, createPaint, drawImageAt, drawPaper, readPixels, renderImage } from '@/engine/raster';
 import { drawPolygon, findPixels, getAlpha, getPixel } from '@/engine/raster/testing';
 
-import { DEFAULT_GAP_TOLERANCE, MAX_GAP_TOLERANCE, MIN_BOUNDARY_ALPHA } from './constants';
+import { DEFAULT_GAP_TOLERANCE, MAX_GAP_TOLERANCE, MIN_BOUNDARY_ALPHA, MIN_EDGE_ALPHA_STEP } from './constants';
 import { drawFill } from './drawFill';
 import { RegionFinder } from './RegionFinder';
 
@@ -91,6 +91,18 @@ describe.each([
     const rows = Array.from({ length: 60 }, (_, index) => CENTER.y - 30 + index);
     expect(rows.filter(y => !isFilledUpToLine(y))).toEqual([]);
   });
+});
+
+it('continues under the softest line until its alpha stops rising', async () => {
+  const lineTop = 50;
+  const getRowAlpha = y => (y < lineTop ? 0 : Math.min(250, MIN_BOUNDARY_ALPHA + (y - lineTop) * MIN_EDGE_ALPHA_STEP));
+  const size = { width: 1, height: 200 };
+  const alphas = Array.from({ length: size.height }, (_, y) => getRowAlpha(y));
+  const strokes = createImageFromPixels(Uint8Array.from(alphas.flatMap(alpha => [0, 0, 0, alpha])), size);
+
+  const region = await new RegionFinder(size).findRegion(strokes, CORNER, 0);
+
+  expect(region.bounds.height).toBe(alphas.indexOf(250) + 1);
 });
 
 it('fills the tips of a star at the largest tolerance', async () => {
