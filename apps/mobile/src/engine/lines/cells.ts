@@ -1,10 +1,16 @@
-import { Skia, type ClipOp, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import { ClipOp, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
 import { findOpaqueRuns } from '@/engine/fill';
 import { createRect, roundRectOutward, type Rect, type Size } from '@/engine/geometry';
-import { readPixels, SKSL_PRELUDE, withDisposables, type Pipeline } from '@/engine/raster';
+import { readPixels, SKSL_PRELUDE, type Pipeline } from '@/engine/raster';
 
-export type CellQuery = {
+/**
+ * Rects as SVG path data, so concatenation gives the union. Skia parses thousands of them in one call, which blocks
+ * the JavaScript thread far less than a call for each.
+ */
+export type Cells = string;
+
+type CellQuery = {
   /** In pixels of the image; a power of two, so that the sample positions are exact. */
   cellSide: number;
   /** By default the samples cover every pixel. A smooth image needs fewer. */
@@ -34,6 +40,10 @@ function createQuerySource({ cellSide, sampleSpacing = 2, condition }: CellQuery
   `;
 }
 
+function formatRect({ x, y, width, height }: Rect): Cells {
+  return `M${x} ${y}h${width}v${height}h${-width}z`;
+}
+
 /**
  * Returns the grid cells of `image`, stretched to `targetSize`, in which any sample meets the condition of `query`.
  * SkSL is slow on a CPU even where it has nothing to do, so a pass that changes few pixels is clipped to such cells.
@@ -43,7 +53,7 @@ export async function findCells(
   image: SkImage,
   targetSize: Size,
   query: CellQuery,
-): Promise<Rect[]> {
+): Promise<Cells> {
   const gridRect = createRect({ width: image.width() / query.cellSide, height: image.height() / query.cellSide });
   const grid = await pipeline.renderShader(roundRectOutward(gridRect), {
     source: createQuerySource(query),
@@ -52,19 +62,38 @@ export async function findCells(
   const runs = findOpaqueRuns(readPixels(grid), grid.width(), 255);
   pipeline.disposeImage(grid);
   const [cellWidth, cellHeight] = [targetSize.width / gridRect.width, targetSize.height / gridRect.height];
-  return runs.map(({ y, left, right }) =>
-    roundRectOutward({ x: left * cellWidth, y: y * cellHeight, width: (right - left) * cellWidth, height: cellHeight }),
-  );
+  return runs
+    .map(({ y, left, right }) => ({
+      x: left * cellWidth,
+      y: y * cellHeight,
+      width: (right - left) * cellWidth,
+      height: cellHeight,
+    }))
+    .map(rect => formatRect(roundRectOutward(rect)))
+    .join('');
 }
 
-/** Runs `draw` clipped to the union of `cells`, or with `ClipOp.Difference` to the pixels outside it. */
-export function drawClippedToCells(canvas: SkCanvas, cells: Rect[], clipOp: ClipOp, draw: () => void): void {
-  withDisposables(track => {
-    const builder = track(Skia.PathBuilder.Make());
-    cells.forEach(cell => builder.addRect(cell));
+/** Runs `drawInside` clipped to `cells`, and `drawOutside` clipped to all other pixels. */
+export function drawClippedToCells(
+  canvas: SkCanvas,
+  cells: Cells,
+  drawInside: () => void,
+  drawOutside?: () => void,
+): void {
+  const path = Skia.Path.MakeFromSVGString(cells);
+  if (path === null) {
+    throw new Error(`Failed to parse ${cells.length} characters of path data`);
+  }
+  const drawClipped = (clipOp: ClipOp, draw: () => void): void => {
     canvas.save();
-    canvas.clipPath(track(builder.build()), clipOp, false);
+    canvas.clipPath(path, clipOp, false);
     draw();
     canvas.restore();
-  });
+  };
+  try {
+    drawClipped(ClipOp.Intersect, drawInside);
+    if (drawOutside !== undefined) drawClipped(ClipOp.Difference, drawOutside);
+  } finally {
+    path.dispose();
+  }
 }

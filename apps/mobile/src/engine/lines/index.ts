@@ -1,4 +1,4 @@
-export { drawClippedToCells, findCells } from './cells';
+export { drawClippedToCells, findCells, type Cells } from './cells';
 export {
   drawExtractedLines,
   extractLines,

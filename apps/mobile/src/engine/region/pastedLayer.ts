@@ -1,11 +1,12 @@
-import { BlendMode, ClipOp, Skia, type SkCanvas } from '@shopify/react-native-skia';
+import { BlendMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
 
-import { createRect, type Rect } from '@/engine/geometry';
+import { createRect } from '@/engine/geometry';
 import type { Layers, RasterLayerKind } from '@/engine/layers';
 import {
   drawClippedToCells,
   drawProceduralImage,
   findCells,
+  type Cells,
   type ProceduralImage,
   type ShaderFragment,
 } from '@/engine/lines';
@@ -15,7 +16,7 @@ import { getBackgroundKind } from './sourceLayers';
 import { getRelativeRect } from './workBounds';
 
 /** A placed clip with the cells that hold any of it, and those that it does not hide completely. */
-type AnalyzedClip = ImagePatch & { occupiedCells: Rect[]; nonOpaqueCells: Rect[] };
+type AnalyzedClip = ImagePatch & { occupiedCells: Cells; nonOpaqueCells: Cells };
 
 const OCCUPIED_QUERY = { cellSide: 16, condition: 'color.a > 0' };
 /** One level in one pixel lowers the mean by a quarter of a level. */
@@ -86,8 +87,7 @@ export function drawPastedLayer(
   }
 
   if (layerImage !== null) copyPixels(canvas, layerImage, layerRect);
-  drawClippedToCells(canvas, clip.nonOpaqueCells, ClipOp.Difference, replaceAllPixels);
-  drawClippedToCells(canvas, clip.nonOpaqueCells, ClipOp.Intersect, () =>
-    drawClippedToCells(canvas, clip.occupiedCells, ClipOp.Intersect, replaceCoveredPixels),
+  drawClippedToCells(canvas, clip.occupiedCells, () =>
+    drawClippedToCells(canvas, clip.nonOpaqueCells, replaceCoveredPixels, replaceAllPixels),
   );
 }

@@ -57,12 +57,10 @@ export function findColorEdges(pipeline: Pipeline, colors: SkImage): Promise<SkI
     const horizontal = await renderGradient(stage, smoothed, { x: GRADIENT_RADIUS, y: 0 });
     const vertical = await renderGradient(stage, smoothed, { x: 0, y: GRADIENT_RADIUS });
     stage.disposeImage(smoothed);
-    const cells = [
-      ...(await findCells(stage, horizontal, size, GRADIENT_QUERY)),
-      ...(await findCells(stage, vertical, size, GRADIENT_QUERY)),
-    ];
+    const horizontalCells = await findCells(stage, horizontal, size, GRADIENT_QUERY);
+    const verticalCells = await findCells(stage, vertical, size, GRADIENT_QUERY);
     return stage.renderImage(size, canvas =>
-      drawClippedToCells(canvas, cells, ClipOp.Intersect, () =>
+      drawClippedToCells(canvas, horizontalCells + verticalCells, () =>
         drawShader(canvas, size, { source: EDGE_SKSL, inputs: [horizontal, vertical] }),
       ),
     );

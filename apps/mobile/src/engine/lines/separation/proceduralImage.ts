@@ -1,9 +1,9 @@
-import { ClipOp, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import type { Rect, Size } from '@/engine/geometry';
 import { drawShader } from '@/engine/raster';
 
-import { drawClippedToCells } from '../cells';
+import { drawClippedToCells, type Cells } from '../cells';
 
 /** SkSL with its `inputs` and `uniforms`, which is completed by concatenation with another fragment. */
 export type ShaderFragment = {
@@ -16,7 +16,7 @@ export type ShaderFragment = {
  * An image that takes no memory, because its pixels are computed when it is drawn: by `inside` in `cells`, and by the
  * cheaper `outside` elsewhere. Each defines `half4 getPixel(float2 position)`. A null `outside` is transparent.
  */
-export type ProceduralImage = { cells: Rect[]; inside: ShaderFragment; outside: ShaderFragment | null };
+export type ProceduralImage = { cells: Cells; inside: ShaderFragment; outside: ShaderFragment | null };
 
 const PLAIN_MAIN: ShaderFragment = { source: 'half4 main(float2 position) { return getPixel(position); }', inputs: [] };
 
@@ -33,6 +33,10 @@ export function drawProceduralImage(
       inputs: [...inputs, ...main.inputs],
       uniforms: [...uniforms, ...(main.uniforms ?? [])],
     });
-  drawClippedToCells(canvas, cells, ClipOp.Intersect, () => drawFragment(inside));
-  if (outside !== null) drawClippedToCells(canvas, cells, ClipOp.Difference, () => drawFragment(outside));
+  drawClippedToCells(
+    canvas,
+    cells,
+    () => drawFragment(inside),
+    outside === null ? undefined : () => drawFragment(outside),
+  );
 }

@@ -1,4 +1,4 @@
-import { BlendMode, ClipOp, type SkImage } from '@shopify/react-native-skia';
+import { BlendMode, type SkImage } from '@shopify/react-native-skia';
 
 import { MIN_BOUNDARY_ALPHA } from '@/engine/fill';
 import { createRect, scaleSize } from '@/engine/geometry';
@@ -93,15 +93,16 @@ export async function separateLines<Lines, Colors>(
   const reducedColors = await pipeline.renderImage(analysisSize, canvas => {
     copyPixels(canvas, reduced);
     canvas.scale(analysisSize.width / size.width, analysisSize.height / size.height);
-    drawClippedToCells(canvas, inpaintedCells, ClipOp.Intersect, () =>
+    drawClippedToCells(canvas, inpaintedCells, () =>
       drawImageScaled(canvas, inpainted, createRect(size), { blendMode: BlendMode.Lighten }),
     );
   });
   pipeline.disposeImage(reduced);
   const colorEdges = await findColorEdges(pipeline, reducedColors);
+  const edgeCells = await findCells(pipeline, colorEdges, size, EDGE_QUERY);
 
   const lines = await renderLines({
-    cells: [...inpaintedCells, ...(await findCells(pipeline, colorEdges, size, EDGE_QUERY))],
+    cells: inpaintedCells + edgeCells,
     inside: { source: LINES_SKSL, inputs: [picture, inpainted, colorEdges] },
     outside: null,
   });
