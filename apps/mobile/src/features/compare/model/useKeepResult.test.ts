@@ -28,3 +28,17 @@ it('aborts the computation for a version that is no longer selected', () => {
   const [[signal]] = createChanges.mock.calls;
   expect(signal.aborted).toBe(true);
 });
+
+it('starts no second computation while Keep is running', async () => {
+  const createChanges = jest.fn(async () => ({}));
+  const { result, rerender } = renderHook(create => useKeepResult(create, { width: 100, height: 100 }), {
+    initialProps: () => new Promise(() => {}),
+  });
+  void result.current(jest.fn());
+  await jest.runAllTimersAsync();
+
+  rerender(createChanges);
+  jest.runOnlyPendingTimers();
+
+  expect(createChanges).not.toHaveBeenCalled();
+});

@@ -27,6 +27,7 @@ export function useKeepResult(
 ): (commitChanges: CommitChanges) => Promise<boolean> {
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const precomputationRef = useRef<Precomputation>(null);
+  const isKeepingRef = useRef(false);
   const isPrecomputed = pageSize.width * pageSize.height <= MAX_PRECOMPUTE_PIXEL_COUNT;
 
   function consumePrecomputation(): Precomputation | null {
@@ -39,6 +40,7 @@ export function useKeepResult(
   useEffect(() => {
     if (!isPrecomputed) return undefined;
     timerRef.current = setTimeout(() => {
+      if (isKeepingRef.current) return;
       const abortController = new AbortController();
       // Keep repeats a failed computation and reports its error.
       precomputationRef.current = { changes: createChanges(abortController.signal).catch(() => null), abortController };
@@ -52,6 +54,7 @@ export function useKeepResult(
 
   return commitChanges =>
     runWithBusyOverlay('Making it yours', async () => {
+      isKeepingRef.current = true;
       let changes = (await consumePrecomputation()?.changes) ?? null;
       try {
         changes ??= await createChanges();
@@ -60,6 +63,8 @@ export function useKeepResult(
         if (changes !== null) disposeImages(changes);
         showToast("Couldn't save it. Free up some space, then tap Keep again.", { tone: 'error' });
         return false;
+      } finally {
+        isKeepingRef.current = false;
       }
       triggerHaptic('success');
       return true;
