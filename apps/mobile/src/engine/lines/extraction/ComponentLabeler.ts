@@ -1,8 +1,9 @@
-/** Adjacent pixels of a row. `right` is exclusive. */
-type Run = { left: number; right: number };
+import type { Run } from '@/engine/fill';
+
+type RowRun = Omit<Run, 'y'>;
 /** A node of a union-find forest. Only the `strength` of a root is up to date. */
 type Component = { parent: Component | null; strength: number };
-type LabeledRun = Run & { component: Component };
+type LabeledRun = RowRun & { component: Component };
 
 function findRoot(component: Component): Component {
   let root = component;
@@ -52,7 +53,7 @@ export class ComponentLabeler {
   }
 
   /** Returns the runs of row `y` whose component has less than `minStrength`. */
-  findWeakRuns(y: number, minStrength: number): Run[] {
+  findWeakRuns(y: number, minStrength: number): RowRun[] {
     return this.rows[y]!.filter(run => findRoot(run.component).strength < minStrength);
   }
 }
