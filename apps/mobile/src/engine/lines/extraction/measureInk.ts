@@ -6,20 +6,27 @@ export const BRIGHTNESS_BIAS = 25;
 /** The bits that red, green and blue borrow from when one little-endian RGBA pixel is subtracted from another. */
 const BORROW_BITS = 0x01010100;
 
+/** Makes a difference from a limit relative to that limit, in 1/65536ths. */
+const SCALE_BY_LIMIT = Uint16Array.from({ length: 256 }, (_, limit) => Math.ceil(65536 / (limit + BRIGHTNESS_BIAS)));
+/** How much the response rises per relative difference from a limit, such that it would be 0 at the paper. */
+const SLOPE_BY_ALPHA = Uint16Array.from({ length: 255 }, (_, alpha) => (MIN_DRAWN_RESPONSE * alpha) / (255 - alpha));
+
 function getResponse(color: number, limit: number): number {
-  const colorToLimit = Math.min(
-    ((color & 255) + BRIGHTNESS_BIAS) / ((limit & 255) + BRIGHTNESS_BIAS),
-    (((color >> 8) & 255) + BRIGHTNESS_BIAS) / (((limit >> 8) & 255) + BRIGHTNESS_BIAS),
-    (((color >> 16) & 255) + BRIGHTNESS_BIAS) / (((limit >> 16) & 255) + BRIGHTNESS_BIAS),
+  const red = limit & 255;
+  const green = (limit >> 8) & 255;
+  const blue = (limit >> 16) & 255;
+  const relativeDifference = Math.max(
+    (red - (color & 255)) * SCALE_BY_LIMIT[red]!,
+    (green - ((color >> 8) & 255)) * SCALE_BY_LIMIT[green]!,
+    (blue - ((color >> 16) & 255)) * SCALE_BY_LIMIT[blue]!,
   );
-  const limitToPaper = (limit >>> 24) / 255;
-  return (MIN_DRAWN_RESPONSE * (1 - colorToLimit * limitToPaper)) / (1 - limitToPaper);
+  return MIN_DRAWN_RESPONSE + ((relativeDifference * SLOPE_BY_ALPHA[limit >>> 24]!) >> 16);
 }
 
 /**
  * Overwrites `output` with the responses of those pixels of the RGBA row `colors` that are darker, in any channel, than
  * their limit. `limits` has one RGBA pixel for every two of `colors`: the color whose response is `MIN_DRAWN_RESPONSE`,
- * and as its alpha the ratio of that color to the paper.
+ * and as its alpha the ratio of that color to the paper, which is less than 1.
  */
 export function measureInk(colors: Int32Array, limits: Int32Array, output: SparseRow): void {
   const { columns, values } = output;
