@@ -23,14 +23,11 @@ const SHADER_UNIFORMS = `
   uniform float2 noiseOffset;
 `;
 
+/** On the CPU, Skia skips the unused side of a ternary, but evaluates the body of an `if` for every pixel. */
 const SHADER_MAIN = `
   half4 main(float2 position) {
     float4 mark = marks.eval(position);
-    half4 pixel = half4(0);
-    if (mark.a > 0) {
-      pixel = shadePixel(mark, position);
-    }
-    return pixel;
+    return mark.a > 0 ? shadePixel(mark, position) : float4(0);
   }
 `;
 
