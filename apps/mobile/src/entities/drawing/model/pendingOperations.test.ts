@@ -124,7 +124,9 @@ describe('while a checkpoint of two changed layers is being encoded', () => {
 });
 
 it('is busy while an undo loads a checkpoint', async () => {
-  const { app, id, session } = await openNewDrawing({ changes: { images: { strokes: createSolidImage('#0001') } } });
+  const { app, id, session } = await openNewDrawing({
+    changes: { images: { strokes: createSolidImage('transparent') } },
+  });
   await session.commitEdit(createStrokeEdit(1));
   await app.library.closeDrawing(id);
   const reopened = await openSession(app, id);

@@ -31,7 +31,7 @@ export function PictureCompare({ job, onDiscard, onTryAgain, onKept }: Props): R
 
   const loadThumbnailUri = useCallback(async (resultPath: string) => fileStore.getUri(resultPath), [fileStore]);
   const createChanges = useCallback(
-    async () => separatePicture(fileStore.readBytes(path), pageSize, backgroundWork),
+    async (signal?: AbortSignal) => separatePicture(fileStore.readBytes(path), pageSize, backgroundWork, signal),
     [backgroundWork, fileStore, pageSize, path],
   );
   const keepResult = useKeepResult(createChanges, pageSize);
