@@ -74,5 +74,6 @@ export function* drawStrokeInSteps(canvas: SkCanvas, stroke: Stroke, mask?: Imag
  * by the mask's alpha. The cost grows with the stroke's length, not with its bounds or the size of the page.
  */
 export function drawStroke(canvas: SkCanvas, stroke: Stroke, mask?: ImagePatch): void {
-  Array.from(drawStrokeInSteps(canvas, stroke, mask));
+  const steps = drawStrokeInSteps(canvas, stroke, mask);
+  while (!steps.next().done) continue;
 }

@@ -50,9 +50,13 @@ function drawTexture(canvas: SkCanvas): void {
   });
 }
 
-/** Renders the texture off the JavaScript thread, so that the first textured stroke does not have to. */
+/** Renders the texture off the JavaScript thread, so that the first textured stroke does not have to. Never rejects. */
 export async function preloadPaperTexture(backgroundWork: BackgroundWork): Promise<void> {
-  texture ??= await renderImageAsync(backgroundWork, TEXTURE_SIZE, drawTexture);
+  if (texture !== undefined) return;
+  const image = await renderImageAsync(backgroundWork, TEXTURE_SIZE, drawTexture).catch(() => undefined);
+  // A stroke can have rendered it meanwhile.
+  texture ??= image;
+  if (texture !== image) image?.dispose();
 }
 
 /**

@@ -1,11 +1,13 @@
 import { drawStrokeInSteps } from '@/engine/brushes';
 import { drawFill, type RegionFinder } from '@/engine/fill';
 import {
+  listUnsharedImages,
   paintLayerInBackground,
   paintLayerInSlices,
   RASTER_LAYER_KINDS,
   showLayer,
   type Layers,
+  type RasterLayerKind,
 } from '@/engine/layers';
 import { copyPixels, openEncodedImage, withDisposablesAsync, type ImagePatch } from '@/engine/raster';
 import type { TimeSlicer } from '@/engine/scheduling';
@@ -43,6 +45,22 @@ export async function renderEdit(layers: Layers, edit: Edit, context: RenderCont
   }
 }
 
+/** Shows and paints the layers `kinds` in turn. When one fails, it disposes the images of the earlier ones. */
+async function paintEachLayer(
+  layers: Layers,
+  kinds: RasterLayerKind[],
+  paintLayer: (current: Layers, kind: RasterLayerKind) => Promise<Layers>,
+): Promise<Layers> {
+  let result = layers;
+  try {
+    for (const kind of kinds) result = await paintLayer(showLayer(result, kind), kind);
+    return result;
+  } catch (error) {
+    listUnsharedImages(result, layers).forEach(image => image.dispose());
+    throw error;
+  }
+}
+
 async function paintStroke(
   layers: Layers,
   edit: StrokeEdit,
@@ -51,12 +69,9 @@ async function paintStroke(
 ): Promise<EditResult> {
   const target = getStrokeTarget(layers, edit);
   if (target === null) return { layers, changedBounds: null };
-  let result = layers;
-  for (const kind of target.kinds) {
-    result = await paintLayerInSlices(slicer, showLayer(result, kind), kind, target.bounds, canvas =>
-      drawStrokeInSteps(canvas, edit.stroke, mask),
-    );
-  }
+  const result = await paintEachLayer(layers, target.kinds, (current, kind) =>
+    paintLayerInSlices(slicer, current, kind, target.bounds, canvas => drawStrokeInSteps(canvas, edit.stroke, mask)),
+  );
   return { layers: result, changedBounds: target.bounds };
 }
 
@@ -83,15 +98,12 @@ async function pasteImages(
   { bounds, imagePaths }: EditOfType<'paste'>,
   { backgroundWork, readImageFile }: RenderContext,
 ): Promise<EditResult> {
-  let result = layers;
-  for (const kind of RASTER_LAYER_KINDS) {
-    const imagePath = imagePaths[kind];
-    if (imagePath === undefined) continue;
-    result = await withDisposablesAsync(track =>
-      paintLayerInBackground(backgroundWork, showLayer(result, kind), kind, bounds, canvas =>
-        copyPixels(canvas, track(openEncodedImage(readImageFile(imagePath))), bounds),
-      ),
-    );
-  }
+  const kinds = RASTER_LAYER_KINDS.filter(kind => kind in imagePaths);
+  const result = await paintEachLayer(layers, kinds, (current, kind) =>
+    withDisposablesAsync(track => {
+      const image = track(openEncodedImage(readImageFile(imagePaths[kind]!)));
+      return paintLayerInBackground(backgroundWork, current, kind, bounds, canvas => copyPixels(canvas, image, bounds));
+    }),
+  );
   return { layers: result, changedBounds: bounds };
 }

@@ -46,10 +46,10 @@ it('drops the cached redo steps at a new edit', async () => {
 it.each([
   ['keeps', 'a quarter of the page', { width: 40, height: 30 }, true],
   ['frees', 'half of the page', { width: 80, height: 30 }, false],
-])('%s the undo cache to reserve memory for %s', async (_verb, _areaName, area, isExpectedInCache) => {
+])('%s the undo cache for %s', async (_verb, _areaName, area, isExpectedInCache) => {
   const editor = await replayEdits(SMALL_PAGE_SIZE, [verticalLine]);
 
-  editor.reserveMemory(area);
+  editor.freeUndoCacheForArea(area);
 
   expect(editor.applyCachedStep('undo')).toBe(isExpectedInCache);
 });

@@ -78,7 +78,7 @@ export class LayerEditor {
   }
 
   /** Empties the undo cache if processing an image of the size `area` needs its memory. */
-  reserveMemory(area: Size): void {
+  freeUndoCacheForArea(area: Size): void {
     if (isLargeArea(area, this.layers.size)) this.undoCache.clear();
   }
 

@@ -7,6 +7,7 @@ export {
   disposeImages,
   LAYER_KINDS,
   listImages,
+  listUnsharedImages,
   RASTER_LAYER_KINDS,
   showLayer,
   type LayerChanges,

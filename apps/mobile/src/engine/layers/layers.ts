@@ -57,6 +57,11 @@ export function listImages(layers: Layers): SkImage[] {
   return Object.values(layers.images).filter(image => image !== null);
 }
 
+/** Returns the images of `layers` that `other` does not have. */
+export function listUnsharedImages(layers: Layers, other: Layers): SkImage[] {
+  return listImages(layers).filter(image => !listImages(other).includes(image));
+}
+
 export function disposeImages({ images = {} }: Pick<LayerChanges, 'images'>): void {
   Object.values(images).forEach(image => image?.dispose());
 }

@@ -36,7 +36,7 @@ function sortBySize(clusters: ColorCluster[]): ColorCluster[] {
 
 /** Groups the opaque pixels of `rgba` around their most frequent colors. The largest group comes first. */
 export async function findMainColors(rgba: ArrayLike<number>): Promise<ColorCluster[]> {
-  const timeSlicer = new TimeSlicer();
+  const slicer = new TimeSlicer();
   const clusters: ColorCluster[] = [];
   for (const bin of sortBySize(createHistogram(rgba))) {
     const cluster = clusters.find(({ color }) => getColorDistance(color, bin.color) <= CLUSTER_RADIUS);
@@ -45,7 +45,7 @@ export async function findMainColors(rgba: ArrayLike<number>): Promise<ColorClus
     } else {
       cluster.pixelCount += bin.pixelCount;
     }
-    await timeSlicer.yieldIfExpired();
+    await slicer.yieldIfExpired();
   }
   return sortBySize(clusters);
 }

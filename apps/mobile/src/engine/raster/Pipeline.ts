@@ -107,7 +107,7 @@ export class Pipeline {
     );
   }
 
-  /** React Native's `AbortSignal` lacks a method of this name. */
+  /** React Native's `AbortSignal` has no `throwIfAborted`. */
   private throwIfAborted(): void {
     if (this.signal?.aborted) throw new Error('The signal of the pipeline was aborted');
   }

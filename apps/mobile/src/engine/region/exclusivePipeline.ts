@@ -1,10 +1,11 @@
 import { withRetainedLayers, type Layers } from '@/engine/layers';
 import { Pipeline } from '@/engine/raster';
+import { TaskQueue } from '@/engine/scheduling';
 import type { BackgroundWork } from '@/shared/services';
 
 type PipelineAction<Result> = (pipeline: Pipeline) => Promise<Result>;
 
-const queueTails = new WeakMap<BackgroundWork, Promise<void>>();
+const queuesByBackgroundWork = new WeakMap<BackgroundWork, TaskQueue>();
 
 /**
  * Runs a pipeline after the earlier exclusive ones have ended, so that their memory does not add up. They share one
@@ -15,11 +16,9 @@ export function runExclusivePipeline<Result>(
   action: PipelineAction<Result>,
   signal?: AbortSignal,
 ): Promise<Result> {
-  const queueTail = queueTails.get(backgroundWork) ?? Promise.resolve();
-  const result = queueTail.then(() => Pipeline.run(backgroundWork, action, signal));
-  const ignoreOutcome = (): void => undefined;
-  queueTails.set(backgroundWork, result.then(ignoreOutcome, ignoreOutcome));
-  return result;
+  const queue = queuesByBackgroundWork.get(backgroundWork) ?? new TaskQueue();
+  queuesByBackgroundWork.set(backgroundWork, queue);
+  return queue.enqueue(() => Pipeline.run(backgroundWork, action, signal));
 }
 
 /** Runs an exclusive pipeline. The images of `layers` stay alive until it ends, even if the drawing is closed. */

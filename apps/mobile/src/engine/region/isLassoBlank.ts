@@ -22,13 +22,13 @@ const PAPER_PIXEL = 0xffffffff;
 const BAND_HEIGHT = 64;
 
 async function isImageBlank(image: SkImage): Promise<boolean> {
-  const timeSlicer = new TimeSlicer();
+  const slicer = new TimeSlicer();
   const { width, height } = getImageSize(image);
   for (let y = 0; y < height; y += BAND_HEIGHT) {
     const band = readPixels(image, { x: 0, y, width, height: Math.min(BAND_HEIGHT, height - y) });
     const pixels = new Uint32Array(band.buffer, band.byteOffset, band.length / BYTES_PER_PIXEL);
     if (pixels.some(pixel => pixel !== PAPER_PIXEL)) return false;
-    await timeSlicer.yieldIfExpired();
+    await slicer.yieldIfExpired();
   }
   return true;
 }

@@ -21,13 +21,13 @@ const DIRECTIONS: Point[] = [
 ];
 
 /** Returns the centers of the lines that evenly spaced rows cross. */
-async function sampleLinePixels({ rgba, width, height }: Bitmap, timeSlicer: TimeSlicer): Promise<Point[]> {
+async function sampleLinePixels({ rgba, width, height }: Bitmap, slicer: TimeSlicer): Promise<Point[]> {
   const points: Point[] = [];
   const bytesPerRow = width * BYTES_PER_PIXEL;
   for (let y = 0; y < height; y += Math.ceil(height / SCANNED_ROW_COUNT)) {
     const runs = findOpaqueRuns(rgba.subarray(y * bytesPerRow, (y + 1) * bytesPerRow), width, MIN_LINE_ALPHA);
     runs.forEach(({ left, right }) => points.push({ x: Math.floor((left + right) / 2), y }));
-    await timeSlicer.yieldIfExpired();
+    await slicer.yieldIfExpired();
   }
   const stride = Math.ceil(points.length / MAX_SAMPLE_COUNT);
   return points.filter((_, index) => index % stride === 0);
@@ -51,13 +51,13 @@ function measureChord({ rgba, width, height }: Bitmap, center: Point, direction:
 
 /** Returns the median width of the lines in `area` of `strokes`, in whole pixels, or null when it has none. */
 export async function measureLineWidth(strokes: SkImage, area: Rect): Promise<number | null> {
-  const timeSlicer = new TimeSlicer();
+  const slicer = new TimeSlicer();
   const bitmap = { width: area.width, height: area.height, rgba: readPixels(strokes, area) };
   const widths: number[] = [];
-  for (const center of await sampleLinePixels(bitmap, timeSlicer)) {
+  for (const center of await sampleLinePixels(bitmap, slicer)) {
     const width = Math.min(...DIRECTIONS.map(direction => measureChord(bitmap, center, direction)));
     if (width <= MAX_LINE_WIDTH) widths.push(width);
-    await timeSlicer.yieldIfExpired();
+    await slicer.yieldIfExpired();
   }
   widths.sort((first, second) => first - second);
   const medianWidth = widths[Math.floor(widths.length / 2)];

@@ -1,4 +1,4 @@
-import { TimeSlicer } from './TimeSlicer';
+import { setYieldingEnabled, TimeSlicer } from './TimeSlicer';
 
 const getTime = jest.spyOn(Date, 'now');
 
@@ -12,6 +12,7 @@ async function checkYieldAt(slicer, timeMs) {
 }
 
 beforeEach(() => getTime.mockReturnValue(0));
+afterEach(() => setYieldingEnabled(true));
 
 it('does not yield within a slice', async () => {
   expect(await checkYieldAt(new TimeSlicer(), 31)).toBe(false);
@@ -26,4 +27,32 @@ it('starts a new slice after yielding', async () => {
   await checkYieldAt(slicer, 40);
 
   expect(await checkYieldAt(slicer, 70)).toBe(false);
+});
+
+it('does not yield while yielding is disabled', async () => {
+  setYieldingEnabled(false);
+
+  expect(await checkYieldAt(new TimeSlicer(), 40)).toBe(false);
+});
+
+it('resumes without its timer when yielding becomes disabled', async () => {
+  const hasTimerRun = checkYieldAt(new TimeSlicer(), 40);
+
+  setYieldingEnabled(false);
+
+  expect(await hasTimerRun).toBe(false);
+});
+
+it('yields between the steps of a generator', async () => {
+  const events = [];
+  function* runTwoSteps() {
+    getTime.mockReturnValue(40);
+    yield;
+    events.push('second step');
+  }
+  setTimeout(() => events.push('timer'), 0);
+
+  await new TimeSlicer().runSteps(runTwoSteps());
+
+  expect(events).toEqual(['timer', 'second step']);
 });

@@ -1,1 +1,2 @@
-export { TimeSlicer } from './TimeSlicer';
+export { TaskQueue } from './TaskQueue';
+export { setYieldingEnabled, TimeSlicer } from './TimeSlicer';

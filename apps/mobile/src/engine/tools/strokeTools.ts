@@ -30,13 +30,16 @@ export const beginStayInLines: BeginGesture = (context, start) => {
   let maskedLayers: Layers | null = null;
   const isMaskCurrent = (): boolean => maskedLayers === document.getLayers();
   const gesture = beginStroke(context, start, { type: 'stayInLines', point, gapTolerance }, isMaskCurrent);
-  const hasRegion = document.findFillRegion(point, gapTolerance).then(region => {
-    if (region === null) return false;
-    gesture.liveStroke.setMask(region);
-    maskedLayers = document.getLayers();
-    emitEvent({ type: 'frameChanged' });
-    return true;
-  });
+  const hasRegion = document
+    .findFillRegion(point, gapTolerance)
+    .catch(() => null)
+    .then(region => {
+      if (region === null) return false;
+      gesture.liveStroke.setMask(region);
+      maskedLayers = document.getLayers();
+      emitEvent({ type: 'frameChanged' });
+      return true;
+    });
   return {
     ...gesture,
     end: result => {
@@ -47,17 +50,21 @@ export const beginStayInLines: BeginGesture = (context, start) => {
   };
 };
 
-/** While `isLiveStrokeValid` returns false, the stroke is not shown, and committing it renders it again. */
+/**
+ * The stroke is shown only while pen-up could commit its pixels at once, which needs no pending operation and a current
+ * mask. Otherwise it is only recorded, and committing it renders it later.
+ */
 function beginStroke(
   context: ToolContext,
   start: StrokeSample,
   editFields: EditFields,
-  isLiveStrokeValid: () => boolean = () => true,
+  isMaskCurrent: () => boolean = () => true,
 ): ToolGesture & { liveStroke: LiveStroke } {
   const { document, viewScale } = context;
   const { style, smoothing } = context.settings;
   const pageSize = document.getLayers().size;
   const liveStroke = createLiveStroke({ style, pageSize, smoothing, viewScale });
+  const isLiveStrokeValid = (): boolean => !document.hasPendingOperation() && isMaskCurrent();
   let latestSample = start;
   liveStroke.addSample(start);
 

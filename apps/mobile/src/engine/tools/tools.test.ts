@@ -88,6 +88,19 @@ it('fills the tapped shape', async () => {
   expect([CENTER, ON_OUTLINE, OUTSIDE].map(harness.readFrameColor)).toEqual([RED, BLACK, WHITE]);
 });
 
+it('shows a stroke that starts during a fill once that fill is done', async () => {
+  const harness = createTestEditor();
+  harness.updateSettings({ tool: 'fill', style: { color: '#FF0000' } });
+  harness.pressPointer(CENTER).release();
+  harness.updateSettings({ tool: 'draw', style: { color: '#000000' } });
+
+  harness.pressPointer(CENTER);
+  expect(harness.readFrameColor(CENTER)).toEqual(WHITE);
+
+  await harness.waitUntilIdle();
+  expect(harness.readFrameColor(CENTER)).toEqual(BLACK);
+});
+
 it('reports a Stay-in-lines stroke that starts deep inside a line', async () => {
   const harness = createTestEditor();
   harness.updateSettings({ style: { size: 80 } });

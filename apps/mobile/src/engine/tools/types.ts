@@ -23,6 +23,8 @@ export type ToolSettings = {
 /** The drawing that the tools read and change. */
 export type EditorDocument = {
   getLayers(): Layers;
+  /** Whether an edit that is committed now would wait for an earlier operation. */
+  hasPendingOperation(): boolean;
   /** `liveStroke` supplies the edit's pixels, so that they are not rendered again. */
   commitEdit(edit: Edit, liveStroke?: LiveStroke): void;
   /** The caller disposes the returned image. */

@@ -4,6 +4,7 @@ import { LayerEditor } from '@/engine/history';
 import { changeLayers, createEmptyLayers } from '@/engine/layers';
 import { readPixels, renderImage, withDisposables } from '@/engine/raster';
 import { inlineBackgroundWork } from '@/engine/raster/testing';
+import { TaskQueue } from '@/engine/scheduling';
 
 import { CanvasEditor } from '../CanvasEditor';
 
@@ -23,7 +24,7 @@ export function createTestEditor(layerChanges = {}) {
   });
   const edits = [];
   const events = [];
-  let lastTask = Promise.resolve();
+  const queue = new TaskQueue();
   let timeMs = 0;
   let pointerCount = 0;
   let settings = {
@@ -35,15 +36,15 @@ export function createTestEditor(layerChanges = {}) {
     isReadOnly: false,
   };
 
-  const enqueueTask = task => (lastTask = lastTask.then(task));
   const document = {
     getLayers: () => layerEditor.layers,
-    findFillRegion: (point, gapTolerance) => enqueueTask(() => layerEditor.findFillRegion(point, gapTolerance)),
+    hasPendingOperation: () => !queue.isEmpty,
+    findFillRegion: (point, gapTolerance) => queue.enqueue(() => layerEditor.findFillRegion(point, gapTolerance)),
     commitEdit(edit, liveStroke) {
       edits.push(edit);
       const result = applyEdit(layerEditor.layers, edit, liveStroke);
       if (result !== null) layerEditor.addUndoStep(result);
-      else enqueueTask(async () => layerEditor.addUndoStep(await layerEditor.renderEdit(edit)));
+      else queue.enqueue(async () => layerEditor.addUndoStep(await layerEditor.renderEdit(edit)));
     },
   };
   const editor = new CanvasEditor(document, () => settings);
@@ -85,7 +86,7 @@ export function createTestEditor(layerChanges = {}) {
         .moveThrough(...points)
         .release(),
     /** Resolves when the region searches and edits so far have finished, and their callbacks have run. */
-    waitUntilIdle: () => lastTask.then(() => new Promise(setImmediate)),
+    waitUntilIdle: () => queue.waitUntilEmpty().then(() => new Promise(setImmediate)),
     getEvents: type => events.filter(event => event.type === type),
     advanceClock(durationMs) {
       timeMs += durationMs;

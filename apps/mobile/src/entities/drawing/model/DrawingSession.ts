@@ -5,9 +5,9 @@ import type { Edit } from '@/engine/edits';
 import type { Point, Size } from '@/engine/geometry';
 import { releaseLayers, retainLayers, type EncodedPatch, type Layers } from '@/engine/layers';
 import type { ImagePatch } from '@/engine/raster';
+import { TaskQueue } from '@/engine/scheduling';
 
 import { CHECKPOINT_INTERVAL, IDLE_SAVE_DELAY_MS, SAVE_RETRY_DELAY_MS } from '../config/limits';
-import { TaskQueue } from '../lib/TaskQueue';
 import { commitTitle } from '../lib/titles';
 import type { NewRound, OpenDrawing } from './OpenDrawing';
 import type { Manifest, Round } from './records';
@@ -112,9 +112,9 @@ export class DrawingSession {
     return this.pageQueue.enqueue(() => this.drawing.editor.findFillRegion(point, gapTolerance));
   }
 
-  /** Call this before processing an image of the size `area`. For a large one, it frees the undo cache. */
-  reserveMemory(area: Size): void {
-    this.drawing.editor.reserveMemory(area);
+  /** Call this before processing an image of the size `area`. Only a large one needs the memory of the cache. */
+  freeUndoCacheForArea(area: Size): void {
+    this.drawing.editor.freeUndoCacheForArea(area);
   }
 
   /**
@@ -198,8 +198,7 @@ export class DrawingSession {
       this.saveError = error as Error;
     }
     // Continuous editing postpones the idle save, so an overdue checkpoint is written at once to bound the replay.
-    const isCheckpointOverdue = this.drawing.countEditsAfterCheckpoint() >= 2 * CHECKPOINT_INTERVAL;
-    this.scheduleSave(isCheckpointOverdue && this.saveError === null ? 0 : IDLE_SAVE_DELAY_MS);
+    this.scheduleSave(this.drawing.isCheckpointOverdue && this.saveError === null ? 0 : IDLE_SAVE_DELAY_MS);
     this.publishState();
   }
 
@@ -211,7 +210,17 @@ export class DrawingSession {
   private async enqueueSave(checkpointEditCount: number): Promise<void> {
     clearTimeout(this.saveTimer);
     this.saveTimer = undefined;
-    await this.manifestQueue.enqueue(async () => {
+    await this.saveRound(checkpointEditCount);
+    if (this.drawing.isCheckpointOverdue && this.saveError === null) {
+      // Edits arrive faster than a checkpoint can be written, so they wait for this one.
+      await this.pageQueue.enqueue(() => this.saveRound(checkpointEditCount));
+    }
+    await this.waitUntilIdle();
+    if (this.saveTimer === undefined && !this.isDisposed) this.onSaved();
+  }
+
+  private saveRound(checkpointEditCount: number): Promise<void> {
+    return this.manifestQueue.enqueue(async () => {
       if (this.isDisposed) return;
       try {
         await this.drawing.saveRound(checkpointEditCount);
@@ -223,8 +232,6 @@ export class DrawingSession {
         this.scheduleSave(SAVE_RETRY_DELAY_MS, checkpointEditCount);
       }
     });
-    await this.waitUntilIdle();
-    if (this.saveTimer === undefined && !this.isDisposed) this.onSaved();
   }
 
   private publishState(): void {

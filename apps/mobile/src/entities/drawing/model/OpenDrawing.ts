@@ -2,6 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { changeLayers, retainLayers, withRetainedImages, type LayerChanges, type Layers } from '@/engine/layers';
 
+import { CHECKPOINT_INTERVAL } from '../config/limits';
 import { addCheckpoint, findNearestCheckpoint } from '../lib/checkpoints';
 import { ImageFiles } from '../lib/ImageFiles';
 import { Journal } from '../lib/Journal';
@@ -16,7 +17,7 @@ export type NewRound = { source: RoundSource; prompt?: string | null; changes: L
 
 /**
  * A drawing's manifest and its open current round. Each operation writes new files and then commits the manifest, so
- * one that fails or is interrupted changes nothing. Operations must not overlap; `DrawingSession` queues them.
+ * one that fails or is interrupted changes nothing. Commits must not overlap; `DrawingSession` queues them.
  */
 export class OpenDrawing {
   private constructor(
@@ -54,9 +55,8 @@ export class OpenDrawing {
     return this.round.imagePosition === this.editor.history.position;
   }
 
-  countEditsAfterCheckpoint(): number {
-    const { history } = this.editor;
-    return history.listEditsAfter(findNearestCheckpoint(this.round, history).position).length;
+  get isCheckpointOverdue(): boolean {
+    return this.countEditsAfterCheckpoint() >= 2 * CHECKPOINT_INTERVAL;
   }
 
   /**
@@ -120,6 +120,11 @@ export class OpenDrawing {
     return retainLayers(await this.files.imageFiles.flattenCheckpoint(checkpoint, this.editor.layers, signal));
   }
 
+  private countEditsAfterCheckpoint(): number {
+    const { history } = this.editor;
+    return history.listEditsAfter(findNearestCheckpoint(this.round, history).position).length;
+  }
+
   private async saveThumbnail(): Promise<void> {
     const { history, journal, layers } = this.editor;
     const imagePosition = history.position;
@@ -139,7 +144,7 @@ export class OpenDrawing {
       if (listUnsavedImages().includes(image))
         await withRetainedImages([image], () => imageFiles.writeLayerImage(image));
     }
-    if (listUnsavedImages().length > 1) return;
+    if (listUnsavedImages().length > 1 || this.countEditsAfterCheckpoint() === 0) return;
 
     const { history, journal, layers } = this.editor;
     // A checkpoint must not hold an edit that the journal on disk lacks.

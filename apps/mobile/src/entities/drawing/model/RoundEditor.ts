@@ -2,7 +2,7 @@ import type { LiveStroke } from '@/engine/brushes';
 import { applyEdit, editSchema, type Edit, type EditResult, type EditServices } from '@/engine/edits';
 import type { Point, Size } from '@/engine/geometry';
 import { EditHistory, getFreeByteCount, getImageByteCount, getReplayByteCount, LayerEditor } from '@/engine/history';
-import { changeLayers, listImages, type EncodedPatch, type Layers } from '@/engine/layers';
+import { changeLayers, listUnsharedImages, type EncodedPatch, type Layers } from '@/engine/layers';
 import type { ImagePatch } from '@/engine/raster';
 
 import { findNearestCheckpoint, listEarlierCheckpoints, removeCheckpoint } from '../lib/checkpoints';
@@ -97,8 +97,8 @@ export class RoundEditor {
     return this.layerEditor.findFillRegion(point, gapTolerance);
   }
 
-  reserveMemory(area: Size): void {
-    this.layerEditor.reserveMemory(area);
+  freeUndoCacheForArea(area: Size): void {
+    this.layerEditor.freeUndoCacheForArea(area);
   }
 
   /**
@@ -149,7 +149,7 @@ export class RoundEditor {
    */
   unloadLayers(checkpoint: Checkpoint, edits: Edit[], onUnload: () => void): void {
     const { size } = this.layers;
-    this.reserveMemory(size);
+    this.freeUndoCacheForArea(size);
     const replacedKinds = this.files.imageFiles.listChangedKinds(this.layers, checkpoint);
     const byteCount = replacedKinds.length * getImageByteCount(size) + getReplayByteCount(size, edits);
     if (byteCount <= getFreeByteCount(this.layers)) return;
@@ -193,8 +193,7 @@ export class RoundEditor {
 
   private async loadLayers(checkpoint: Checkpoint, edits: Edit[]): Promise<void> {
     const layers = await this.files.imageFiles.readCheckpoint(checkpoint, this.layers);
-    const retainedImages = listImages(this.layers).filter(image => !listImages(layers).includes(image));
-    const retainedByteCount = retainedImages.length * getImageByteCount(layers.size);
+    const retainedByteCount = listUnsharedImages(this.layers, layers).length * getImageByteCount(layers.size);
     const services = getEditServices(this.files, this.journal);
     this.replaceLayerEditor(await LayerEditor.replayEdits(layers, edits, services, retainedByteCount));
     this.isUnloaded = false;

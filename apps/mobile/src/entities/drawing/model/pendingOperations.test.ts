@@ -1,11 +1,13 @@
 import { flattenLayers } from '@/engine/layers/testing';
 import { findChangedPixels } from '@/engine/raster/testing';
 
+import { CHECKPOINT_INTERVAL } from '../config/limits';
 import { getCurrentRound } from '../lib/rounds';
 import {
   createSolidImage,
   createStrokeEdit,
   createTestStroke,
+  delayCalls,
   drawLiveStroke,
   hashPage,
   hashReopenedPage,
@@ -14,6 +16,7 @@ import {
   openSession,
   pasteRectangle,
   pauseNextCall,
+  trackSkiaMemory,
 } from '../testing';
 
 const FILL = { type: 'fill', point: { x: 60, y: 2 }, color: '#00FF00', gapTolerance: 3 };
@@ -121,6 +124,35 @@ describe('while a checkpoint of two changed layers is being encoded', () => {
 
     expect(getCurrentRound(session.store.getState()).checkpoints.map(({ position }) => position)).toEqual([0, 3]);
   });
+});
+
+it('writes a checkpoint although an erase arrives during every encoding', async () => {
+  const { app, session } = await openNewDrawing();
+  await session.commitEdit(FILL);
+  await session.commitEdit(createStrokeEdit(1));
+  delayCalls(app.backgroundWork, 'encodePng', () => 900);
+
+  for (let index = 0; index < 3 * CHECKPOINT_INTERVAL; index++) {
+    session.commitEdit(ERASE);
+    await jest.advanceTimersByTimeAsync(800);
+  }
+
+  expect(getCurrentRound(session.store.getState()).checkpoints).toHaveLength(2);
+});
+
+it('frees the first layer of a paste whose second layer fails', async () => {
+  const { app, session } = await openNewDrawing();
+  const { renderPicture } = app.backgroundWork;
+  app.backgroundWork.renderPicture = jest
+    .fn()
+    .mockImplementationOnce(renderPicture)
+    .mockRejectedValue(new Error('ENOMEM'));
+  const memory = trackSkiaMemory();
+
+  await expect(pasteRectangle(session)).rejects.toThrow('ENOMEM');
+
+  memory.stopTracking();
+  expect(memory.byteCount).toBe(0);
 });
 
 it('is busy while an undo loads a checkpoint', async () => {

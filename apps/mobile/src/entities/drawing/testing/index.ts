@@ -9,6 +9,7 @@ export {
   TEST_PAGE_SIZE,
 } from './testEdits';
 export {
+  delayCalls,
   drawWithPauses,
   hashPage,
   hashReopenedPage,

@@ -63,6 +63,15 @@ export function pauseNextCall(backgroundWork, methodName) {
   });
 }
 
+/** Makes each call of `backgroundWork[methodName]` take `getDelayMs()` of timer time, as on another thread. */
+export function delayCalls(backgroundWork, methodName, getDelayMs) {
+  const method = backgroundWork[methodName];
+  backgroundWork[methodName] = async (...parameters) => {
+    await new Promise(resolve => setTimeout(resolve, getDelayMs()));
+    return method(...parameters);
+  };
+}
+
 /** Returns `layers` as comparable data, with a hash of its pixels in place of each image. */
 function hashLayers({ images, ...properties }) {
   const hashImage = image => image && createHash('sha1').update(readPixels(image)).digest('hex');

@@ -35,6 +35,7 @@ export function createEditor(session: DrawingSession, isReadOnly: () => boolean)
   const editor = new CanvasEditor(
     {
       getLayers: () => session.store.getState().layers,
+      hasPendingOperation: () => session.store.getState().hasPendingOperation,
       commitEdit: (edit, liveStroke) => void commitEdit(edit, liveStroke).catch(showEditFailure),
       findFillRegion: (point, gapTolerance) => session.findFillRegion(point, gapTolerance),
     },

@@ -20,7 +20,7 @@ export function useClipImage(session: DrawingSession, { id, imagePath, paperRemo
   const loadImage = useCallback(
     async (signal: AbortSignal) => {
       const png = fileStore.readBytes(imagePath);
-      session.reserveMemory(readPngSize(png));
+      session.freeUndoCacheForArea(readPngSize(png));
       return { clipId: id, ...(await loadClipPreview({ png, paperRemoved }, backgroundWork, signal)) };
     },
     [backgroundWork, fileStore, id, imagePath, paperRemoved, session],

@@ -26,7 +26,7 @@ export function useCopyClip(session: DrawingSession): (lasso: Polygon) => Promis
 
   return async lasso => {
     const { layers } = session.store.getState();
-    session.reserveMemory(getBounds(lasso));
+    session.freeUndoCacheForArea(getBounds(lasso));
     try {
       const clip = await runWithBusyOverlay('Copying', () => storeClip(services, layers, lasso));
       // Without the id, Paste starts from the newest clip, which is this one.

@@ -24,8 +24,8 @@ export function usePasteClip(
   return (clip, preview, rect) =>
     runWithBusyOverlay('Pasting', async () => {
       try {
-        session.reserveMemory(preview.fullSize);
-        session.reserveMemory(rect);
+        session.freeUndoCacheForArea(preview.fullSize);
+        session.freeUndoCacheForArea(rect);
         await session.commitPaste(await mergeClip(session.store.getState().layers, preview, rect, backgroundWork));
       } catch {
         showToast("Couldn't paste it. Make it smaller and try again.", { tone: 'error' });

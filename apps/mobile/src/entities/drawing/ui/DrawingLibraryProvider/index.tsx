@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { preloadPaperTexture } from '@/engine/brushes';
+import { setYieldingEnabled } from '@/engine/scheduling';
 import { useServices } from '@/shared/services';
 
 import { DrawingLibrary } from '../../model/DrawingLibrary';
@@ -21,6 +22,7 @@ export function DrawingLibraryProvider({ children }: Props): ReactElement {
   useEffect(() => {
     const recoveryTimer = setTimeout(() => void library.recoverAfterLaunch(), RECOVERY_DELAY_MS);
     const subscription = AppState.addEventListener('change', appState => {
+      setYieldingEnabled(appState !== 'background');
       if (appState === 'background') void library.saveOpenDrawings();
     });
     return () => {

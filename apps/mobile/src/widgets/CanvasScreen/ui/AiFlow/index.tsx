@@ -41,7 +41,7 @@ export function AiFlow(): ReactElement {
     }
   }, [jobLasso, setMode, setSelection]);
   useEffect(() => {
-    if (isAiMode && selection !== null) session.reserveMemory(getBounds(selection));
+    if (isAiMode && selection !== null) session.freeUndoCacheForArea(getBounds(selection));
   }, [isAiMode, selection, session]);
 
   function closeFlow(): void {

@@ -23,7 +23,7 @@ function ExtractMode(): ReactElement {
 
   useBackHandler(closeMode);
   useEffect(() => setSelection(null), [setSelection]);
-  useEffect(() => session.reserveMemory(size), [session, size]);
+  useEffect(() => session.freeUndoCacheForArea(size), [session, size]);
   useEffect(() => () => picked?.image.dispose(), [picked]);
 
   async function pickPicture(): Promise<void> {

@@ -4,7 +4,7 @@ export class TaskQueue {
   private taskCount = 0;
 
   /** `onChange` is called after a task is added and after it ends. */
-  constructor(private readonly onChange: () => void) {}
+  constructor(private readonly onChange?: () => void) {}
 
   get isEmpty(): boolean {
     return this.taskCount === 0;
@@ -13,11 +13,11 @@ export class TaskQueue {
   enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = this.lastTask.then(task).finally(() => {
       this.taskCount -= 1;
-      this.onChange();
+      this.onChange?.();
     });
     this.lastTask = Promise.allSettled([result]);
     this.taskCount += 1;
-    this.onChange();
+    this.onChange?.();
     return result;
   }
 
