@@ -6,12 +6,16 @@ use image::{
 };
 
 pub const PAPER: Rgb<u8> = Rgb([255; 3]);
+/// RGBA with 16 bits per channel.
+const MAX_BYTES_PER_PIXEL: u64 = 8;
 
 /// Fails with `ImageError::Limits`, before allocating pixels, when an edge exceeds `max_edge`.
 pub fn decode_image(bytes: &[u8], format: ImageFormat, max_edge: u32) -> ImageResult<DynamicImage> {
     let mut limits = Limits::default();
     limits.max_image_width = Some(max_edge);
     limits.max_image_height = Some(max_edge);
+    // Also bounds compressed metadata, such as an ICC profile, which by default can expand to 512 MiB.
+    limits.max_alloc = Some(u64::from(max_edge).pow(2) * MAX_BYTES_PER_PIXEL);
     let mut reader = ImageReader::with_format(Cursor::new(bytes), format);
     reader.limits(limits);
     reader.decode()

@@ -1,5 +1,7 @@
-//! Tests that need a real process: startup, signals, and what it leaves on disk and in its log.
+//! Tests that need a real process: startup, signals, memory, and what it leaves on disk and in its log.
 
+use image::ImageEncoder;
+use image::codecs::png::PngEncoder;
 use serde_json::json;
 use tokio_tungstenite::tungstenite::Message;
 use tokio_tungstenite::tungstenite::protocol::frame::coding::CloseCode;
@@ -232,4 +234,24 @@ async fn requests_leave_no_content_on_disk_in_database_or_in_log() {
         "the log contains the installId"
     );
     assert_eq!(count_files(process), 0);
+}
+
+#[tokio::test]
+#[cfg_attr(not(target_os = "linux"), ignore = "reads /proc")]
+async fn compressed_icc_profile_is_not_expanded_in_memory() {
+    const PROFILE_MEGABYTES: usize = 200;
+    let deployment = start_deployment().await;
+    let mut pictures = EditPictures::create_small();
+    let mut png = Vec::new();
+    let mut encoder = PngEncoder::new(&mut png);
+    encoder.set_icc_profile(vec![0; PROFILE_MEGABYTES * 1_000_000]).unwrap();
+    let image = image::load_from_memory(&pictures.image).unwrap();
+    image.write_with_encoder(encoder).unwrap();
+    pictures.image = png.into();
+
+    let response = send_request(deployment.client.build_edit(&pictures, json!({}))).await;
+
+    assert_eq!(response.status, 200, "{}", response.body);
+    let peak_megabytes = deployment.process.read_peak_megabytes();
+    assert!(peak_megabytes < PROFILE_MEGABYTES as f64, "{peak_megabytes} MB");
 }

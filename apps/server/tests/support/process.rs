@@ -101,8 +101,11 @@ impl ServerProcess {
         process
     }
 
-    pub fn process_id(&self) -> u32 {
-        self.child.id()
+    /// Peak resident memory. Linux only: it reads /proc.
+    pub fn read_peak_megabytes(&self) -> f64 {
+        let status = fs::read_to_string(format!("/proc/{}/status", self.child.id())).unwrap();
+        let (kibibytes, _) = status.split_once("VmHWM:").unwrap().1.split_once("kB").unwrap();
+        kibibytes.trim().parse::<f64>().unwrap() * 1024.0 / 1e6
     }
 
     pub fn read_log(&self) -> String {
@@ -110,7 +113,7 @@ impl ServerProcess {
     }
 
     pub fn send_signal(&self, signal_name: &str) {
-        let script = format!("kill -{signal_name} {}", self.process_id());
+        let script = format!("kill -{signal_name} {}", self.child.id());
         assert!(Command::new("sh").args(["-c", &script]).status().unwrap().success());
     }
 

@@ -1,7 +1,9 @@
-use image::{DynamicImage, GrayImage, Rgba, RgbaImage};
+use std::io::Cursor;
+
+use image::{DynamicImage, GrayImage, ImageFormat, Rgba, RgbaImage};
 
 use super::pictures::{INK, PAPER, draw_mask, draw_sketch, store_png};
-use crate::imaging::{InputError, MaskFormat, Rect, TempFile, prepare_upload};
+use crate::imaging::{InputError, MAX_IMAGE_EDGE, MaskFormat, Rect, TempFile, prepare_upload};
 
 fn store_sketch() -> TempFile {
     store_png(&draw_sketch(64, 64, INK, PAPER))
@@ -98,4 +100,16 @@ fn rejects_image_above_edge_limit() {
         prepare_upload(png.clone(), &png, MaskFormat::Alpha),
         Err(InputError::TooLarge(_))
     ));
+}
+
+#[test]
+fn accepts_16_bit_image_at_edge_limit() {
+    let mut png = Cursor::new(Vec::new());
+    let image = DynamicImage::new_rgba16(MAX_IMAGE_EDGE, MAX_IMAGE_EDGE);
+    image.write_to(&mut png, ImageFormat::Png).unwrap();
+    let mask = store_png(&draw_mask(MAX_IMAGE_EDGE, MAX_IMAGE_EDGE));
+
+    let source = prepare_upload(TempFile::from_bytes(png.get_ref()).unwrap(), &mask, MaskFormat::Alpha);
+
+    assert!(source.is_ok(), "{source:?}");
 }
