@@ -137,6 +137,34 @@ async fn edit_refuses_image_over_1536_pixels() {
 }
 
 #[tokio::test]
+async fn edit_refuses_unterminated_preamble_or_field_headers() {
+    let server = TestServer::start().await;
+
+    for prefix in ["", "--boundary\r\nContent-Disposition: "] {
+        let request = server
+            .client
+            .build_post("/ai/edit")
+            .header("content-type", "multipart/form-data; boundary=boundary")
+            .body(prefix.to_owned() + &"a".repeat(1024 * 1024));
+
+        let response = send_request(request).await;
+
+        response.assert_error(400, "invalid_request");
+        response.assert_message_contains("before each field's data");
+    }
+}
+
+#[tokio::test]
+async fn edit_refuses_field_name_over_4096_bytes() {
+    let server = TestServer::start().await;
+
+    let response = server.client.post_edit(json!({ "a".repeat(4097): "value" })).await;
+
+    response.assert_error(400, "invalid_request");
+    response.assert_message_contains("field names");
+}
+
+#[tokio::test]
 async fn describe_names_invalid_field() {
     let server = TestServer::start().await;
     let cases = [

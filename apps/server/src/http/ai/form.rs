@@ -4,11 +4,12 @@ use std::collections::HashMap;
 use std::fmt::Display;
 use std::str::FromStr;
 
+use axum::extract::Request;
 use axum::extract::multipart::{Field, MultipartError};
-use axum::extract::{FromRequest, Multipart, Request};
 use axum::http::StatusCode;
 use axum::http::header::CONTENT_LENGTH;
 
+use super::multipart::BoundedMultipart;
 use crate::http::error::{ApiError, ErrorCode};
 use crate::imaging::{MAX_UPLOAD_BYTES, SpoolError, TempFile};
 
@@ -27,9 +28,7 @@ impl Form {
     /// Reads the fields named in `file_names` as files, and all others as text.
     pub async fn read_request(request: Request, file_names: &[&str]) -> Result<Self, ApiError> {
         check_declared_length(&request, file_names)?;
-        let mut multipart = Multipart::from_request(request, &())
-            .await
-            .map_err(|_| ApiError::invalid_request("Content-Type must be multipart/form-data with a boundary"))?;
+        let mut multipart = BoundedMultipart::from_request(request).await?;
 
         let mut form = Self::default();
         while let Some(field) = multipart.next_field().await? {
@@ -63,6 +62,11 @@ impl Form {
     }
 
     fn check_new_field(&self, name: &str) -> Result<(), ApiError> {
+        if name.len() > MAX_TEXT_BYTES {
+            return Err(ApiError::invalid_request(format!(
+                "field names must be at most {MAX_TEXT_BYTES} bytes"
+            )));
+        }
         if self.texts.contains_key(name) || self.files.contains_key(name) {
             return Err(ApiError::invalid_request(format!("{name} must appear once")));
         }

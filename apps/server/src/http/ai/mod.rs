@@ -4,6 +4,7 @@ mod cancel;
 mod charge;
 mod edit;
 mod form;
+mod multipart;
 mod new_picture;
 mod report;
 mod response;
