@@ -1,13 +1,14 @@
 //! HTTP client for the OpenAI-compatible Images protocol.
 
+use std::pin::pin;
 use std::time::Duration;
 
 use reqwest::multipart::{Form, Part};
 use reqwest::redirect::Policy;
-use reqwest::{Body, Client, RequestBuilder};
+use reqwest::{Body, Client, RequestBuilder, Response};
 use serde_json::{Map, Value};
 use tokio::sync::Semaphore;
-use tokio::time::{Instant, sleep};
+use tokio::time::{Instant, sleep, timeout};
 
 use super::config::ImageModelConfig;
 use super::error::ModelError;
@@ -18,7 +19,9 @@ use crate::imaging::{Size, TempFile};
 /// Fits an incompressible 2048x2048 RGBA PNG in base64.
 const MAX_REPLY_BYTES: u64 = 24 * 1024 * 1024;
 /// A reply takes up to 1 MB of buffers while it is read. The others wait in their sockets.
-const MAX_CONCURRENT_DOWNLOADS: usize = 32;
+pub(super) const MAX_CONCURRENT_DOWNLOADS: usize = 32;
+/// A slower download continues without its permit, so that stalled replies cannot block complete ones.
+const DOWNLOAD_PERMIT_TIMEOUT: Duration = Duration::from_secs(3);
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
 /// One delay per retry, used when the reply names none.
 const RETRY_DELAYS: [Duration; 2] = [Duration::from_millis(250), Duration::from_millis(500)];
@@ -51,8 +54,7 @@ impl ImagesClient {
         loop {
             let response = self.build_request(job)?.send().await?;
             if response.status().is_success() {
-                let _permit = self.download_permits.acquire().await;
-                return Ok(TempFile::from_stream(response.bytes_stream(), MAX_REPLY_BYTES).await?);
+                return self.download_reply(response).await;
             }
             let (error, retry_after) = match read_rejection(response).await {
                 Rejection::Permanent(error) => return Err(error),
@@ -66,6 +68,16 @@ impl ImagesClient {
                 _ => return Err(error),
             }
         }
+    }
+
+    async fn download_reply(&self, response: Response) -> Result<TempFile, ModelError> {
+        let mut download = pin!(TempFile::from_stream(response.bytes_stream(), MAX_REPLY_BYTES));
+        let permit = self.download_permits.acquire().await;
+        if let Ok(body) = timeout(DOWNLOAD_PERMIT_TIMEOUT, &mut download).await {
+            return Ok(body?);
+        }
+        drop(permit);
+        Ok(download.await?)
     }
 
     fn build_request(&self, job: &ImageJob) -> reqwest::Result<RequestBuilder> {

@@ -1,4 +1,5 @@
 mod config;
+mod downloads;
 mod failures;
 mod prompts;
 mod requests;
@@ -6,7 +7,7 @@ mod validation;
 
 use base64::prelude::{BASE64_STANDARD, Engine};
 use image::RgbImage;
-use serde_json::json;
+use serde_json::{Value, json};
 use wiremock::matchers::method;
 use wiremock::{Mock, MockServer, ResponseTemplate};
 
@@ -82,9 +83,13 @@ fn create_sketch() -> RgbImage {
     draw_sketch(EDGE, EDGE, INK, PAPER)
 }
 
-fn create_image_response(picture: &RgbImage) -> ResponseTemplate {
+fn create_image_reply(picture: &RgbImage) -> Value {
     let base64_png = BASE64_STANDARD.encode(encode_png(picture).unwrap());
-    ResponseTemplate::new(200).set_body_json(json!({"created": 1, "data": [{"b64_json": base64_png}]}))
+    json!({"created": 1, "data": [{"b64_json": base64_png}]})
+}
+
+fn create_image_response(picture: &RgbImage) -> ResponseTemplate {
+    ResponseTemplate::new(200).set_body_json(create_image_reply(picture))
 }
 
 fn create_edit_input(mode: EditMode, prompt: Option<&str>) -> EditInput {
