@@ -40,8 +40,12 @@ impl EditPictures {
 }
 
 pub fn encode_png(image: &DynamicImage) -> Bytes {
+    encode_png_with_filter(image, FilterType::Adaptive)
+}
+
+pub fn encode_png_with_filter(image: &DynamicImage, filter: FilterType) -> Bytes {
     let mut png = Vec::new();
-    let encoder = PngEncoder::new_with_quality(&mut png, CompressionType::Fast, FilterType::default());
+    let encoder = PngEncoder::new_with_quality(&mut png, CompressionType::Fast, filter);
     image.write_with_encoder(encoder).unwrap();
     png.into()
 }
