@@ -51,13 +51,14 @@ impl TestDatabase {
         sqlx::query_scalar(sql).fetch_one(&self.pool).await.unwrap()
     }
 
-    /// Terminates every connection that was opened with `url`. Those of `pool` stay open.
-    pub async fn terminate_server_connections(&self) {
+    /// Terminates every connection that was opened with `url`, and returns their number. Those of `pool` stay open.
+    pub async fn terminate_server_connections(&self) -> u64 {
         sqlx::query("SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE application_name = $1")
             .bind(&self.schema_name)
             .execute(&self.pool)
             .await
-            .unwrap();
+            .unwrap()
+            .rows_affected()
     }
 }
 
