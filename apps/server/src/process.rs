@@ -14,7 +14,7 @@ pub fn prepare_process() {
         .with_ansi(stdout().is_terminal())
         .init();
 
-    // An edit holds about 7 file descriptors, so the usual soft limit of 1,024 would be reached at 150 edits.
+    // An edit holds about 9 file descriptors, so the usual soft limit of 1,024 would be reached at 110 edits.
     if let Err(error) = rlimit::increase_nofile_limit(u64::MAX) {
         tracing::warn!(%error, "cannot raise the open file limit");
     }

@@ -78,7 +78,7 @@ impl ImageModel {
             .run(move || prepare_upload(input.image, &input.mask, mask_format))
             .await??;
         Ok(ImageJob {
-            prompt: prompts::build_edit_prompt(&instruction, &source.frame, source.mask.bounds),
+            prompt: prompts::build_edit_prompt(&instruction, &source.frame, source.reference.mask.bounds),
             kind: JobKind::Edit(source),
         })
     }

@@ -1,13 +1,16 @@
-use std::io::{self, Cursor};
+use std::io::{self, Cursor, Write};
 
 use image::codecs::png::{CompressionType, FilterType, PngEncoder};
 use image::{
-    DynamicImage, ImageBuffer, ImageFormat, ImageReader, ImageResult, Limits, PixelWithColorType, Rgb, RgbImage,
+    DynamicImage, ImageBuffer, ImageFormat, ImageReader, ImageResult, Limits, Pixel, PixelWithColorType, Rgb, RgbImage,
 };
+
+use super::geometry::Size;
 
 pub const PAPER: Rgb<u8> = Rgb([255; 3]);
 /// RGBA with 16 bits per channel.
 const MAX_BYTES_PER_PIXEL: u64 = 8;
+const PNG_CHUNK_BYTES: usize = 64 * 1024;
 
 /// Fails with `ImageError::Limits`, before allocating pixels, when an edge exceeds `max_edge`.
 pub fn decode_image(bytes: &[u8], format: ImageFormat, max_edge: u32) -> ImageResult<DynamicImage> {
@@ -26,6 +29,32 @@ pub fn encode_png<P: PixelWithColorType<Subpixel = u8>>(image: &ImageBuffer<P, V
     let encoder = PngEncoder::new_with_quality(&mut bytes, CompressionType::Fast, FilterType::Up);
     image.write_with_encoder(encoder).map_err(io::Error::other)?;
     Ok(bytes)
+}
+
+/// Encodes an RGBA image that is never in memory as a whole. `fill_row` receives `y` and a transparent row.
+pub fn encode_rgba_rows(size: Size, mut fill_row: impl FnMut(u32, &mut [[u8; 4]])) -> io::Result<Vec<u8>> {
+    let mut bytes = Vec::new();
+    let mut encoder = png::Encoder::new(&mut bytes, size.width, size.height);
+    encoder.set_color(png::ColorType::Rgba);
+    encoder.set_compression(png::Compression::Fast);
+    encoder.set_filter(png::Filter::Up);
+    let mut writer = encoder.write_header()?;
+    let mut row_writer = writer.stream_writer_with_size(PNG_CHUNK_BYTES)?;
+    let mut row = vec![[0; 4]; size.width as usize];
+    for y in 0..size.height {
+        row.fill([0; 4]);
+        fill_row(y, &mut row);
+        row_writer.write_all(row.as_flattened())?;
+    }
+    row_writer.finish()?;
+    writer.finish()?;
+    Ok(bytes)
+}
+
+/// Returns the channel levels of row `y`.
+pub fn get_row<P: Pixel<Subpixel = u8>>(image: &ImageBuffer<P, Vec<u8>>, y: u32) -> &[u8] {
+    let row_length = image.width() as usize * usize::from(P::CHANNEL_COUNT);
+    &image.as_raw()[y as usize * row_length..][..row_length]
 }
 
 /// Composites the image over white paper.

@@ -1,8 +1,8 @@
 use std::io;
 
-use image::{DynamicImage, GrayImage, RgbaImage};
+use image::{DynamicImage, GrayImage};
 
-use super::codec::encode_png;
+use super::codec::{encode_png, encode_rgba_rows, get_row};
 use super::geometry::Rect;
 use super::temp_file::TempFile;
 
@@ -24,13 +24,11 @@ impl MaskFormat {
     pub(super) fn encode_mask(self, levels: &GrayImage) -> io::Result<Vec<u8>> {
         match self {
             Self::White => encode_png(levels),
-            Self::Alpha => {
-                let mut mask = RgbaImage::new(levels.width(), levels.height());
-                for (pixel, &level) in mask.as_chunks_mut().0.iter_mut().zip(levels.as_raw()) {
+            Self::Alpha => encode_rgba_rows(levels.dimensions().into(), |y, row| {
+                for (pixel, &level) in row.iter_mut().zip(get_row(levels, y)) {
                     *pixel = if level < EDIT_THRESHOLD { OPAQUE_BLACK } else { 0 }.to_ne_bytes();
                 }
-                encode_png(&mask)
-            }
+            }),
         }
     }
 }
@@ -48,6 +46,7 @@ pub fn extract_mask_levels(mask: DynamicImage) -> GrayImage {
 }
 
 /// The editable pixels of a picture.
+#[derive(Clone)]
 pub struct Mask {
     pub bounds: Rect,
     /// One level for each pixel of `bounds`, in row order.
@@ -79,10 +78,16 @@ impl Mask {
         })
     }
 
+    #[inline]
     pub fn contains(&self, x: u32, y: u32) -> bool {
         let bounds = self.bounds;
         bounds.contains(x, y)
             && self.levels[((y - bounds.top) * bounds.width() + x - bounds.left) as usize] >= EDIT_THRESHOLD
+    }
+
+    /// The `(x, y)` of every editable pixel, in row order.
+    pub fn points(&self) -> impl Iterator<Item = (u32, u32)> {
+        self.bounds.points().filter(|&(x, y)| self.contains(x, y))
     }
 
     pub fn store(&self) -> io::Result<StoredMask> {

@@ -1,12 +1,13 @@
 //! Pixel work around a model call: checking uploads, fitting them to the model, and correcting its results.
 //!
-//! Pixels are decoded only inside [`PixelWorkers`]. Between those steps a request holds temporary files alone.
+//! Pixels are decoded only inside [`PixelWorkers`]. Between those steps a request keeps them in temporary files.
 
 mod alignment;
 mod codec;
 mod frame;
 mod geometry;
 mod mask;
+mod reference;
 mod result;
 mod shift;
 mod temp_file;

@@ -5,14 +5,14 @@ use base64::engine::Simd;
 use base64::engine::general_purpose::PAD;
 use bytes::Bytes;
 use futures_util::Stream;
-use image::{ImageError, ImageFormat, RgbImage};
+use image::{ImageError, RgbImage};
 
 use super::alignment::{align_result, snap_to_paper};
-use super::codec::{decode_image, encode_png, flatten_image};
+use super::codec::{decode_image, encode_png, encode_rgba_rows, flatten_image, get_row};
 use super::frame::Frame;
-use super::geometry::Size;
+use super::geometry::{Rect, Size};
 use super::temp_file::TempFile;
-use super::upload::{EditSource, MAX_IMAGE_EDGE};
+use super::upload::EditSource;
 use super::validation::is_flat;
 
 /// The largest edge of the Images protocol.
@@ -61,17 +61,23 @@ pub fn finish_picture(encoded_result: &[u8], frame: &Frame) -> Result<ResultImag
 
 /// Validates an edited picture and makes it line up with the upload in position and color.
 pub fn finish_edit(encoded_result: &[u8], source: &EditSource) -> Result<ResultImage, ResultError> {
-    let (result, original) = rayon::join(
-        || decode_result(encoded_result, &source.frame),
-        || decode_original(source),
-    );
-    let aligned = align_result(&original?, &result?, &source.mask.load()?).ok_or(ResultError::Unchanged)?;
-    Ok(ResultImage::from_png(&encode_png(&aligned)?)?)
+    let result = decode_result(encoded_result, &source.frame)?;
+    let reference = source.reference.load()?;
+    let aligned = align_result(&reference, &result).ok_or(ResultError::Unchanged)?;
+    let png = encode_window(&aligned, reference.window, source.frame.picture_size)?;
+    Ok(ResultImage::from_png(&png)?)
 }
 
-fn decode_original(source: &EditSource) -> Result<RgbImage, ResultError> {
-    let png = source.original_png.read_all()?;
-    Ok(flatten_image(decode_image(&png, ImageFormat::Png, MAX_IMAGE_EDGE)?))
+/// Encodes a picture that is transparent outside `window`.
+pub(super) fn encode_window(window_pixels: &RgbImage, window: Rect, picture_size: Size) -> io::Result<Vec<u8>> {
+    encode_rgba_rows(picture_size, |y, row| {
+        if (window.top..window.bottom).contains(&y) {
+            let (window_row, _) = get_row(window_pixels, y - window.top).as_chunks();
+            for (pixel, &[red, green, blue]) in row[window.left as usize..].iter_mut().zip(window_row) {
+                *pixel = [red, green, blue, u8::MAX];
+            }
+        }
+    })
 }
 
 fn decode_result(encoded_result: &[u8], frame: &Frame) -> Result<RgbImage, ResultError> {

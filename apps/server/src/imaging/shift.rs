@@ -4,8 +4,10 @@
 
 use std::cmp::Reverse;
 
-use image::{Rgb, RgbImage};
+use image::{RgbImage, RgbaImage};
 
+use super::codec::get_row;
+use super::geometry::Rect;
 use super::mask::Mask;
 
 const MAX_SHIFT: u32 = 12;
@@ -32,31 +34,52 @@ pub struct Shift {
 }
 
 impl Shift {
-    /// Returns the result pixel that belongs at `(x, y)`. The border repeats where the shift leaves a gap.
+    /// Returns the result row that belongs at `y`. The border repeats where the shift leaves a gap.
     #[inline]
-    pub fn get_aligned_pixel(self, result: &RgbImage, x: u32, y: u32) -> Rgb<u8> {
-        *result.get_pixel(
-            x.saturating_add_signed(self.x).min(result.width() - 1),
-            y.saturating_add_signed(self.y).min(result.height() - 1),
-        )
+    pub fn get_aligned_row(self, result: &RgbImage, y: u32) -> AlignedRow<'_> {
+        let (pixels, _) = get_row(result, y.saturating_add_signed(self.y).min(result.height() - 1)).as_chunks();
+        AlignedRow {
+            pixels,
+            shift_x: self.x as isize,
+        }
+    }
+
+    /// Returns the result pixels that belong in `window`.
+    pub fn crop_aligned(self, result: &RgbImage, window: Rect) -> RgbImage {
+        let mut cropped = RgbImage::new(window.width(), window.height());
+        for (row, y) in cropped.rows_mut().zip(window.top..) {
+            let aligned_row = self.get_aligned_row(result, y);
+            for (pixel, x) in row.zip(window.left..) {
+                pixel.0 = *aligned_row.get_pixel(x);
+            }
+        }
+        cropped
     }
 }
 
-struct Edge {
+/// A row of the result, indexed by the original's `x`.
+pub struct AlignedRow<'a> {
+    pixels: &'a [[u8; 3]],
+    shift_x: isize,
+}
+
+impl<'a> AlignedRow<'a> {
+    #[inline]
+    pub fn get_pixel(&self, x: u32) -> &'a [u8; 3] {
+        &self.pixels[(x as usize)
+            .saturating_add_signed(self.shift_x)
+            .min(self.pixels.len() - 1)]
+    }
+}
+
+#[derive(Clone, Debug)]
+pub struct Edge {
     start: (u32, u32),
     end: (u32, u32),
     luma_difference: i32,
 }
 
 impl Edge {
-    fn measure(image: &RgbImage, start: (u32, u32), end: (u32, u32)) -> Self {
-        Self {
-            start,
-            end,
-            luma_difference: compute_luma(&image[start].0) - compute_luma(&image[end].0),
-        }
-    }
-
     fn contrast(&self) -> u32 {
         self.luma_difference.unsigned_abs()
     }
@@ -68,13 +91,12 @@ impl Edge {
 }
 
 /// Returns no shift when the area outside the mask has no edges or the result does not reproduce them.
-pub fn estimate_shift(original: &RgbImage, result: &RgbImage, mask: &Mask) -> Shift {
-    let edges = select_edges(original, mask);
+pub fn estimate_shift(edges: &[Edge], result: &RgbImage) -> Shift {
     if edges.len() < MIN_EDGE_COUNT {
         return Shift::default();
     }
     let total_contrast: u32 = edges.iter().map(Edge::contrast).sum();
-    let costs = compute_shift_costs(&edges, result);
+    let costs = compute_shift_costs(edges, result);
     let candidates = costs.as_flattened().iter().enumerate().map(|(index, &cost)| {
         let x = (index % SEARCH_WIDTH) as i32 - MAX_SHIFT as i32;
         let y = (index / SEARCH_WIDTH) as i32 - MAX_SHIFT as i32;
@@ -88,21 +110,16 @@ pub fn estimate_shift(original: &RgbImage, result: &RgbImage, mask: &Mask) -> Sh
 }
 
 /// Edges keep a margin from the border, so that every candidate shift stays inside the image.
-fn select_edges(original: &RgbImage, mask: &Mask) -> Vec<Edge> {
+pub fn select_edges(original: &RgbaImage, mask: &Mask) -> Vec<Edge> {
     let right = original.width().saturating_sub(MAX_SHIFT + EDGE_SPAN);
     let bottom = original.height().saturating_sub(MAX_SHIFT + EDGE_SPAN);
-    let is_usable = |edge: &Edge| {
-        edge.contrast() >= MIN_CONTRAST && [edge.start, edge.end].iter().all(|&(x, y)| !mask.contains(x, y))
-    };
     let mut edges = Vec::new();
     for top in (MAX_SHIFT..bottom).step_by(CELL_SIZE as usize) {
         for left in (MAX_SHIFT..right).step_by(CELL_SIZE as usize) {
-            let row =
-                (left..right.min(left + CELL_SIZE)).map(|x| Edge::measure(original, (x, top), (x + EDGE_SPAN, top)));
-            edges.extend(row.filter(is_usable).max_by_key(Edge::rank));
-            let column =
-                (top..bottom.min(top + CELL_SIZE)).map(|y| Edge::measure(original, (left, y), (left, y + EDGE_SPAN)));
-            edges.extend(column.filter(is_usable).max_by_key(Edge::rank));
+            let row = (left..right.min(left + CELL_SIZE)).map(|x| [(x, top), (x + EDGE_SPAN, top)]);
+            edges.extend(find_strongest_edge(original, mask, row));
+            let column = (top..bottom.min(top + CELL_SIZE)).map(|y| [(left, y), (left, y + EDGE_SPAN)]);
+            edges.extend(find_strongest_edge(original, mask, column));
         }
     }
     if edges.len() > MAX_EDGE_COUNT {
@@ -114,8 +131,27 @@ fn select_edges(original: &RgbImage, mask: &Mask) -> Vec<Edge> {
             )
         });
         edges.truncate(MAX_EDGE_COUNT);
+        edges.shrink_to_fit();
     }
     edges
+}
+
+fn find_strongest_edge(
+    original: &RgbaImage,
+    mask: &Mask,
+    point_pairs: impl Iterator<Item = [(u32, u32); 2]>,
+) -> Option<Edge> {
+    let (pixels, _) = original.as_chunks::<4>();
+    let get_luma = |(x, y): (u32, u32)| compute_luma(&pixels[(y * original.width() + x) as usize]);
+    point_pairs
+        .map(|[start, end]| Edge {
+            start,
+            end,
+            luma_difference: get_luma(start) - get_luma(end),
+        })
+        .filter(|edge| edge.contrast() >= MIN_CONTRAST)
+        .filter(|edge| [edge.start, edge.end].iter().all(|&(x, y)| !mask.contains(x, y)))
+        .max_by_key(Edge::rank)
 }
 
 /// Sums, for each candidate shift, the contrast that the result fails to reproduce.
@@ -141,6 +177,8 @@ fn compute_shift_costs(edges: &[Edge], result: &RgbImage) -> [[u32; SEARCH_WIDTH
     costs
 }
 
-fn compute_luma(&[red, green, blue]: &[u8; 3]) -> i32 {
-    (i32::from(red) + 2 * i32::from(green) + i32::from(blue)) / 4
+/// `levels` is an RGB or RGBA pixel.
+#[inline]
+fn compute_luma(levels: &[u8]) -> i32 {
+    (i32::from(levels[0]) + 2 * i32::from(levels[1]) + i32::from(levels[2])) / 4
 }

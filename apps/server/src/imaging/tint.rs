@@ -6,9 +6,9 @@
 use std::array;
 use std::ops::RangeInclusive;
 
-use image::{Rgb, RgbImage};
+use image::{Pixel, Rgb, RgbImage, RgbaImage};
 
-use super::codec::PAPER;
+use super::codec::{PAPER, get_row};
 use super::mask::Mask;
 use super::shift::Shift;
 use super::validation::compute_color_distance;
@@ -64,22 +64,46 @@ impl ChannelSamples {
     }
 }
 
+/// The original's red, green and blue at a sample point, then 1 if the point is at an edge and otherwise 0.
+pub type TintSample = [u8; 4];
+
+/// Returns the samples of each inner row's [`list_sample_columns`], in row order.
+pub fn collect_tint_samples(original: &RgbaImage) -> Vec<TintSample> {
+    let get_pixel = |x, y| original[(x, y)].to_rgb();
+    let mut tint_samples = Vec::with_capacity(original.pixels().len() / SAMPLE_STEP as usize);
+    for y in 1..original.height() - 1 {
+        let (row, _) = get_row(original, y).as_chunks();
+        tint_samples.extend(list_sample_columns(y, original.width()).map(|x| {
+            let [red, green, blue, _] = row[x as usize];
+            let is_edge = needs_edge_test(Rgb([red, green, blue])) && is_at_edge(get_pixel, x, y);
+            [red, green, blue, is_edge.into()]
+        }));
+    }
+    tint_samples
+}
+
+/// Staggered rows sample every thin horizontal, vertical or diagonal line.
+fn list_sample_columns(y: u32, width: u32) -> impl Iterator<Item = u32> {
+    (1 + 3 * y % SAMPLE_STEP..width - 1).step_by(SAMPLE_STEP as usize)
+}
+
 /// For each channel, a table from the result's level to the corrected level.
 pub struct TintCorrection([[u8; 256]; 3]);
 
 impl TintCorrection {
-    pub fn estimate(original: &RgbImage, result: &RgbImage, mask: &Mask, shift: Shift) -> Self {
-        let get_original_pixel = |x, y| original[(x, y)];
-        let get_result_pixel = |x, y| shift.get_aligned_pixel(result, x, y);
+    pub fn estimate(tint_samples: &[TintSample], result: &RgbImage, mask: &Mask, shift: Shift) -> Self {
+        let get_result_pixel = |x, y| Rgb(*shift.get_aligned_row(result, y).get_pixel(x));
         let mut channels: [ChannelSamples; 3] = array::from_fn(|_| ChannelSamples::new());
-        for y in 1..original.height() - 1 {
-            // Staggered rows sample every thin horizontal, vertical or diagonal line.
-            let columns = (1 + 3 * y % SAMPLE_STEP..original.width() - 1).step_by(SAMPLE_STEP as usize);
-            for x in columns.filter(|&x| !mask.contains(x, y)) {
-                let (original_pixel, result_pixel) = (get_original_pixel(x, y), get_result_pixel(x, y));
-                // Most bare paper is far from any line, so its median needs no edge test.
-                let is_edge = original_pixel != PAPER
-                    && (is_at_edge(get_original_pixel, x, y) || is_at_edge(get_result_pixel, x, y));
+        let mut tint_samples = tint_samples.iter();
+        for y in 1..result.height() - 1 {
+            let result_row = shift.get_aligned_row(result, y);
+            let row_samples = list_sample_columns(y, result.width()).zip(&mut tint_samples);
+            for (x, &[red, green, blue, edge_flag]) in row_samples {
+                if mask.contains(x, y) {
+                    continue;
+                }
+                let (original_pixel, result_pixel) = (Rgb([red, green, blue]), result_row.get_pixel(x));
+                let is_edge = edge_flag == 1 || (needs_edge_test(original_pixel) && is_at_edge(get_result_pixel, x, y));
                 for (channel, samples) in channels.iter_mut().enumerate() {
                     samples.add_sample(original_pixel[channel], result_pixel[channel], is_edge);
                 }
@@ -100,6 +124,11 @@ impl TintCorrection {
             level => self.0[channel][usize::from(level)],
         }))
     }
+}
+
+/// Most bare paper is far from any line, so its median needs no edge test.
+fn needs_edge_test(original_pixel: Rgb<u8>) -> bool {
+    original_pixel != PAPER
 }
 
 fn is_at_edge(get_pixel: impl Fn(u32, u32) -> Rgb<u8>, x: u32, y: u32) -> bool {

@@ -1,11 +1,13 @@
 use std::io;
 
-use image::{DynamicImage, GenericImageView, GrayImage, ImageError, ImageFormat, Luma};
+use image::buffer::ConvertBuffer;
+use image::{DynamicImage, GenericImageView, GrayImage, ImageError, ImageFormat, Luma, RgbaImage};
 
 use super::codec::{PAPER, decode_image, encode_png, flatten_image};
 use super::frame::Frame;
 use super::geometry::Size;
-use super::mask::{Mask, MaskFormat, StoredMask, extract_mask_levels};
+use super::mask::{Mask, MaskFormat, extract_mask_levels};
+use super::reference::{Reference, StoredReference};
 use super::temp_file::TempFile;
 
 pub const MAX_UPLOAD_BYTES: u64 = 10 * 1024 * 1024;
@@ -26,8 +28,7 @@ pub enum InputError {
 #[derive(Clone, Debug)]
 pub struct EditSource {
     pub frame: Frame,
-    pub original_png: TempFile,
-    pub mask: StoredMask,
+    pub reference: StoredReference,
     pub model_image_png: TempFile,
     pub model_mask_png: TempFile,
 }
@@ -38,10 +39,10 @@ pub fn prepare_upload(
     mask_format: MaskFormat,
 ) -> Result<EditSource, InputError> {
     let (model_image, model_mask) = rayon::join(
-        || prepare_model_image(&image_png),
+        || prepare_model_image(image_png),
         || prepare_model_mask(mask_png, mask_format),
     );
-    let (frame, model_image_png) = model_image?;
+    let (original, frame, model_image_png) = model_image?;
     let (mask_levels, model_mask_png) = model_mask?;
 
     let mask_size = Size::from(mask_levels.dimensions());
@@ -56,8 +57,7 @@ pub fn prepare_upload(
 
     Ok(EditSource {
         frame,
-        original_png: image_png,
-        mask: mask.store()?,
+        reference: Reference::extract(&original, mask).store()?,
         model_image_png,
         model_mask_png,
     })
@@ -72,15 +72,18 @@ fn decode_upload(field_name: &str, png: &TempFile) -> Result<DynamicImage, Input
     })
 }
 
-fn prepare_model_image(image_png: &TempFile) -> Result<(Frame, TempFile), InputError> {
-    let image = decode_upload("image", image_png)?;
+/// Returns the opaque original, its frame and the PNG for the model.
+fn prepare_model_image(image_png: TempFile) -> Result<(RgbaImage, Frame, TempFile), InputError> {
+    let image = decode_upload("image", &image_png)?;
     let frame = Frame::new(image.dimensions().into());
     if frame.is_identity() && is_opaque_rgb(&image) {
-        return Ok((frame, image_png.clone()));
+        return Ok((image.into_rgba8(), frame, image_png));
     }
     // Models read transparency as black or as a second mask.
-    let model_image = frame.pad_image(flatten_image(image), PAPER)?;
-    Ok((frame, TempFile::from_bytes(&encode_png(&model_image)?)?))
+    let picture = flatten_image(image);
+    let original = picture.convert();
+    let model_image = frame.pad_image(picture, PAPER)?;
+    Ok((original, frame, TempFile::from_bytes(&encode_png(&model_image)?)?))
 }
 
 fn prepare_model_mask(mask_png: &TempFile, mask_format: MaskFormat) -> Result<(GrayImage, TempFile), InputError> {
@@ -92,7 +95,15 @@ fn prepare_model_mask(mask_png: &TempFile, mask_format: MaskFormat) -> Result<(G
 fn is_opaque_rgb(image: &DynamicImage) -> bool {
     match image {
         DynamicImage::ImageRgb8(_) => true,
-        DynamicImage::ImageRgba8(image) => image.pixels().all(|pixel| pixel[3] == u8::MAX),
+        DynamicImage::ImageRgba8(image) => {
+            // Unlike `all`, a fold has no early exit, so it is vectorized.
+            let (pixels, _) = image.as_chunks();
+            let common_bits = pixels
+                .iter()
+                .fold(u32::MAX, |bits, &pixel| bits & u32::from_ne_bytes(pixel));
+            let [_, _, _, common_alpha_bits] = common_bits.to_ne_bytes();
+            common_alpha_bits == u8::MAX
+        }
         _ => false,
     }
 }

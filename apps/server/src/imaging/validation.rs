@@ -3,7 +3,6 @@
 use image::{Rgb, RgbImage};
 
 use super::geometry::Rect;
-use super::mask::Mask;
 
 /// Smaller differences are noise.
 const VISIBLE_DIFFERENCE: u8 = 16;
@@ -24,28 +23,24 @@ pub fn is_flat(image: &RgbImage) -> bool {
     !is_visible_area(distinct_pixels)
 }
 
-/// Compares an aligned result with the original. Edges that were only resampled do not count as a change.
-pub fn is_changed_inside_mask(
+/// Compares an aligned result with the original at `points`. Edges that were only resampled do not count as a change.
+pub fn has_visible_change(
     original: &RgbImage,
     get_result_pixel: impl Fn(u32, u32) -> Rgb<u8>,
-    mask: &Mask,
+    points: impl Iterator<Item = (u32, u32)>,
 ) -> bool {
-    let changed_points = mask
-        .bounds
-        .points()
-        .filter(|&(x, y)| mask.contains(x, y))
-        .filter(|&(x, y)| {
-            let (original_pixel, result_pixel) = (original[(x, y)], get_result_pixel(x, y));
-            if compute_color_distance(original_pixel, result_pixel) <= VISIBLE_DIFFERENCE {
-                return false;
-            }
-            let neighborhood = Rect::around_pixel(x, y, original.dimensions().into());
-            is_outside_color_range(result_pixel, neighborhood.points().map(|point| original[point]))
-                || is_outside_color_range(
-                    original_pixel,
-                    neighborhood.points().map(|(x, y)| get_result_pixel(x, y)),
-                )
-        });
+    let changed_points = points.filter(|&(x, y)| {
+        let (original_pixel, result_pixel) = (original[(x, y)], get_result_pixel(x, y));
+        if compute_color_distance(original_pixel, result_pixel) <= VISIBLE_DIFFERENCE {
+            return false;
+        }
+        let neighborhood = Rect::around_pixel(x, y, original.dimensions().into());
+        is_outside_color_range(result_pixel, neighborhood.points().map(|point| original[point]))
+            || is_outside_color_range(
+                original_pixel,
+                neighborhood.points().map(|(x, y)| get_result_pixel(x, y)),
+            )
+    });
     is_visible_area(changed_points)
 }
 

@@ -3,12 +3,11 @@ use std::{env, fs};
 use image::imageops::{FilterType, blur};
 use image::{Pixel, RgbImage};
 
+use super::alignment::{align_picture, measure_shift};
 use super::pictures::{add_noise, add_red_square, distort_picture, draw_mask};
 use crate::imaging::MAX_IMAGE_EDGE;
-use crate::imaging::alignment::align_result;
 use crate::imaging::codec::flatten_image;
 use crate::imaging::mask::Mask;
-use crate::imaging::shift::estimate_shift;
 use crate::imaging::validation::compute_color_distance;
 
 const DISTORTIONS: [((i32, i32), [i8; 3]); 4] = [
@@ -27,10 +26,10 @@ fn measure_residuals(original: &RgbImage) -> (u32, u8) {
 
     let (mut max_shift_error, mut max_level_error) = (0, 0);
     for ((x, y), tint) in DISTORTIONS {
-        let shift = estimate_shift(original, &distort_picture(&degraded, (x, y), tint), &mask);
+        let shift = measure_shift(original, &distort_picture(&degraded, (x, y), tint), &mask);
         max_shift_error = max_shift_error.max(shift.x.abs_diff(x)).max(shift.y.abs_diff(y));
 
-        let aligned = align_result(original, &distort_picture(&edited, (x, y), tint), &mask).unwrap();
+        let aligned = align_picture(original, &distort_picture(&edited, (x, y), tint), &mask).unwrap();
         let mut errors: Vec<u8> = mask
             .bounds
             .points()

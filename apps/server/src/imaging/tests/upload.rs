@@ -47,7 +47,7 @@ fn finds_bounds_of_opaque_white_pixels() {
 
     let source = prepare_upload(store_sketch(), &store_png(&mask), MaskFormat::Alpha).unwrap();
 
-    assert_eq!(source.mask.bounds, expected_bounds);
+    assert_eq!(source.reference.mask.bounds, expected_bounds);
 }
 
 #[test]
