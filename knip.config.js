@@ -8,7 +8,7 @@ process.env.EXPO_PUBLIC_API_URL = 'https://api.scribloop.example';
 module.exports = {
   workspaces: {
     '.': {
-      entry: ['bench/*.bench.{ts,tsx}', 'bench/jest.config.js', 'e2e/screenshots/*.ts', 'e2e/*.spec.ts'],
+      entry: ['bench/**/*.bench.{ts,tsx}', 'bench/jest.config.js', 'e2e/screenshots/*.ts', 'e2e/*.spec.ts'],
       paths: { '@test/*': ['./apps/mobile/test/*'] },
       // The Babel preset comes with expo, at the SDK's version.
       ignoreDependencies: [APP_DEPENDENCY_PATTERN, '@babel/core', 'babel-preset-expo'],
