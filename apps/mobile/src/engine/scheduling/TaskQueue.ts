@@ -25,3 +25,8 @@ export class TaskQueue {
     while (!this.isEmpty) await this.lastTask;
   }
 }
+
+/** Resolves when all of `queues`, whose tasks can add to each other, are empty at the same time. */
+export async function waitUntilAllEmpty(queues: TaskQueue[]): Promise<void> {
+  while (queues.some(queue => !queue.isEmpty)) await Promise.all(queues.map(queue => queue.waitUntilEmpty()));
+}

@@ -1,2 +1,2 @@
-export { TaskQueue } from './TaskQueue';
+export { TaskQueue, waitUntilAllEmpty } from './TaskQueue';
 export { setYieldingEnabled, TimeSlicer } from './TimeSlicer';

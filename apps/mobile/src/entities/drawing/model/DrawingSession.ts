@@ -5,13 +5,13 @@ import type { Edit } from '@/engine/edits';
 import type { Point, Size } from '@/engine/geometry';
 import { releaseLayers, retainLayers, type EncodedPatch, type Layers } from '@/engine/layers';
 import type { ImagePatch } from '@/engine/raster';
-import { TaskQueue } from '@/engine/scheduling';
+import { TaskQueue, waitUntilAllEmpty } from '@/engine/scheduling';
 
-import { CHECKPOINT_INTERVAL, IDLE_SAVE_DELAY_MS, SAVE_RETRY_DELAY_MS } from '../config/limits';
 import { commitTitle } from '../lib/titles';
 import type { NewRound, OpenDrawing } from './OpenDrawing';
 import type { Manifest, Round } from './records';
 import type { RoundEditor } from './RoundEditor';
+import { SaveScheduler } from './SaveScheduler';
 
 type SessionState = Manifest & {
   /** Its images are disposed after the next change. Use `retainLayers` to keep them longer. */
@@ -46,23 +46,23 @@ function readState({
   };
 }
 
-/** An open drawing as the screens use it: publishes its state, orders its operations and schedules its saves. */
+/** An open drawing as the screens use it: publishes its state and orders its operations. */
 export class DrawingSession {
   readonly store: StoreApi<SessionState>;
   /** Orders everything that changes the page or needs it unchanged. */
   private readonly pageQueue = new TaskQueue(() => this.publishState());
   /** Orders everything that commits the manifest. It is separate, so that no edit waits for a save. */
   private readonly manifestQueue = new TaskQueue(() => this.publishState());
+  private readonly saveScheduler: SaveScheduler;
   private busyOperationCount = 0;
-  private saveTimer: ReturnType<typeof setTimeout> | undefined;
-  private saveError: Error | null = null;
   private isDisposed = false;
 
   /** `onSaved` is called after each save that leaves nothing to write. */
   constructor(
     private readonly drawing: OpenDrawing,
-    private readonly onSaved: () => void,
+    onSaved: () => void,
   ) {
+    this.saveScheduler = new SaveScheduler(drawing, this.pageQueue, this.manifestQueue, onSaved);
     this.store = createStore<SessionState>(() => ({
       ...readState(drawing),
       hasPendingOperation: false,
@@ -70,7 +70,6 @@ export class DrawingSession {
       saveError: null,
     }));
     retainLayers(this.store.getState().layers);
-    if (!drawing.isThumbnailCurrent) this.scheduleSave(IDLE_SAVE_DELAY_MS);
   }
 
   /**
@@ -152,19 +151,18 @@ export class DrawingSession {
   /** Writes the thumbnail and a checkpoint now. Never rejects: a failure becomes `saveError`. */
   async save(): Promise<void> {
     await this.pageQueue.waitUntilEmpty();
-    await this.enqueueSave(1);
+    await this.saveScheduler.saveNow(1);
   }
 
   /** Resolves when no operation or save is running or waiting. */
-  async waitUntilIdle(): Promise<void> {
-    const queues = [this.pageQueue, this.manifestQueue];
-    while (queues.some(queue => !queue.isEmpty)) await Promise.all(queues.map(queue => queue.waitUntilEmpty()));
+  waitUntilIdle(): Promise<void> {
+    return waitUntilAllEmpty([this.pageQueue, this.manifestQueue]);
   }
 
   dispose(): void {
     if (this.isDisposed) return;
     this.isDisposed = true;
-    clearTimeout(this.saveTimer);
+    this.saveScheduler.dispose();
     releaseLayers(this.store.getState().layers);
     this.drawing.editor.dispose();
   }
@@ -192,46 +190,8 @@ export class DrawingSession {
   }
 
   private saveChange(): void {
-    try {
-      this.drawing.editor.journal.flush();
-    } catch (error) {
-      this.saveError = error as Error;
-    }
-    // Continuous editing postpones the idle save, so an overdue checkpoint is written at once to bound the replay.
-    this.scheduleSave(this.drawing.isCheckpointOverdue && this.saveError === null ? 0 : IDLE_SAVE_DELAY_MS);
+    this.saveScheduler.saveChange();
     this.publishState();
-  }
-
-  private scheduleSave(delayMs: number, checkpointEditCount = CHECKPOINT_INTERVAL): void {
-    clearTimeout(this.saveTimer);
-    this.saveTimer = setTimeout(() => void this.enqueueSave(checkpointEditCount), delayMs);
-  }
-
-  private async enqueueSave(checkpointEditCount: number): Promise<void> {
-    clearTimeout(this.saveTimer);
-    this.saveTimer = undefined;
-    await this.saveRound(checkpointEditCount);
-    if (this.drawing.isCheckpointOverdue && this.saveError === null) {
-      // Edits arrive faster than a checkpoint can be written, so they wait for this one.
-      await this.pageQueue.enqueue(() => this.saveRound(checkpointEditCount));
-    }
-    await this.waitUntilIdle();
-    if (this.saveTimer === undefined && !this.isDisposed) this.onSaved();
-  }
-
-  private saveRound(checkpointEditCount: number): Promise<void> {
-    return this.manifestQueue.enqueue(async () => {
-      if (this.isDisposed) return;
-      try {
-        await this.drawing.saveRound(checkpointEditCount);
-        // An append can have failed while the images were being encoded.
-        this.drawing.editor.journal.flush();
-        this.saveError = null;
-      } catch (error) {
-        this.saveError = error as Error;
-        this.scheduleSave(SAVE_RETRY_DELAY_MS, checkpointEditCount);
-      }
-    });
   }
 
   private publishState(): void {
@@ -243,7 +203,7 @@ export class DrawingSession {
       ...readState(this.drawing),
       hasPendingOperation: !this.pageQueue.isEmpty,
       isBusy: this.busyOperationCount > 0,
-      saveError: this.saveError,
+      saveError: this.saveScheduler.error,
     });
     releaseLayers(previousLayers);
   }
