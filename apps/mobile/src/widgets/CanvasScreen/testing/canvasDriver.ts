@@ -35,6 +35,12 @@ export function pressPage(start, { isStylus = false } = {}) {
   let position = start;
   sendGestureEvent('onBegin', isStylus ? { stylusData: { pressure: 0.5 } } : {});
   sendTouches('onTouchesDown', [start], pointerType);
+
+  function releaseWithoutFrame() {
+    sendTouches('onTouchesUp', [position], pointerType);
+    sendGestureEvent('onFinalize');
+  }
+
   return {
     async moveThrough(points) {
       for (position of points) sendTouches('onTouchesMove', [position], pointerType);
@@ -44,9 +50,9 @@ export function pressPage(start, { isStylus = false } = {}) {
       sendTouches('onTouchesCancelled', [position], pointerType);
       sendGestureEvent('onFinalize');
     },
+    releaseWithoutFrame,
     async release() {
-      sendTouches('onTouchesUp', [position], pointerType);
-      sendGestureEvent('onFinalize');
+      releaseWithoutFrame();
       await advanceTime(FRAME_DELAY_MS);
     },
   };
