@@ -8,7 +8,7 @@ import { getMemoryLimit, PREVIEW_BYTES } from './memoryLimit';
 const MIN_UNDO_CACHE_BYTES = 32 * 1024 * 1024;
 /** The page-sized images that an operation needs beside the layers, such as the marks and two previews of an eraser. */
 const OPERATION_IMAGE_COUNT = 3;
-/** A filter pipeline on more of the page than this needs more memory than `getOperationByteCount`. */
+/** A filter pipeline on more of the page than this needs more than `OPERATION_IMAGE_COUNT` images and a preview. */
 const MAX_SMALL_AREA_FRACTION = 1 / 4;
 
 export function getImageByteCount({ width, height }: Size): number {

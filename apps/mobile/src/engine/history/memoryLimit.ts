@@ -1,4 +1,5 @@
 import type { Size } from '@/engine/geometry';
+import { BYTES_PER_PIXEL } from '@/engine/raster';
 
 /** A tablet's new page. */
 const MAX_DEFAULT_PIXEL_COUNT = 1536 * 2048;
@@ -6,7 +7,7 @@ const MAX_DEFAULT_PIXEL_COUNT = 1536 * 2048;
 const MARGIN_BYTES = 2e6;
 
 /** A square image of upload size, such as the preview of a clip or of an AI result. */
-export const PREVIEW_BYTES = 1536 * 1536 * 4;
+export const PREVIEW_BYTES = 1536 * 1536 * BYTES_PER_PIXEL;
 
 /** Returns the bytes of Skia memory that an open drawing may take, with its undo cache and a running operation. */
 export function getMemoryLimit({ width, height }: Size): number {

@@ -1,7 +1,7 @@
 import { FilterMode, MipmapMode, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
 
 import type { Size } from '@/engine/geometry';
-import { createPaint, drawPaper, recordPicture, withDisposables } from '@/engine/raster';
+import { createPaint, drawPaper, getReductionMipmapMode, recordPicture, withDisposables } from '@/engine/raster';
 import { drawTextItem } from '@/engine/text';
 
 import { LAYER_KINDS, type LayerKind, type Layers } from './layers';
@@ -35,8 +35,7 @@ export function drawLayers(canvas: SkCanvas, layers: Layers, mipmapMode = Mipmap
 function drawPage(canvas: SkCanvas, layers: Layers, { hasPaper, size = layers.size }: FlattenOptions): void {
   if (hasPaper) drawPaper(canvas);
   canvas.scale(size.width / layers.size.width, size.height / layers.size.height);
-  // Below half size, linear sampling alone skips pixels and breaks up thin lines.
-  drawLayers(canvas, layers, size.width < layers.size.width / 2 ? MipmapMode.Nearest : MipmapMode.None);
+  drawLayers(canvas, layers, getReductionMipmapMode(layers.size.width, size.width));
 }
 
 /** Records the visible layers into a picture, which the caller disposes. */

@@ -1,10 +1,10 @@
-import { BlendMode, FilterMode, MipmapMode, Skia, TileMode, type SkImage } from '@shopify/react-native-skia';
+import { BlendMode, FilterMode, Skia, TileMode, type SkImage } from '@shopify/react-native-skia';
 
 import { createRect, type Rect, type Size } from '@/engine/geometry';
 import type { BackgroundWork } from '@/shared/services';
 
 import { withDisposables } from './disposalScope';
-import { drawImageAt, drawImageScaled } from './draw';
+import { drawImageAt, drawImageScaled, getReductionMipmapMode } from './draw';
 import { getImageSize } from './image';
 import { renderImageAsync, type DrawCallback } from './render';
 import { drawShader, type ShaderCall } from './shader';
@@ -85,7 +85,7 @@ export class Pipeline {
 
   /** Like `resizeImage`, but below half size it samples one mipmap level, not two: sharper, and several times faster. */
   reduceImage(image: SkImage, size: Size): Promise<SkImage> {
-    const mipmapMode = size.width < image.width() / 2 ? MipmapMode.Nearest : MipmapMode.None;
+    const mipmapMode = getReductionMipmapMode(image.width(), size.width);
     return this.renderImage(size, canvas => {
       canvas.scale(size.width / image.width(), size.height / image.height());
       canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, mipmapMode);

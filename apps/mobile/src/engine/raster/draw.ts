@@ -67,6 +67,11 @@ export function copyPixels(canvas: SkCanvas, image: SkImage, origin: Point = { x
   drawImageAt(canvas, image, origin, { blendMode: BlendMode.Src });
 }
 
+/** Below half size, linear sampling alone skips pixels and breaks up thin lines. */
+export function getReductionMipmapMode(sourceWidth: number, targetWidth: number): MipmapMode {
+  return targetWidth < sourceWidth / 2 ? MipmapMode.Nearest : MipmapMode.None;
+}
+
 /** Stretches `image` over `destination`. Below half size it samples mipmaps, so that thin lines do not break up. */
 export function drawImageScaled(canvas: SkCanvas, image: SkImage, destination: Rect, options?: PaintOptions): void {
   const [scaleX, scaleY] = [destination.width / image.width(), destination.height / image.height()];

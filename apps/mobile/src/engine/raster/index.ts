@@ -6,6 +6,7 @@ export {
   drawImageAt,
   drawImageScaled,
   drawPaper,
+  getReductionMipmapMode,
   PAPER_COLOR,
 } from './draw';
 export {
@@ -19,4 +20,4 @@ export {
 } from './image';
 export { Pipeline } from './Pipeline';
 export { createSurface, recordPicture, renderImage, renderImageAsync, type DrawCallback } from './render';
-export { compileShader, drawShader, SKSL_PRELUDE } from './shader';
+export { compileShader, drawShader, SKSL_PRELUDE, type ShaderCall } from './shader';

@@ -33,9 +33,8 @@ export class TimeSlicer {
   }
 
   /** Runs `steps` to its end. Unlike an `await`, a `yield` is cheap enough to follow every small unit of work. */
-  async runSteps<Result>(steps: Generator<void, Result>): Promise<Result> {
-    for (let step = steps.next(); ; step = steps.next()) {
-      if (step.done) return step.value;
+  async runSteps(steps: Generator<void, void>): Promise<void> {
+    while (!steps.next().done) {
       if (this.isExpired) await this.yieldIfExpired();
     }
   }

@@ -1,7 +1,7 @@
 import { BlendMode, ClipOp, FilterMode, MipmapMode, TileMode, type SkImage } from '@shopify/react-native-skia';
 
 import { createRect, inflateRect } from '@/engine/geometry';
-import { createPaint, drawImageAt, getImageSize, withDisposables, type Pipeline } from '@/engine/raster';
+import { copyPixels, createPaint, getImageSize, withDisposables, type Pipeline } from '@/engine/raster';
 
 /** Repeats the edge pixels of `image` for `padding` whole pixels on each side. */
 export function padImage(pipeline: Pipeline, image: SkImage, padding: number): Promise<SkImage> {
@@ -11,7 +11,7 @@ export function padImage(pipeline: Pipeline, image: SkImage, padding: number): P
       const shader = track(
         image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None),
       );
-      drawImageAt(canvas, image, imageRect, { blendMode: BlendMode.Src });
+      copyPixels(canvas, image);
       canvas.clipRect(imageRect, ClipOp.Difference, false);
       canvas.drawPaint(track(createPaint({ shader, blendMode: BlendMode.Src })));
     }),

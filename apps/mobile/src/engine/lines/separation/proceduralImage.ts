@@ -1,16 +1,12 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { Rect, Size } from '@/engine/geometry';
-import { drawShader } from '@/engine/raster';
+import type { Size } from '@/engine/geometry';
+import { drawShader, type ShaderCall } from '@/engine/raster';
 
 import { drawClippedToCells, type Cells } from '../cells';
 
-/** SkSL with its `inputs` and `uniforms`, which is completed by concatenation with another fragment. */
-export type ShaderFragment = {
-  source: string;
-  inputs: (SkImage | [image: SkImage, destination: Rect] | null)[];
-  uniforms?: number[];
-};
+/** A shader call whose SkSL is completed by concatenation with another fragment. */
+export type ShaderFragment = ShaderCall;
 
 /**
  * An image that takes no memory, because its pixels are computed when it is drawn: by `inside` in `cells`, and by the

@@ -1,10 +1,10 @@
 import { createInlineBackgroundWork } from '@scribloop/dev/standIns/inlineBackgroundWork';
-import { BlendMode, PaintStyle, StrokeCap, StrokeJoin, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import { PaintStyle, StrokeCap, StrokeJoin, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
 import type { Point, Polygon } from '@/engine/geometry';
 
 import { withDisposables } from '../disposalScope';
-import { createPaint, createPolygonPath, drawImageAt } from '../draw';
+import { copyPixels, createPaint, createPolygonPath } from '../draw';
 import { BYTES_PER_PIXEL, getImageSize, openEncodedImage, readPixels } from '../image';
 import { renderImage } from '../render';
 
@@ -16,9 +16,7 @@ export const inlineBackgroundWork = createInlineBackgroundWork();
 export function decodeImage(bytes: Uint8Array): SkImage {
   return withDisposables(track => {
     const encoded = track(openEncodedImage(bytes));
-    return renderImage(getImageSize(encoded), canvas =>
-      drawImageAt(canvas, encoded, { x: 0, y: 0 }, { blendMode: BlendMode.Src }),
-    );
+    return renderImage(getImageSize(encoded), canvas => copyPixels(canvas, encoded));
   });
 }
 

@@ -95,15 +95,14 @@ export class ImageFiles {
 
   /**
    * Like `readCheckpoint`, but flattens the raster layers into `background` one at a time, which takes less memory.
-   * Rejects before the next layer once `signal` is aborted.
+   * Rejects after the current layer once `signal` is aborted.
    */
   flattenCheckpoint(checkpoint: Checkpoint, loadedLayers: Layers, signal: AbortSignal): Promise<Layers> {
-    return Pipeline.run(this.directory.backgroundWork, async pipeline => {
+    const flattenLayers = async (pipeline: Pipeline): Promise<Layers> => {
       const changedKinds = this.listChangedKinds(loadedLayers, checkpoint);
       let flattened: SkImage | null = null;
       for (const { kind, imagePath, visible } of checkpoint.layers) {
         if (kind === 'text' || imagePath === null || !visible) continue;
-        if (signal.aborted) throw new Error(`Flattening was aborted before the ${kind} layer`);
         const lowerLayers: SkImage | null = flattened;
         flattened = await withDisposablesAsync(track => {
           const image = changedKinds.includes(kind) ? track(this.openLayerImage(imagePath)) : loadedLayers.images[kind];
@@ -116,7 +115,8 @@ export class ImageFiles {
       }
       const layers = this.createLayers(checkpoint, { background: flattened && pipeline.detachImage(flattened) });
       return changeLayers(layers, { visibility: { background: true }, backgroundOpacity: 1 });
-    });
+    };
+    return Pipeline.run(this.directory.backgroundWork, flattenLayers, signal);
   }
 
   /** Returns the path of the new file. `layers` is read before this method returns. */

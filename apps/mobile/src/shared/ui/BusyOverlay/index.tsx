@@ -1,14 +1,12 @@
 import { View } from 'dripsy';
 import type { ReactElement } from 'react';
 
+import { PROGRESS_DELAY_MS } from '@/shared/config';
 import { useBackHandler } from '@/shared/lib';
 
 import { FadeIn } from '../FadeIn';
 import { Frame } from '../Frame';
 import { LoadingState } from '../LoadingState';
-
-/** Work that ends sooner shows nothing, so that it does not flash. */
-const APPEAR_DELAY_MS = 100;
 
 type Props = { label: string };
 
@@ -18,7 +16,7 @@ export function BusyOverlay({ label }: Props): ReactElement {
 
   return (
     <View sx={{ position: 'absolute', inset: 0, bg: 'touchBlocker' }}>
-      <FadeIn delayMs={APPEAR_DELAY_MS} sx={{ flex: 1 }}>
+      <FadeIn delayMs={PROGRESS_DELAY_MS} sx={{ flex: 1 }}>
         <View sx={{ flex: 1, alignItems: 'center', justifyContent: 'center', p: 'xl', bg: 'scrim' }}>
           <Frame fill="surface" border="border" notch="card" sx={{ minWidth: 180 }}>
             <LoadingState label={label} />
